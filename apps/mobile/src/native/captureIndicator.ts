@@ -1,0 +1,19 @@
+import type { Unsubscribe } from './subscription';
+
+export interface CaptureIndicatorState {
+  status: 'recording' | 'paused' | 'interrupted';
+  /** Recorded duration. The system counts up from it while `status` is `recording`. */
+  elapsedMs: number;
+  /** User-facing warning, such as "No sound". */
+  warning: string | null;
+}
+
+export type CaptureCommand = 'pause' | 'resume' | 'stop';
+
+/** The lock-screen timer: a foreground service on Android, a Live Activity on iOS. */
+export interface CaptureIndicator {
+  /** Starts or updates the indicator. The first call must happen in the foreground. */
+  show(state: CaptureIndicatorState): Promise<void>;
+  hide(): Promise<void>;
+  onCommand(listener: (command: CaptureCommand) => void): Unsubscribe;
+}
