@@ -1,0 +1,10 @@
+import { ensureModels } from './models/ensure-models.js';
+import { MODELS_DIRECTORY } from './models/model-directories.js';
+
+try {
+  await ensureModels();
+  console.log(`Speech models are in ${MODELS_DIRECTORY}`);
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
