@@ -1,0 +1,8 @@
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+export function getDurationMs(span: TimeSpan): number {
+  return span.endMs - span.startMs;
+}
