@@ -1,0 +1,32 @@
+import { getErrorCode, getErrorStatus, isConnectionError } from './errors';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  context_deleted: 'This conversation was deleted.',
+  context_not_found: 'This conversation is no longer available.',
+  space_not_found: 'This Space no longer exists.',
+  workspace_not_found: 'You’re no longer in this workspace.',
+};
+
+const MESSAGES_BY_STATUS: Record<number, string> = {
+  400: 'That doesn’t look right. Check it and try again.',
+  401: 'We couldn’t confirm it’s you. Sign in again.',
+  403: 'You don’t have permission to do that.',
+  404: 'This is no longer available.',
+  409: 'This has changed in the meantime. Refresh and try again.',
+  413: 'That’s too large to send.',
+  429: 'Too many tries. Wait a moment and try again.',
+};
+
+/** An error that the app raises itself, with a message already worded for the user. */
+export class UserFacingError extends Error {}
+
+/** Words any error for the user. The server's own `error.message` is technical and never shown. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  if (isConnectionError(error)) return 'Can’t reach Saidso. Check your connection and try again.';
+  return (
+    MESSAGES_BY_CODE[getErrorCode(error) ?? ''] ??
+    MESSAGES_BY_STATUS[getErrorStatus(error) ?? 0] ??
+    'Something went wrong. Try again in a moment.'
+  );
+}

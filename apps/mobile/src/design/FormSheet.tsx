@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import { BottomSheet, type SheetProps } from './BottomSheet';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { TextField } from './TextField';
+import { useSubmission } from './useSubmission';
+
+interface FieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'maxLength' | 'multiline' | 'autoCapitalize' | 'autoCorrect'
+> {
+  label: string;
+  initialValue?: string;
+  submitLabel: string;
+  /** Receives the trimmed, non-empty text. A rejection keeps the text and shows the error. */
+  onSubmit: (value: string) => Promise<unknown>;
+}
+
+/** A sheet with one text field. It closes after `onSubmit`, and asks before discarding an edit. */
+export function FormSheet({
+  isVisible,
+  onClose,
+  title,
+  description,
+  ...fieldProps
+}: SheetProps & FieldProps): ReactElement {
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  return (
+    <>
+      <BottomSheet
+        isVisible={isVisible}
+        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        title={title}
+        description={description}
+      >
+        <FieldForm {...fieldProps} onDirtyChange={setIsDirty} onSubmitted={onClose} />
+      </BottomSheet>
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        title="Discard what you typed?"
+        message="It hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+      />
+    </>
+  );
+}
+
+interface FieldFormProps extends FieldProps {
+  onDirtyChange: (isDirty: boolean) => void;
+  onSubmitted: () => void;
+}
+
+function FieldForm({
+  initialValue = '',
+  submitLabel,
+  onSubmit,
+  onDirtyChange,
+  onSubmitted,
+  ...textFieldProps
+}: FieldFormProps): ReactElement {
+  const [value, setValue] = useState(initialValue);
+  const { isSubmitting, errorMessage, submit, clearError } = useSubmission();
+  const trimmedValue = value.trim();
+  const isDirty = trimmedValue !== '' && trimmedValue !== initialValue;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  function submitValue(): void {
+    if (trimmedValue === '') return;
+    submit(async () => {
+      await onSubmit(trimmedValue);
+      onSubmitted();
+    });
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        {...textFieldProps}
+        value={value}
+        errorMessage={errorMessage}
+        onChangeText={text => {
+          setValue(text);
+          clearError();
+        }}
+        onSubmitEditing={submitValue}
+      />
+      <Button
+        label={submitLabel}
+        isLoading={isSubmitting}
+        isDisabled={trimmedValue === ''}
+        onPress={submitValue}
+      />
+    </>
+  );
+}

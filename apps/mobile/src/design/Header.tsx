@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { OfflineBadge } from './OfflineBadge';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from './tokens';
+
+const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
+
+interface TabHeaderProps {
+  title: string;
+  /** Icon buttons, whose touch targets extend into the gutter. */
+  actions?: ReactNode;
+  /** A chip or a switch, aligned with the gutter. */
+  trailing?: ReactNode;
+}
+
+export function TabHeader({ title, actions, trailing }: TabHeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.main}>
+        <Text role="heading" variant="screenTitle" {...singleLineProps} style={styles.titles}>
+          {title}
+        </Text>
+        <OfflineBadge />
+      </View>
+      <HeaderEnd actions={actions} trailing={trailing} />
+    </View>
+  );
+}
+
+interface StackHeaderProps extends Partial<TabHeaderProps> {
+  subtitle?: string;
+  /** Shown before the title, for example an `Avatar`. */
+  leading?: ReactNode;
+  backIcon?: 'chevron-left' | 'chevron-down';
+  backLabel?: string;
+  hasDivider?: boolean;
+}
+
+export function StackHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+  trailing,
+  backIcon = 'chevron-left',
+  backLabel = 'Back',
+  hasDivider = false,
+}: StackHeaderProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.bar, styles.stackBar, hasDivider && styles.divider]}>
+      <IconButton
+        icon={backIcon}
+        iconSize={30}
+        label={backLabel}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.main}>
+        {leading}
+        {title !== undefined && (
+          <View style={styles.titles}>
+            <Text role="heading" variant="rowTitle" {...singleLineProps}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="detail" color="textSecondary" {...singleLineProps}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        )}
+        <OfflineBadge />
+      </View>
+      <HeaderEnd actions={actions} trailing={trailing} />
+    </View>
+  );
+}
+
+function HeaderEnd({ actions, trailing }: Omit<TabHeaderProps, 'title'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </>
+  );
+}
+
+export const HEADER_HEIGHT = 54;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: HEADER_HEIGHT,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.gutter,
+  },
+  stackBar: { paddingLeft: 2 },
+  divider: { borderBottomColor: colors.border, borderBottomWidth: 1 },
+  main: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
+  titles: { flexShrink: 1 },
+  trailing: { marginLeft: spacing.sm, maxWidth: '55%' },
+  actions: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginRight: -10 },
+}));

@@ -1,0 +1,79 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Animated, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { useToggleAnimation } from './motion';
+import { createThemedStyles } from './theme';
+import { durationsMs, spacing } from './tokens';
+
+interface OverlayProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** `progress` runs from 0, hidden, to 1, shown. */
+  children: (progress: Animated.Value) => ReactNode;
+}
+
+/**
+ * The scrim and lifecycle of sheets and dialogs. It uses a portal because iOS cannot present a
+ * native modal while another is open or closing.
+ */
+export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { progress, isPresent } = useToggleAnimation(isVisible, durationsMs.medium);
+
+  // The exit animation shows the last visible content, so callers can clear their state on close.
+  const lastContent = useRef<ReactNode>(null);
+  const content = isVisible ? children(progress) : lastContent.current;
+  useEffect(() => {
+    lastContent.current = content;
+  });
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
+
+  if (!isPresent) return null;
+  return (
+    <Portal>
+      <View
+        accessibilityViewIsModal
+        aria-hidden={!isVisible}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, styles.root, !isVisible && styles.closing]}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]}>
+          <Pressable
+            role="button"
+            aria-label="Close"
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
+        <KeyboardSafeView
+          bottomInset={insets.bottom}
+          style={{ paddingTop: insets.top + spacing.xl }}
+        >
+          {content}
+        </KeyboardSafeView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { overflow: 'hidden' },
+  scrim: { backgroundColor: colors.scrim },
+  closing: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { PanelItem } from './Panel';
+import { SectionLabel } from './SectionLabel';
+import { Spinner } from './Spinner';
+import { spacing, type ColorName } from './tokens';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface PanelSection<Item> {
+  key: string;
+  title?: string;
+  titleColor?: ColorName;
+  data: readonly Item[];
+}
+
+interface PanelListProps<Item> {
+  sections: readonly PanelSection<Item>[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  onRefresh: () => unknown;
+  onEndReached?: () => void;
+  isLoadingMore?: boolean;
+  header?: ReactElement;
+  /** Space below the last row, to clear a floating control. */
+  bottomPadding?: number;
+}
+
+/** A virtualized list, with gutters and pull to refresh, that draws each section as one panel. */
+export function PanelList<Item>({
+  sections,
+  getKey,
+  renderRow,
+  onRefresh,
+  onEndReached,
+  isLoadingMore = false,
+  header,
+  bottomPadding = spacing.xl,
+}: PanelListProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <SectionList<Item, PanelSection<Item>>
+      sections={sections}
+      keyExtractor={getKey}
+      renderSectionHeader={({ section: { title, titleColor } }) =>
+        title ? <SectionLabel title={title} color={titleColor} /> : <View style={styles.gap} />
+      }
+      renderItem={({ item, index, section }) => (
+        <PanelItem isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {renderRow(item)}
+        </PanelItem>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={isLoadingMore ? <Spinner style={styles.spinner} /> : null}
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      initialNumToRender={20}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+  gap: { height: spacing.md },
+  spinner: { paddingTop: spacing.lg },
+});

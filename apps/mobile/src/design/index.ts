@@ -1,0 +1,65 @@
+export { ActionSheet, type SheetAction } from './ActionSheet';
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { BottomSheet } from './BottomSheet';
+export { Button } from './Button';
+export { Checkbox, CheckboxMark } from './Checkbox';
+export { Chip } from './Chip';
+export { Composer } from './Composer';
+export { ConfirmDialog } from './ConfirmDialog';
+export { conversationTypeStyles } from './conversationTypes';
+export { CountBadge } from './CountBadge';
+export { DesignProvider } from './DesignProvider';
+export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
+export { ErrorState } from './ErrorState';
+export {
+  formatCount,
+  formatDay,
+  formatDuration,
+  formatTime,
+  formatTimer,
+  getDayOffset,
+  getLocalDate,
+} from './formatting';
+export { FormSheet } from './FormSheet';
+export { HEADER_HEIGHT, StackHeader, TabHeader } from './Header';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { InlineError } from './InlineError';
+export { createNavigationTheme } from './libraryThemes';
+export { ListRow, ROW_PADDING, SwitchRow } from './ListRow';
+export { useReducedMotion } from './motion';
+export { OfflineBadge, OfflineContext } from './OfflineBadge';
+export { Panel, PanelItem } from './Panel';
+export { PanelList, type PanelSection } from './PanelList';
+export { ProgressBar } from './ProgressBar';
+export { QueryView } from './QueryView';
+export { QuoteBlock } from './QuoteBlock';
+export { Screen, ScreenScrollView } from './Screen';
+export { SectionLabel } from './SectionLabel';
+export { SegmentedControl } from './SegmentedControl';
+export { ListSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
+export { assignSoftColors, getSoftColorName } from './softColors';
+export { Spinner } from './Spinner';
+export { Switch } from './Switch';
+export { Text } from './Text';
+export { TextField } from './TextField';
+export { createThemedStyles, useTheme } from './theme';
+export { Tile } from './Tile';
+export { useToast } from './ToastProvider';
+export {
+  COMPACT_FONT_SCALE_LIMIT,
+  durationsMs,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  type ColorName,
+  type SoftColorName,
+} from './tokens';
+export { Touchable } from './Touchable';
+export { typography, type TextVariant } from './typography';
+export { useRefreshControl } from './useRefreshControl';
+export { useSubmission } from './useSubmission';
+export { Waveform } from './Waveform';
