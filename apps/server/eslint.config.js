@@ -36,6 +36,11 @@ export default defineConfig(
     },
   },
   {
+    // The TypeORM CLI writes these files.
+    files: ['src/database/migrations/**'],
+    rules: { '@typescript-eslint/consistent-type-imports': 'off' },
+  },
+  {
     files: ['tests/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',

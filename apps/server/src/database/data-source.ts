@@ -1,0 +1,17 @@
+import { DataSource } from 'typeorm';
+
+import * as entities from './entities/index.js';
+import { migrations } from './migrations/index.js';
+import { SnakeCaseNamingStrategy } from './naming-strategy.js';
+
+export function createDataSource(databaseUrl: string): DataSource {
+  return new DataSource({
+    type: 'postgres',
+    url: databaseUrl,
+    entities: Object.values(entities),
+    migrations,
+    namingStrategy: new SnakeCaseNamingStrategy(),
+    installExtensions: false,
+    connectTimeoutMS: 10_000,
+  });
+}

@@ -1,0 +1,3 @@
+export * from './session.entity.js';
+export * from './user.entity.js';
+export * from './voice-profile.entity.js';
