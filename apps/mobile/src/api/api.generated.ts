@@ -1,0 +1,737 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'Server',
+  'Account',
+  'Workspaces',
+  'Contexts',
+  'Spaces',
+  'Todos',
+  'Sharing',
+  'Segments',
+  'Members',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['Server'],
+      }),
+      getServerInfo: build.query<GetServerInfoApiResponse, GetServerInfoApiArg>({
+        query: () => ({ url: `/server-info` }),
+        providesTags: ['Server'],
+      }),
+      createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
+        query: queryArg => ({ url: `/auth/session`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: [],
+      }),
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: [],
+      }),
+      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Account'],
+      }),
+      listWorkspaces: build.query<ListWorkspacesApiResponse, ListWorkspacesApiArg>({
+        query: () => ({ url: `/workspaces` }),
+        providesTags: ['Workspaces'],
+      }),
+      createContext: build.mutation<CreateContextApiResponse, CreateContextApiArg>({
+        query: queryArg => ({ url: `/contexts`, method: 'POST', body: queryArg.newContext }),
+        invalidatesTags: ['Contexts'],
+      }),
+      listContexts: build.query<ListContextsApiResponse, ListContextsApiArg>({
+        query: queryArg => ({
+          url: `/contexts`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+            spaceId: queryArg.spaceId,
+            isOwned: queryArg.isOwned,
+          },
+        }),
+        providesTags: ['Contexts'],
+      }),
+      uploadChunk: build.mutation<UploadChunkApiResponse, UploadChunkApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/chunks/${encodeURIComponent(String(queryArg.chunkIndex))}`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      finishContext: build.mutation<FinishContextApiResponse, FinishContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/finish`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contexts'],
+      }),
+      finishContextPartially: build.mutation<
+        FinishContextPartiallyApiResponse,
+        FinishContextPartiallyApiArg
+      >({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/finish-partially`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Contexts'],
+      }),
+      retryContext: build.mutation<RetryContextApiResponse, RetryContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/retry`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Contexts'],
+      }),
+      getContext: build.query<GetContextApiResponse, GetContextApiArg>({
+        query: queryArg => ({ url: `/contexts/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Contexts'],
+      }),
+      updateContext: build.mutation<UpdateContextApiResponse, UpdateContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.contextChanges,
+        }),
+        invalidatesTags: ['Contexts', 'Spaces', 'Todos'],
+      }),
+      deleteContext: build.mutation<DeleteContextApiResponse, DeleteContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Contexts', 'Spaces', 'Todos', 'Sharing'],
+      }),
+      listSegments: build.query<ListSegmentsApiResponse, ListSegmentsApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/segments`,
+        }),
+        providesTags: ['Segments'],
+      }),
+      updateSegment: build.mutation<UpdateSegmentApiResponse, UpdateSegmentApiArg>({
+        query: queryArg => ({
+          url: `/segments/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.segmentChanges,
+        }),
+        invalidatesTags: ['Contexts', 'Segments', 'Todos'],
+      }),
+      replaceText: build.mutation<ReplaceTextApiResponse, ReplaceTextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/replacements`,
+          method: 'POST',
+          body: queryArg.textReplacement,
+        }),
+        invalidatesTags: ['Contexts', 'Segments', 'Todos'],
+      }),
+      createSpeaker: build.mutation<CreateSpeakerApiResponse, CreateSpeakerApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/speakers`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contexts'],
+      }),
+      updateSpeaker: build.mutation<UpdateSpeakerApiResponse, UpdateSpeakerApiArg>({
+        query: queryArg => ({
+          url: `/speakers/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.speakerChanges,
+        }),
+        invalidatesTags: ['Contexts', 'Segments', 'Todos'],
+      }),
+      mergeSpeaker: build.mutation<MergeSpeakerApiResponse, MergeSpeakerApiArg>({
+        query: queryArg => ({
+          url: `/speakers/${encodeURIComponent(String(queryArg.id))}/merge`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contexts', 'Segments', 'Todos'],
+      }),
+      setOwnSpeaker: build.mutation<SetOwnSpeakerApiResponse, SetOwnSpeakerApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/own-speaker`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contexts', 'Segments', 'Todos'],
+      }),
+      getVoiceProfile: build.query<GetVoiceProfileApiResponse, GetVoiceProfileApiArg>({
+        query: () => ({ url: `/me/voice-profile` }),
+        providesTags: ['Account'],
+      }),
+      saveVoiceProfile: build.mutation<SaveVoiceProfileApiResponse, SaveVoiceProfileApiArg>({
+        query: queryArg => ({ url: `/me/voice-profile`, method: 'PUT', body: queryArg.body }),
+        invalidatesTags: ['Account'],
+      }),
+      deleteVoiceProfile: build.mutation<DeleteVoiceProfileApiResponse, DeleteVoiceProfileApiArg>({
+        query: () => ({ url: `/me/voice-profile`, method: 'DELETE' }),
+        invalidatesTags: ['Account'],
+      }),
+      createAudioUrl: build.mutation<CreateAudioUrlApiResponse, CreateAudioUrlApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/audio-url`,
+          method: 'POST',
+        }),
+        invalidatesTags: [],
+      }),
+      streamAudio: build.query<StreamAudioApiResponse, StreamAudioApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/audio.wav`,
+          params: {
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: [],
+      }),
+      createPoint: build.mutation<CreatePointApiResponse, CreatePointApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/points`,
+          method: 'POST',
+          body: queryArg.newPoint,
+        }),
+        invalidatesTags: ['Contexts', 'Todos'],
+      }),
+      updatePoint: build.mutation<UpdatePointApiResponse, UpdatePointApiArg>({
+        query: queryArg => ({
+          url: `/points/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.pointChanges,
+        }),
+        invalidatesTags: ['Contexts', 'Todos'],
+      }),
+      deletePoint: build.mutation<DeletePointApiResponse, DeletePointApiArg>({
+        query: queryArg => ({
+          url: `/points/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Contexts', 'Todos'],
+      }),
+      listTodos: build.query<ListTodosApiResponse, ListTodosApiArg>({
+        query: queryArg => ({
+          url: `/todos`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+            done: queryArg.done,
+          },
+        }),
+        providesTags: ['Todos'],
+      }),
+      listTodoCandidates: build.query<ListTodoCandidatesApiResponse, ListTodoCandidatesApiArg>({
+        query: queryArg => ({
+          url: `/todos/candidates`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Todos'],
+      }),
+      listTeamTodoMembers: build.query<ListTeamTodoMembersApiResponse, ListTeamTodoMembersApiArg>({
+        query: queryArg => ({
+          url: `/team-todos/members`,
+          params: {
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Todos', 'Members'],
+      }),
+      listTeamTodos: build.query<ListTeamTodosApiResponse, ListTeamTodosApiArg>({
+        query: queryArg => ({
+          url: `/team-todos`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+            memberId: queryArg.memberId,
+          },
+        }),
+        providesTags: ['Todos'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type GetServerInfoApiResponse = /** status 200 Success */ {
+  speechLanguage: string | null;
+};
+export type GetServerInfoApiArg = void;
+export type CreateSessionApiResponse = /** status 200 Success */ Session;
+export type CreateSessionApiArg = {
+  body: {
+    identityToken: string;
+  };
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 Success */ User;
+export type GetCurrentUserApiArg = void;
+export type ListWorkspacesApiResponse = /** status 200 Success */ {
+  items: Workspace[];
+  nextCursor: string | null;
+};
+export type ListWorkspacesApiArg = void;
+export type CreateContextApiResponse = /** status 200 Success */ Context;
+export type CreateContextApiArg = {
+  newContext: NewContext;
+};
+export type ListContextsApiResponse = /** status 200 Success */ {
+  items: ContextListItem[];
+  nextCursor: string | null;
+};
+export type ListContextsApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+  spaceId?: string;
+  isOwned?: 'true' | 'false';
+};
+export type UploadChunkApiResponse = unknown;
+export type UploadChunkApiArg = {
+  id: string;
+  chunkIndex: number;
+  body: Blob;
+};
+export type FinishContextApiResponse = /** status 200 Success */ Context;
+export type FinishContextApiArg = {
+  id: string;
+  body: {
+    chunkCount: number;
+  };
+};
+export type FinishContextPartiallyApiResponse = /** status 200 Success */ Context;
+export type FinishContextPartiallyApiArg = {
+  id: string;
+};
+export type RetryContextApiResponse = /** status 200 Success */ Context;
+export type RetryContextApiArg = {
+  id: string;
+};
+export type GetContextApiResponse = /** status 200 Success */ Context;
+export type GetContextApiArg = {
+  id: string;
+};
+export type UpdateContextApiResponse = /** status 200 Success */ Context;
+export type UpdateContextApiArg = {
+  id: string;
+  contextChanges: ContextChanges;
+};
+export type DeleteContextApiResponse = unknown;
+export type DeleteContextApiArg = {
+  id: string;
+};
+export type ListSegmentsApiResponse = /** status 200 Success */ {
+  items: Segment[];
+  nextCursor: string | null;
+};
+export type ListSegmentsApiArg = {
+  id: string;
+};
+export type UpdateSegmentApiResponse = /** status 200 Success */ Segment;
+export type UpdateSegmentApiArg = {
+  id: string;
+  segmentChanges: SegmentChanges;
+};
+export type ReplaceTextApiResponse = /** status 200 Success */ {
+  changedSegmentCount: number;
+};
+export type ReplaceTextApiArg = {
+  id: string;
+  textReplacement: TextReplacement;
+};
+export type CreateSpeakerApiResponse = /** status 200 Success */ Speaker;
+export type CreateSpeakerApiArg = {
+  id: string;
+  body: {
+    name?: string | null;
+  };
+};
+export type UpdateSpeakerApiResponse = /** status 200 Success */ Speaker;
+export type UpdateSpeakerApiArg = {
+  id: string;
+  speakerChanges: SpeakerChanges;
+};
+export type MergeSpeakerApiResponse = /** status 200 Success */ Speaker;
+export type MergeSpeakerApiArg = {
+  id: string;
+  body: {
+    targetSpeakerId: string;
+  };
+};
+export type SetOwnSpeakerApiResponse = unknown;
+export type SetOwnSpeakerApiArg = {
+  id: string;
+  body: {
+    /** Null when the user did not speak */
+    speakerId: string | null;
+  };
+};
+export type GetVoiceProfileApiResponse = /** status 200 Success */ {
+  isSaved: boolean;
+};
+export type GetVoiceProfileApiArg = void;
+export type SaveVoiceProfileApiResponse = unknown;
+export type SaveVoiceProfileApiArg = {
+  body: {
+    contextId: string;
+  };
+};
+export type DeleteVoiceProfileApiResponse = unknown;
+export type DeleteVoiceProfileApiArg = void;
+export type CreateAudioUrlApiResponse = /** status 200 Success */ AudioUrl;
+export type CreateAudioUrlApiArg = {
+  id: string;
+};
+export type StreamAudioApiResponse = unknown;
+export type StreamAudioApiArg = {
+  id: string;
+  signature: string;
+};
+export type CreatePointApiResponse = /** status 200 Success */ Point;
+export type CreatePointApiArg = {
+  id: string;
+  newPoint: NewPoint;
+};
+export type UpdatePointApiResponse = /** status 200 Success */ Point;
+export type UpdatePointApiArg = {
+  id: string;
+  pointChanges: PointChanges;
+};
+export type DeletePointApiResponse = unknown;
+export type DeletePointApiArg = {
+  id: string;
+};
+export type ListTodosApiResponse = /** status 200 Success */ {
+  items: Todo[];
+  nextCursor: string | null;
+};
+export type ListTodosApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+  done?: 'true' | 'false';
+};
+export type ListTodoCandidatesApiResponse = /** status 200 Success */ {
+  items: TodoCandidate[];
+  nextCursor: string | null;
+};
+export type ListTodoCandidatesApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+};
+export type ListTeamTodoMembersApiResponse = /** status 200 Success */ {
+  items: TeamTodoMember[];
+  nextCursor: string | null;
+};
+export type ListTeamTodoMembersApiArg = {
+  workspaceId: string;
+};
+export type ListTeamTodosApiResponse = /** status 200 Success */ {
+  items: TeamTodo[];
+  nextCursor: string | null;
+};
+export type ListTeamTodosApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+  memberId: string;
+};
+export type ErrorResponse = {
+  error: {
+    code: string;
+    message: string;
+  };
+};
+export type AvatarColor = 'blue' | 'green' | 'orange' | 'violet' | 'pink' | 'teal' | 'yellow';
+export type User = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+  createdAt: string;
+};
+export type Session = {
+  sessionToken: string;
+  user: User;
+};
+export type Workspace = {
+  id: string;
+  name: string;
+  ownerId: string;
+  isPersonal: boolean;
+  createdAt: string;
+};
+export type ConversationType =
+  'standup' | 'interview' | 'one_on_one' | 'sales_call' | 'meeting' | 'other';
+export type ContextStatus = 'recording' | 'uploading' | 'processing' | 'ready' | 'failed';
+export type FailureReason =
+  'speech_models_missing' | 'decoding_failed' | 'transcription_failed' | 'summarization_failed';
+export type Person = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+};
+export type Speaker = {
+  id: string;
+  label: string;
+  name: string | null;
+  displayName: string;
+  /** The member who is this speaker */
+  userId: string | null;
+};
+export type PointKind = 'summary' | 'decision' | 'commitment';
+export type SummarySection =
+  | 'yesterday'
+  | 'today'
+  | 'blockers'
+  | 'signals'
+  | 'concerns'
+  | 'needs'
+  | 'objections'
+  | 'next_steps'
+  | 'topics'
+  | 'feedback'
+  | 'follow_ups'
+  | 'key_points';
+export type Point = {
+  id: string;
+  contextId: string;
+  kind: PointKind;
+  section: SummarySection | null;
+  text: string;
+  order: number;
+  sourceSegmentId: string;
+  sourceStartMs: number;
+  ownerSpeakerId: string | null;
+  ownerName: string | null;
+  dueDate: string | null;
+  done: boolean;
+  editedAt: string | null;
+};
+export type Context = {
+  id: string;
+  workspaceId: string;
+  spaceId: string | null;
+  ownerId: string;
+  title: string;
+  type: ConversationType;
+  status: ContextStatus;
+  failureReason: FailureReason | null;
+  startedAt: string;
+  timeZone: string;
+  durationSec: number;
+  topicTags: string[];
+  isPrivate: boolean;
+  /** Null until the capture is finished */
+  chunkCount: number | null;
+  receivedChunkCount: number;
+  processedChunkCount: number;
+  owner: Person;
+  spaceName: string | null;
+  source: 'capture' | 'audio_import' | 'transcript_import';
+  /** Null for everyone but the owner */
+  note: string | null;
+  isPrivacyAuto: boolean;
+  /** False for everyone but the owner */
+  hasAudio: boolean;
+  hasSpeech: boolean;
+  needsSpeakerConfirmation: boolean;
+  isSummaryPending: boolean;
+  missingChunkIndexes: number[];
+  canFinishPartially: boolean;
+  speakers: Speaker[];
+  points: Point[];
+};
+export type NewContext = {
+  id: string;
+  workspaceId: string;
+  spaceId?: string | null;
+  startedAt: string;
+  timeZone: string;
+  /** Omit to let the summary decide */
+  isPrivate?: boolean | null;
+  note?: string;
+};
+export type ContextListItem = {
+  id: string;
+  workspaceId: string;
+  spaceId: string | null;
+  ownerId: string;
+  title: string;
+  type: ConversationType;
+  status: ContextStatus;
+  failureReason: FailureReason | null;
+  startedAt: string;
+  timeZone: string;
+  durationSec: number;
+  topicTags: string[];
+  isPrivate: boolean;
+  /** Null until the capture is finished */
+  chunkCount: number | null;
+  receivedChunkCount: number;
+  processedChunkCount: number;
+};
+export type ContextChanges = {
+  title?: string;
+  type?: ConversationType;
+  spaceId?: string | null;
+  isPrivate?: boolean;
+  note?: string;
+  topicTags?: string[];
+};
+export type Segment = {
+  id: string;
+  contextId: string;
+  index: number;
+  speakerId: string;
+  /** Display name */
+  speaker: string;
+  startMs: number;
+  endMs: number;
+  text: string;
+};
+export type SegmentChanges = {
+  text?: string;
+  speakerId?: string;
+};
+export type TextReplacement = {
+  searchText: string;
+  replacementText: string;
+};
+export type SpeakerChanges = {
+  name?: string | null;
+  userId?: string | null;
+};
+export type AudioUrl = {
+  /** Signed path and query, relative to the server's URL */
+  path: string;
+  expiresAt: string;
+};
+export type NewPoint = {
+  kind: PointKind;
+  text: string;
+  sourceSegmentId: string;
+  /** Summary points only */
+  section?: SummarySection;
+  /** Omit to assign it to the user */
+  ownerSpeakerId?: string | null;
+  dueDate?: string | null;
+};
+export type PointChanges = {
+  text?: string;
+  done?: boolean;
+  ownerSpeakerId?: string | null;
+  dueDate?: string | null;
+};
+export type Todo = {
+  /** Also the id of the commitment: edit it at /points/{id} */
+  id: string;
+  contextId: string;
+  contextTitle: string;
+  contextType: ConversationType;
+  workspaceId: string;
+  ownerId: string;
+  text: string;
+  sourceSegmentId: string;
+  dueDate: string | null;
+  done: boolean;
+  doneAt: string | null;
+  isPrivate: boolean;
+};
+export type TodoCandidate = {
+  contextId: string;
+  contextTitle: string;
+  contextType: ConversationType;
+  startedAt: string;
+  commitments: {
+    id: string;
+    text: string;
+    speakerId: string;
+    speakerName: string;
+  }[];
+};
+export type TeamTodoMember = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+  /** Capped at 100 */
+  openTodoCount: number;
+};
+export type TeamTodo = {
+  id: string;
+  text: string;
+  dueDate: string | null;
+  /** Null when the viewer cannot read the context */
+  source: {
+    contextId: string;
+    contextTitle: string;
+    contextType: ConversationType;
+    sourceSegmentId: string;
+  } | null;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetServerInfoQuery,
+  useLazyGetServerInfoQuery,
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
+  useListWorkspacesQuery,
+  useLazyListWorkspacesQuery,
+  useCreateContextMutation,
+  useListContextsQuery,
+  useLazyListContextsQuery,
+  useUploadChunkMutation,
+  useFinishContextMutation,
+  useFinishContextPartiallyMutation,
+  useRetryContextMutation,
+  useGetContextQuery,
+  useLazyGetContextQuery,
+  useUpdateContextMutation,
+  useDeleteContextMutation,
+  useListSegmentsQuery,
+  useLazyListSegmentsQuery,
+  useUpdateSegmentMutation,
+  useReplaceTextMutation,
+  useCreateSpeakerMutation,
+  useUpdateSpeakerMutation,
+  useMergeSpeakerMutation,
+  useSetOwnSpeakerMutation,
+  useGetVoiceProfileQuery,
+  useLazyGetVoiceProfileQuery,
+  useSaveVoiceProfileMutation,
+  useDeleteVoiceProfileMutation,
+  useCreateAudioUrlMutation,
+  useStreamAudioQuery,
+  useLazyStreamAudioQuery,
+  useCreatePointMutation,
+  useUpdatePointMutation,
+  useDeletePointMutation,
+  useListTodosQuery,
+  useLazyListTodosQuery,
+  useListTodoCandidatesQuery,
+  useLazyListTodoCandidatesQuery,
+  useListTeamTodoMembersQuery,
+  useLazyListTeamTodoMembersQuery,
+  useListTeamTodosQuery,
+  useLazyListTeamTodosQuery,
+} = injectedRtkApi;

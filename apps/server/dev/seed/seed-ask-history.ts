@@ -1,0 +1,7 @@
+import type { Dependencies } from '../../src/dependencies.js';
+import type { SeededTeam } from './seed-team.js';
+
+export async function seedAskHistory(
+  _dependencies: Dependencies,
+  _team: SeededTeam
+): Promise<void> {}

@@ -1,0 +1,72 @@
+import { listReaderIds, lockOwnedContext } from '../authorization/context-access.js';
+import { announceCitationChange } from '../citations/citation-events.js';
+import type { Context } from '../database/entities/index.js';
+import { runTransaction, type Transaction } from '../database/transaction.js';
+import type { Dependencies } from '../dependencies.js';
+import type { CacheTag } from '../http/common.schemas.js';
+import { ConflictError } from '../http/errors.js';
+import { indexContext } from '../retrieval/search-index.js';
+import { syncTodos } from '../todos/todo-sync.js';
+
+/** The cached data that shows a context's fields or points. */
+const CONTEXT_TAGS: CacheTag[] = ['Contexts', 'Search', 'Sharing', 'Spaces', 'Todos'];
+
+type ContextEdit<Result> = (transaction: Transaction, context: Context) => Promise<Result>;
+
+/** Runs `edit` with the owner's context locked, then updates its to-dos and tells its readers. */
+export function editContext<Result>(
+  dependencies: Dependencies,
+  userId: string,
+  contextId: string,
+  edit: ContextEdit<Result>
+): Promise<Result> {
+  return runTransaction(dependencies, async transaction => {
+    const context = await lockOwnedContext(transaction.manager, userId, contextId);
+    const result = await edit(transaction, context);
+    await syncTodos(transaction, contextId);
+    await announceContextChange(transaction, contextId);
+    return result;
+  });
+}
+
+/** `editContext` for a change of speakers or segments, which also rebuilds the search index. */
+export function editTranscript<Result>(
+  dependencies: Dependencies,
+  userId: string,
+  contextId: string,
+  edit: ContextEdit<Result>
+): Promise<Result> {
+  return editContext(dependencies, userId, contextId, async (transaction, context) => {
+    assertContextReady(context);
+    const result = await edit(transaction, context);
+    await indexContext(transaction.manager, contextId);
+    await announceTranscriptChange(transaction, contextId);
+    return result;
+  });
+}
+
+/** Invalidates the caches of the context's current readers; call it before removing their access. */
+export async function announceContextChange(
+  transaction: Transaction,
+  contextId: string
+): Promise<void> {
+  const readerIds = await listReaderIds(transaction.manager, contextId);
+  transaction.emitEvent(readerIds, 'cache:invalidate', { tags: CONTEXT_TAGS });
+  await announceCitationChange(transaction, contextId);
+}
+
+/** Separate from `announceContextChange`, because a transcript is large and changes rarely. */
+export async function announceTranscriptChange(
+  transaction: Transaction,
+  contextId: string
+): Promise<void> {
+  const readerIds = await listReaderIds(transaction.manager, contextId);
+  transaction.emitEvent(readerIds, 'cache:invalidate', { tags: ['Segments'] });
+}
+
+export function assertContextReady(context: Context): void {
+  if (context.status !== 'ready') {
+    const message = `context ${context.id} has status ${context.status}, expected ready`;
+    throw new ConflictError('context_not_ready', message);
+  }
+}

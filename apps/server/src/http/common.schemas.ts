@@ -1,0 +1,67 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+
+/** OpenAPI tags. The app uses them as cache tags, and `cache:invalidate` names the stale ones. */
+export const cacheTagSchema = z
+  .enum([
+    'Account',
+    'Ask',
+    'Chats',
+    'Contexts',
+    'Members',
+    'Messages',
+    'Search',
+    'Segments',
+    'Server',
+    'Sharing',
+    'Spaces',
+    'Todos',
+    'Workspaces',
+  ])
+  .meta({ id: 'CacheTag' });
+
+export type CacheTag = z.infer<typeof cacheTagSchema>;
+
+/** Lowercased, so that an id from a request equals the same id from PostgreSQL. */
+export const idSchema = z.uuid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const workspaceQuerySchema = z.object({ workspaceId: idSchema });
+
+/** A timestamp in a response; it serializes as ISO 8601. */
+export const timestampSchema = z.date().meta({ format: 'date-time' });
+
+const SUPPORTED_YEAR_PATTERN = /^[12]/;
+const SUPPORTED_YEAR_MESSAGE = 'year must be between 1000 and 2999';
+
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true })
+  .refine(value => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE)
+  .transform(value => new Date(value));
+
+export const dateSchema = z.iso
+  .date()
+  .refine(value => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE);
+
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .refine(value => IANAZone.isValidZone(value), 'must be an IANA time zone')
+  .meta({ example: 'Europe/Berlin' });
+
+export const booleanQuerySchema = z.enum(['true', 'false']).transform(value => value === 'true');
+
+/** Trimmed user text. PostgreSQL cannot store U+0000. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(text => !text.includes('\u0000'), 'must not contain U+0000');
+}
+
+export const errorResponseSchema = z
+  .object({ error: z.object({ code: z.string(), message: z.string() }) })
+  .meta({ id: 'ErrorResponse' });

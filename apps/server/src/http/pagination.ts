@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { idSchema, timestampInputSchema } from './common.schemas.js';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** The sort key of the last row of the previous page. */
+export interface Cursor {
+  timestamp: Date;
+  id: string;
+}
+
+export const limitSchema = z.coerce.number().int().min(1).max(100).default(30);
+
+const cursorSchema = z
+  .string()
+  .meta({ description: 'The `nextCursor` of the previous page' })
+  .transform(cursor => {
+    const [timestamp = '', id = ''] = cursor.split('_');
+    return { timestamp, id };
+  })
+  .pipe(z.object({ timestamp: timestampInputSchema, id: idSchema }));
+
+export const pageQuerySchema = z.object({ before: cursorSchema.optional(), limit: limitSchema });
+
+export const workspacePageQuerySchema = pageQuerySchema.extend({ workspaceId: idSchema });
+
+export type WorkspacePageQuery = z.output<typeof workspacePageQuerySchema>;
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Builds a page from a query for `limit + 1` rows; the extra row signals a next page. */
+export function createPage<Row>(
+  rows: Row[],
+  limit: number,
+  getCursor: (row: Row) => Cursor
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (!lastItem || rows.length <= limit) {
+    return { items, nextCursor: null };
+  }
+  const { timestamp, id } = getCursor(lastItem);
+  return { items, nextCursor: `${timestamp.toISOString()}_${id}` };
+}

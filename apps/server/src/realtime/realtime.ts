@@ -1,0 +1,65 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+
+import type { ServerEvents } from './event.schemas.js';
+
+const JOB_EVENT = 'job:enqueued';
+
+export type EmitEvent = <EventName extends keyof ServerEvents>(
+  userIds: string[],
+  eventName: EventName,
+  payload: ServerEvents[EventName]
+) => void;
+
+/** Reaches sockets and workers in every process that shares the database. */
+export interface Realtime {
+  io: Server;
+  emitEvent: EmitEvent;
+  disconnectUser: (userId: string) => void;
+  disconnectSession: (sessionId: string) => void;
+  /** Lets workers fetch a new job before their next poll. */
+  announceJob: (queueName: string) => void;
+  onJobAnnounced: (listener: (queueName: string) => void) => void;
+  close: () => Promise<void>;
+}
+
+export function connectRealtime(databaseUrl: string, logger: Logger): Realtime {
+  const logError = (error: Error): void => logger.warn({ err: error }, 'realtime adapter error');
+  // One connection listens and one publishes, so events leave a process in the order emitted.
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
+  // Without these listeners, a dropped connection is an uncaught exception.
+  pool.on('error', logError).on('connect', client => client.on('error', logError));
+  const io = new Server({
+    adapter: createAdapter(pool, { errorHandler: logError }),
+    serveClient: false,
+  });
+
+  return {
+    io,
+    emitEvent(userIds, eventName, payload) {
+      // An empty room list would broadcast to every socket.
+      if (userIds.length > 0) {
+        io.to(userIds.map(getUserRoom)).emit<string>(eventName, payload);
+      }
+    },
+    disconnectUser: userId => io.in(getUserRoom(userId)).disconnectSockets(true),
+    disconnectSession: sessionId => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
+    announceJob: queueName => io.serverSideEmit(JOB_EVENT, queueName),
+    onJobAnnounced: listener => io.on(JOB_EVENT, listener),
+    async close() {
+      // `io.close` throws for a server that only emits and was never attached, as in a worker.
+      await (io.engine ? io.close() : io.sockets.adapter.close());
+      await pool.end();
+    },
+  };
+}
+
+export function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}

@@ -1,0 +1,85 @@
+import { IsNull, type EntityManager } from 'typeorm';
+
+import { MAX_TITLE_LENGTH } from '../contexts/context.constants.js';
+import { Point, Segment, Speaker, type Context, type User } from '../database/entities/index.js';
+import { createWordReplacer, getFirstName } from './name-replacement.js';
+import { getDisplayName } from './speaker-view.js';
+
+/** Sets the speaker's name, and updates it in the generated title and points. */
+export async function renameSpeaker(
+  manager: EntityManager,
+  context: Context,
+  speaker: Speaker,
+  name: string | null
+): Promise<void> {
+  await replaceSpeakerMentions(manager, context, speaker, { ...speaker, name });
+  speaker.name = name;
+  await manager.save(speaker);
+}
+
+/** Makes `speaker` the member's speaker, in place of any other. */
+export async function linkMember(
+  manager: EntityManager,
+  context: Context,
+  speaker: Speaker,
+  member: User
+): Promise<void> {
+  const previous = await manager.findOneBy(Speaker, { contextId: context.id, userId: member.id });
+  if (previous?.id === speaker.id) {
+    return;
+  }
+  if (previous && (await manager.existsBy(Segment, { speakerId: previous.id }))) {
+    await unlinkMember(manager, context, previous);
+  } else if (previous) {
+    await absorbSpeaker(manager, previous, speaker);
+  }
+  speaker.userId = member.id;
+  await renameSpeaker(manager, context, speaker, member.displayName);
+}
+
+export async function unlinkMember(
+  manager: EntityManager,
+  context: Context,
+  speaker: Speaker
+): Promise<void> {
+  speaker.userId = null;
+  await renameSpeaker(manager, context, speaker, null);
+}
+
+/** Moves the segments and commitments of `source` to `target`, and deletes `source`. */
+export async function absorbSpeaker(
+  manager: EntityManager,
+  source: Speaker,
+  target: Speaker
+): Promise<void> {
+  await manager.update(Segment, { speakerId: source.id }, { speakerId: target.id });
+  await manager.update(Point, { ownerSpeakerId: source.id }, { ownerSpeakerId: target.id });
+  await manager.delete(Speaker, source.id);
+}
+
+/** Generated text mentions a speaker by label, full name or first name. Edited text is kept. */
+export async function replaceSpeakerMentions(
+  manager: EntityManager,
+  context: Context,
+  previous: Speaker,
+  next: Speaker
+): Promise<void> {
+  const options = { ignoreCase: false };
+  const shortenName = createWordReplacer(getDisplayName(previous), getShortName(previous), options);
+  const replaceName = createWordReplacer(getShortName(previous), getShortName(next), options);
+  const replaceMentions = (text: string): string => replaceName(shortenName(text));
+
+  const points = await manager.findBy(Point, { contextId: context.id, editedAt: IsNull() });
+  for (const point of points) {
+    point.text = replaceMentions(point.text);
+  }
+  await manager.save(points);
+  if (!context.isTitleEdited) {
+    context.title = replaceMentions(context.title).slice(0, MAX_TITLE_LENGTH);
+    await manager.save(context);
+  }
+}
+
+function getShortName(speaker: Speaker): string {
+  return speaker.name ? getFirstName(speaker.name) : speaker.label;
+}

@@ -1,0 +1,34 @@
+import type { ContextStatus } from '../contexts/context.constants.js';
+import type { AudioChunk, Context } from '../database/entities/index.js';
+
+const PARTIAL_FINISH_DELAY_MS = 24 * 3_600_000;
+
+export function isUploadComplete(context: Context): boolean {
+  return context.hasTranscript || context.receivedChunkCount === context.chunkCount;
+}
+
+/** Returns the status of a context that is neither ready nor failed. */
+export function getPendingStatus(context: Context): ContextStatus {
+  if (context.source !== 'capture' || isUploadComplete(context)) {
+    return 'processing';
+  }
+  return context.chunkCount === null ? 'recording' : 'uploading';
+}
+
+export function listMissingChunkIndexes(context: Context, chunks: AudioChunk[]): number[] {
+  if (isUploadComplete(context)) {
+    return [];
+  }
+  const receivedIndexes = new Set(chunks.map(chunk => chunk.index));
+  const expectedIndexes = Array.from({ length: context.chunkCount ?? 0 }, (_, index) => index);
+  return expectedIndexes.filter(index => !receivedIndexes.has(index));
+}
+
+export function canFinishPartially(context: Context, now: Date): boolean {
+  return (
+    context.source === 'capture' &&
+    !isUploadComplete(context) &&
+    context.receivedChunkCount > 0 &&
+    now.getTime() - context.lastUploadAt.getTime() >= PARTIAL_FINISH_DELAY_MS
+  );
+}
