@@ -38,3 +38,6 @@ export const SECTIONS_BY_TYPE: Record<ConversationType, [SummarySection, ...Summ
 
 /** Types whose contexts stay private until the owner changes `isPrivate`. */
 export const PRIVATE_TYPES: readonly ConversationType[] = ['interview', 'one_on_one', 'other'];
+
+export const MAX_POINT_COUNT = 10;
+export const MAX_TITLE_LENGTH = 120;

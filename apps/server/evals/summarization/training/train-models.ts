@@ -1,0 +1,138 @@
+import {
+  CONVERSATION_TYPES,
+  SECTIONS_BY_TYPE,
+  SUMMARY_SECTIONS,
+  type SummarySection,
+} from '../../../src/summarization/conversation-types.js';
+import type { Weights } from '../../../src/summarization/models/linear-model.js';
+import { describeSentences } from '../../../src/summarization/models/sentence-features.js';
+import type { SummarizationModels } from '../../../src/summarization/models/trained-models.js';
+import { parseConversation } from '../../../src/summarization/text/conversation.js';
+import { degradeConversation, type LabelledConversation } from '../labelled-conversations.js';
+import {
+  createBoundaryExamples,
+  createCommitmentExamples,
+  createSentenceExamples,
+  createTypeExamples,
+  type ParsedConversation,
+} from './examples.js';
+import { fitLogisticRegression } from './logistic-regression.js';
+
+export type Corpora<Item> = Record<'typed' | 'ami' | 'icsi' | 'primock57', Item[]>;
+
+/** Each typed conversation is used twice: as written and degraded. */
+const TYPED_WEIGHTS = { positive: 0.5, negative: 0.5 };
+const E = (n: string, d: number): number => Number(process.env[n] ?? d);
+
+export function trainModels(corpora: Corpora<LabelledConversation>): SummarizationModels {
+  const sentenceBoundary = fitLogisticRegression(corpora.typed.flatMap(createBoundaryExamples), {
+    l2Penalty: 2,
+    minConversationCount: 4,
+  });
+  const parsed = parseCorpora(corpora, sentenceBoundary);
+  return {
+    sentenceBoundary,
+    conversationType: trainTypeModels(parsed),
+    commitment: trainCommitmentModel(parsed),
+    decision: trainDecisionModel(parsed),
+    section: trainEach(SUMMARY_SECTIONS, section => trainSectionModel(parsed, section)),
+  };
+}
+
+export function parseCorpora(
+  corpora: Corpora<LabelledConversation>,
+  boundaryWeights: Weights
+): Corpora<ParsedConversation> {
+  const parse = (labelled: LabelledConversation): ParsedConversation => {
+    const conversation = parseConversation(labelled.segments, boundaryWeights);
+    return { ...labelled, conversation, describedSentences: describeSentences(conversation) };
+  };
+  return {
+    typed: [...corpora.typed, ...corpora.typed.map(degradeConversation)].map(parse),
+    ami: corpora.ami.map(parse),
+    icsi: corpora.icsi.map(parse),
+    primock57: corpora.primock57.map(parse),
+  };
+}
+
+export function trainTypeModels({
+  typed,
+  ami,
+  icsi,
+  primock57,
+}: Corpora<ParsedConversation>): SummarizationModels['conversationType'] {
+  const windows = [
+    ...typed.flatMap(parsed => createTypeExamples(parsed, 0.5)),
+    ...[...ami, ...icsi, ...primock57].flatMap(parsed => createTypeExamples(parsed, 0.15)),
+  ];
+  return trainEach(CONVERSATION_TYPES, type =>
+    fitLogisticRegression(
+      windows.map(window => ({ ...window, isPositive: window.type === type })),
+      { l2Penalty: E('TL', 0.3), minConversationCount: 8 }
+    )
+  );
+}
+
+export function trainCommitmentModel({ typed, icsi }: Corpora<ParsedConversation>): Weights {
+  const examples = [
+    ...typed.flatMap(parsed => createCommitmentExamples(parsed, TYPED_WEIGHTS)),
+    ...icsi.flatMap(parsed =>
+      createCommitmentExamples(parsed, { positive: E('CP', 0.6), negative: E('CN', 0.3) })
+    ),
+  ];
+  return fitLogisticRegression(examples, { l2Penalty: E('CL', 3), minConversationCount: 4 });
+}
+
+export function trainDecisionModel({ typed, ami }: Corpora<ParsedConversation>): Weights {
+  const examples = [
+    ...typed.flatMap(parsed =>
+      createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
+        positive: E('DTP', 0.8),
+        negative: 0.5,
+      })
+    ),
+    ...ami.flatMap(parsed =>
+      createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
+        positive: E('DP', 0.4),
+        negative: E('DN', 0.1),
+      })
+    ),
+  ];
+  return fitLogisticRegression(examples, { l2Penalty: E('DL', 2), minConversationCount: 8 });
+}
+
+export function trainSectionModel(
+  { typed, ami, icsi }: Corpora<ParsedConversation>,
+  section: SummarySection
+): Weights {
+  const typedExamples = typed
+    .filter(({ type }) => SECTIONS_BY_TYPE[type].includes(section))
+    .flatMap(parsed => {
+      const points = parsed.expected.points?.filter(point => point.section === section);
+      return createSentenceExamples(parsed, points ?? [], TYPED_WEIGHTS);
+    });
+  if (section !== 'key_points') {
+    return fitLogisticRegression(typedExamples, { l2Penalty: E('SL', 1), minConversationCount: 3 });
+  }
+  const extractExamples = [...ami, ...icsi].flatMap(parsed => {
+    const extract = { segmentIndexes: parsed.expected.summarySegmentIndexes ?? [] };
+    return createSentenceExamples(parsed, [extract], {
+      positive: E('KW', 0.1),
+      negative: E('KW', 0.1),
+    });
+  });
+  return fitLogisticRegression([...typedExamples, ...extractExamples], {
+    l2Penalty: E('KL', 3),
+    minConversationCount: 12,
+  });
+}
+
+function trainEach<Label extends string>(
+  labels: readonly Label[],
+  trainModel: (label: Label) => Weights
+): Record<Label, Weights> {
+  return Object.fromEntries(labels.map(label => [label, trainModel(label)])) as Record<
+    Label,
+    Weights
+  >;
+}

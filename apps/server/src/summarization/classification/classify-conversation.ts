@@ -1,0 +1,49 @@
+import { CONVERSATION_TYPES, PRIVATE_TYPES, type ConversationType } from '../conversation-types.js';
+import { predictProbability, type Features } from '../models/linear-model.js';
+import type { SummarizationModels } from '../models/trained-models.js';
+import type { Conversation } from '../text/conversation.js';
+import { sortByScore, sum } from '../text/statistics.js';
+import { describeWindows } from './window-features.js';
+
+export interface Classification {
+  type: ConversationType;
+  mayBePrivate: boolean;
+}
+
+interface TypeScore {
+  type: ConversationType;
+  score: number;
+}
+
+const MIN_TYPE_PROBABILITY = 0.36;
+const MAX_PUBLIC_PRIVATE_PROBABILITY = 0.25;
+
+/** Averages the classifier over fixed-size windows, so that length does not decide the type. */
+export function classifyConversation(
+  conversation: Conversation,
+  weightsByType: SummarizationModels['conversationType']
+): Classification {
+  const scores = scoreTypes(describeWindows(conversation), weightsByType);
+  const [best] = sortByScore(scores);
+  const type = best && best.score >= MIN_TYPE_PROBABILITY ? best.type : 'meeting';
+  const privateScores = scores.filter(entry => PRIVATE_TYPES.includes(entry.type));
+  const isPublic = sum(privateScores.map(({ score }) => score)) <= MAX_PUBLIC_PRIVATE_PROBABILITY;
+  return { type, mayBePrivate: !isPublic };
+}
+
+function scoreTypes(
+  windows: Features[],
+  weightsByType: SummarizationModels['conversationType']
+): TypeScore[] {
+  // People state the purpose of a conversation at its start, so the first window counts for more.
+  const openingWeight = Math.max(1, windows.length / 3);
+  const scores = CONVERSATION_TYPES.map(type => {
+    const probabilities = windows.map(
+      (features, index) =>
+        predictProbability(weightsByType[type], features) * (index === 0 ? openingWeight : 1)
+    );
+    return { type, score: sum(probabilities) };
+  });
+  const total = sum(scores.map(({ score }) => score));
+  return scores.map(({ type, score }) => ({ type, score: score / total }));
+}

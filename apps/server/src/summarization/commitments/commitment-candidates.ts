@@ -1,0 +1,130 @@
+import { ACCEPTANCES, REFUSALS } from '../cues/commitment-cues.js';
+import { findNamedAddressee, findSpeakerNamed } from '../text/addressees.js';
+import { getFollowing, type Conversation, type Sentence } from '../text/conversation.js';
+import { findNounPhrases } from '../text/noun-phrases.js';
+import { hasPhrase } from '../text/phrases.js';
+import { getContentLemmas, measureOverlap, type Token } from '../text/tokens.js';
+import { isAnaphor } from '../wording/antecedents.js';
+import { findActionMentions, type ActionMention } from './action-mentions.js';
+import { getDeadlineTokens } from './deadlines.js';
+
+/** One possible commitment: an action, with the replies and restatements that belong to it. */
+export interface CommitmentCandidate {
+  mentions: [ActionMention, ...ActionMention[]];
+  owner: string | null;
+  /** The sentence in which the owner accepts a request. */
+  acceptance: Sentence | null;
+  deadline: Token[];
+}
+
+const MAX_REPLY_DISTANCE = 3;
+const ACCEPTANCE_TOKEN_COUNT = 4;
+
+export function findCommitmentCandidates(conversation: Conversation): CommitmentCandidate[] {
+  const candidates: CommitmentCandidate[] = [];
+  for (const sentence of conversation.sentences) {
+    for (const mention of findActionMentions(conversation, sentence)) {
+      const candidate = createCandidate(conversation, mention);
+      if (!candidate) continue;
+      const earlier = candidates.slice(-2).findLast(other => isRestatement(other, candidate));
+      if (earlier) {
+        earlier.mentions.push(mention);
+        if (candidate.deadline.length > 0) earlier.deadline = candidate.deadline;
+      } else {
+        candidates.push(candidate);
+      }
+    }
+  }
+  return candidates;
+}
+
+/** Returns the sentence to cite: the owner's own words where there are any. */
+export function getSourceSentence({ mentions, owner, acceptance }: CommitmentCandidate): Sentence {
+  const ownMention = mentions.find(({ sentence }) => sentence.speaker === owner);
+  return ownMention?.sentence ?? acceptance ?? mentions[0].sentence;
+}
+
+export function isRequest({ frame }: ActionMention): boolean {
+  return frame === 'request' || frame === 'imperative';
+}
+
+function createCandidate(
+  conversation: Conversation,
+  mention: ActionMention
+): CommitmentCandidate | null {
+  const { sentence, frame, cue } = mention;
+  let owner = frame === 'group' ? null : sentence.speaker;
+  let acceptance: Sentence | null = null;
+  if (frame === 'assignment') owner = findSpeakerNamed(conversation, sentence.tokens[cue.start]);
+  if (isRequest(mention) && conversation.nameBySpeaker.size > 1) {
+    const addressee = findNamedAddressee(conversation, sentence);
+    const reply = getFollowing(conversation, sentence, MAX_REPLY_DISTANCE).find(({ speaker }) =>
+      addressee ? speaker === addressee : speaker !== sentence.speaker
+    );
+    if (reply && isRefusal(reply)) return null;
+    acceptance = reply && isAcceptance(reply) ? reply : null;
+    owner = addressee ?? acceptance?.speaker ?? null;
+  }
+  const deadline = findCandidateDeadline(conversation, mention, acceptance);
+  return { mentions: [mention], owner, acceptance, deadline };
+}
+
+function isAcceptance({ tokens }: Sentence): boolean {
+  return hasPhrase(tokens.slice(0, ACCEPTANCE_TOKEN_COUNT), ACCEPTANCES);
+}
+
+function isRefusal(reply: Sentence): boolean {
+  const startsWithNo = ['no', 'nope', 'sorry'].includes(reply.tokens[0]?.word ?? '');
+  return hasPhrase(reply.tokens, REFUSALS) || (startsWithNo && !isAcceptance(reply));
+}
+
+/** A date in a short follow-up ("Make that Monday") overrides the one in the action itself. */
+function findCandidateDeadline(
+  conversation: Conversation,
+  { sentence, action, cue }: ActionMention,
+  acceptance: Sentence | null
+): Token[] {
+  const following = getFollowing(conversation, acceptance ?? sentence, 2);
+  const newSubjectIndex = following.findIndex(({ tokens }) => !isOnlyAboutTime(tokens));
+  const followUps = newSubjectIndex === -1 ? following : following.slice(0, newSubjectIndex);
+  const trailingTokens = sentence.tokens.slice(cue.end + action.length);
+  const leadingTokens = sentence.tokens.slice(0, cue.start);
+  const scopes = [
+    ...followUps
+      .filter(({ isQuestion }) => !isQuestion)
+      .map(({ tokens }) => tokens)
+      .reverse(),
+    acceptance?.tokens ?? [],
+    action,
+    ...[trailingTokens, leadingTokens].filter(isOnlyAboutTime),
+  ];
+  return scopes.map(getDeadlineTokens).find(deadline => deadline.length > 0) ?? [];
+}
+
+function isOnlyAboutTime(tokens: Token[]): boolean {
+  const deadline = getDeadlineTokens(tokens);
+  const otherTokens = tokens.filter(token => !deadline.includes(token));
+  const isFarewell = otherTokens.some(({ word }) =>
+    ['see', 'talk', 'speak', 'same', 'not'].includes(word)
+  );
+  return (
+    !isFarewell &&
+    findNounPhrases(otherTokens).length === 0 &&
+    getContentLemmas(otherTokens).size <= 1
+  );
+}
+
+function isRestatement(earlier: CommitmentCandidate, later: CommitmentCandidate): boolean {
+  const [{ sentence, action }] = later.mentions;
+  const [first] = earlier.mentions;
+  const distance = sentence.index - (earlier.acceptance ?? first.sentence).index;
+  if (earlier.owner !== later.owner || distance > MAX_REPLY_DISTANCE) return false;
+  const complement = action.filter(token => !later.deadline.includes(token));
+  const refersBack = complement.some((_token, index) => index <= 2 && isAnaphor(complement, index));
+  const isVague = findNounPhrases(complement).length === 0;
+  return (
+    isVague ||
+    (refersBack && isRequest(first)) ||
+    measureOverlap(first.action.slice(1), complement.slice(1)) > 0.6
+  );
+}

@@ -1,0 +1,68 @@
+import { defineLemmaPhrases, definePhrases } from '../text/phrases.js';
+
+/** Word classes that let the sentence models generalize beyond their training vocabulary. */
+export const SECTION_CUES = {
+  past: definePhrases(`
+    yesterday, last night, last week, on friday, over the weekend, overnight, since last,
+    yesterday morning, yesterday afternoon, last shift`),
+  completion: definePhrases(`
+    finished, shipped, merged, fixed, completed, wrapped up, closed, deployed, released, landed,
+    sent, wrote, built, ran, submitted, reviewed, spent, worked on, did, got, done, resolved`),
+  present: definePhrases(`
+    today, today's, this morning, this afternoon, tonight, next up, next is, now i am, for today`),
+  ongoing: definePhrases(`
+    working on, i am on, we are on, picking up, carrying on, continuing, continue, keep going,
+    starting, start on, moving on to, focusing on, focus on, plan is, plan to, i am going to, i will,
+    i am doing, finishing, work on`),
+  blocker: defineLemmaPhrases(`
+    blocked, blocker, blocking, stuck, wait on, wait for, waiting, hold up, held up, holding, can not,
+    slow us, slow me, still need, still have not, still has not, expired, broken, be down, missing,
+    no access, dead, fail, short, out of, until, till, depend on, will not, jammed, delayed`),
+  allClear: definePhrases(`
+    no blockers, no blocker, not blocked, nothing blocking, nothing is blocking, nothing holding,
+    no issues, no problems, all good, all clear, any blockers, nothing from me, nothing in my way,
+    no concerns, no complaints, nothing else, blockers none, none from me`),
+  achievement: defineLemmaPhrases(`
+    led, built, ran, managed, designed, launched, grew, cut, reduced, increased, improved, saved, won,
+    delivered, migrated, mentored, trained, owned, introduced, created, rewrote, automated, set up,
+    promoted, passed, qualified, certified, degree, licence, license, certificate, year, experience,
+    responsible for, in charge of, percent, down to, down from, up from, doubled, halved, myself`),
+  gap: definePhrases(`
+    never, have not, not really, not much, not yet, no experience, only, limited, weak, weakness,
+    weakest, struggle, struggled, not great, not good, not sure, do not know, rusty, hard, tend to,
+    notice, can not, fell out, let go, fired, avoid, avoided, do not love, do not like, do not enjoy,
+    above, ceiling, visa, gap, nervous, uncomfortable, mistake, worry, worries, concern`),
+  need: defineLemmaPhrases(`
+    need, want, look for, require, requirement, must, have to, has to, would like, would love, wish,
+    goal, priority, insist, essential, important, problem, pain, struggle, spend, waste, lose, manual,
+    manually, by hand, spreadsheet, hour, nobody, no way, can not, grow, open, at the moment, right now`),
+  objection: defineLemmaPhrases(`
+    too, expensive, pricey, steep, dearer, cheaper, budget, afford, cost, price, fee, more than, a lot,
+    worry, worried, concern, concerned, nervous, risk, not sure, not convinced, sceptical, skeptical,
+    competitor, quoted, last time, burned, lock in, locked, contract, what if, deal breaker, hesitant,
+    sticking point, push back, will not, do not want, do not have, have not got, hard to, justify`),
+  praise: defineLemmaPhrases(`
+    great, excellent, superb, brilliant, fantastic, impressive, impressed, outstanding, well done,
+    good job, nice work, good work, proud, appreciate, loved, praised, strong, clear, calm, spot on,
+    exactly right, really good, really well, best, helpful, helped, noticed, handled, the way you`),
+  criticism: definePhrases(`
+    feedback, you need to, you could, you should, you tend to, you keep, you sometimes, when you,
+    i would like you to, i need you to, i wish you, work on, improve, too, late, missed, differently,
+    you do not, you did not, you are not, next time, it would help`),
+  feeling: defineLemmaPhrases(`
+    feel, stretched, tired, exhausted, stressed, overwhelmed, burn out, burnout, frustrated, bored,
+    happy, enjoy, worried, anxious, lonely, workload, struggling, drained, swamped, draining`),
+  aspiration: defineLemmaPhrases(`
+    i would like, i would love, i want, promotion, promoted, career, grow, learn, lead, senior, raise,
+    salary, holiday, vacation, time off, leave, course, conference, move into, long term, someday`),
+  emphasis: definePhrases(`
+    main, biggest, big, key, important, the point, the reason, because, means, caused, cause, result,
+    overall, risk, first, second, third, rule, lesson, found, shows, up, down, behind, ahead, over`),
+  pleasantry: definePhrases(`
+    thanks, thank you, hello, hi, bye, goodbye, cheers, good morning, see you, nice to meet,
+    good to see, how are you, hear me, on mute, my screen, coffee, tea, weather, have a seat, sorry,
+    let us start, let us get started, that is all, that is it, anything else, talk soon, take care`),
+  secondPerson: definePhrases(`you, your, yourself`),
+  firstPerson: definePhrases(`i, my, me`),
+  firstPersonPlural: definePhrases(`we, our, us`),
+};

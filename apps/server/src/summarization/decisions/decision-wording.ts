@@ -1,0 +1,51 @@
+import { ACTION_PREFIXES, RETRACTIONS } from '../cues/commitment-cues.js';
+import * as cues from '../cues/decision-cues.js';
+import type { Conversation, Sentence } from '../text/conversation.js';
+import { findNounPhrases } from '../text/noun-phrases.js';
+import { findPhrases, matchPhraseAt, removeSpans, skipPhrases } from '../text/phrases.js';
+import { createToken, type Token } from '../text/tokens.js';
+import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
+import { condenseStatement, isInformative, resolveSubject } from '../wording/statements.js';
+
+/** Returns what `sentence` decides or proposes, or nothing when it only agrees: "Let us do that". */
+export function extractDecisionContent(conversation: Conversation, sentence: Sentence): Token[] {
+  const statement = removeLead(condenseStatement(conversation, removeFormulas(sentence.tokens)));
+  if (!isInformative(statement)) return [];
+  const firstObjectIndex = findNounPhrases(statement)[0]?.start ?? statement.length;
+  return firstObjectIndex > 1 && isAnaphor(statement, 1) && statement[0]?.word !== 'do'
+    ? resolvePronoun(conversation, sentence, statement, 1)
+    : resolveSubject(conversation, sentence, statement);
+}
+
+/** Removes set-off formulas such as "that is settled," and "scrap that,". */
+function removeFormulas(tokens: Token[]): Token[] {
+  const formulas = [cues.SETTLEMENTS, cues.AGREEMENTS, RETRACTIONS]
+    .flatMap(phrases => findPhrases(tokens, phrases))
+    .filter(({ start, end }) => {
+      const previous = tokens[start - 1];
+      const isOpened =
+        !previous ||
+        previous.punctuation !== '' ||
+        ['so', 'then', 'and', 'okay'].includes(previous.word);
+      const isClosed =
+        tokens[end - 1]?.punctuation !== '' ||
+        ['then', 'we', 'let', undefined].includes(tokens[end]?.word);
+      return isOpened && isClosed;
+    });
+  return removeSpans(tokens, formulas);
+}
+
+/** Turns "we will waive the fee" into "waive the fee". */
+function removeLead(statement: Token[]): Token[] {
+  const laterLead = findPhrases(statement, cues.DECISION_LEADS).find(
+    ({ start }) =>
+      ['so', 'then'].includes(statement[start - 1]?.word ?? '') &&
+      statement[start - 2]?.word !== 'and'
+  );
+  const start = laterLead?.start ?? 0;
+  const leadSets = [cues.DECISION_LEADS, cues.PROPOSAL_LEADS, cues.STATEMENT_LEADS];
+  const length = Math.max(...leadSets.map(phrases => matchPhraseAt(statement, start, phrases)));
+  if (length === 0) return statement;
+  const action = statement.slice(skipPhrases(statement, start + length, ACTION_PREFIXES));
+  return action[0]?.word === 'not' ? [createToken('do', 'AUX'), ...action] : action;
+}

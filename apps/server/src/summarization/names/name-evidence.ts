@@ -1,0 +1,118 @@
+import { DISCOURSE_MARKERS, GREETINGS, INTERJECTIONS } from '../cues/discourse-cues.js';
+import { isVocativePosition } from '../text/addressees.js';
+import {
+  getFollowing,
+  getPreceding,
+  type Conversation,
+  type Sentence,
+} from '../text/conversation.js';
+import { capitalize, isPersonName, isPossibleName } from '../text/lexicon.js';
+import { isTimeWord } from '../text/noun-phrases.js';
+import { definePhrases, hasPhrase, isListed, matchPhraseBefore } from '../text/phrases.js';
+import { isCapitalized, type Token } from '../text/tokens.js';
+import { normalizeWords } from '../text/whole-words.js';
+
+/** Evidence that `speaker` is (positive `weight`) or is not (negative) called `name`. */
+export interface NameEvidence {
+  speaker: string;
+  name: string;
+  weight: number;
+}
+
+const INTRODUCTION_WEIGHT = 4;
+const INTRODUCTIONS = definePhrases(`i am, my name is, my name's`);
+/** These also introduce other people, so they count only after a greeting. */
+const CALLER_INTRODUCTIONS = definePhrases(`this is, it is`);
+const CALLER_SUFFIXES = definePhrases(`here, speaking`);
+const THANKS = definePhrases(`thanks, thank you, cheers`);
+const HANDOVERS = definePhrases(
+  `go ahead, over to you, your turn, you are next, you are up, you go, you first, you next, please`
+);
+const ABSENCE_REPLIES = definePhrases(
+  `he is, she is, he has, she has, is not here, is out, is off, is away, on mute, before`
+);
+
+export function findNameEvidence(
+  conversation: Conversation,
+  knownFirstNames: Set<string>
+): NameEvidence[] {
+  return conversation.sentences.flatMap(sentence =>
+    sentence.tokens.flatMap((token, index) => {
+      if (!isName(token, knownFirstNames)) return [];
+      const { speaker, tokens } = sentence;
+      if (isSelfIntroduction(conversation, sentence, index)) {
+        return [
+          { speaker, name: readFullName(token, tokens[index + 1]), weight: INTRODUCTION_WEIGHT },
+        ];
+      }
+      if (!isVocativePosition(tokens, index)) return [];
+      const name = capitalize(token.text);
+      const respondent = findRespondent(conversation, sentence, index);
+      return [
+        { speaker, name, weight: -1 },
+        ...(respondent ? [{ speaker: respondent, name, weight: 1 }] : []),
+      ];
+    })
+  );
+}
+
+function isName(token: Token, knownFirstNames: Set<string>): boolean {
+  if (token.isStopWord || isTimeWord(token)) return false;
+  if (isListed(token, INTERJECTIONS) || isListed(token, DISCOURSE_MARKERS)) return false;
+  if (knownFirstNames.has(normalizeWords(token.word))) return true;
+  if (!isCapitalized(token)) return token.tag === 'PROPN' && isPersonName(token.word);
+  return isPersonName(token.word) || (token.tag === 'PROPN' && isPossibleName(token.word));
+}
+
+function isSelfIntroduction(
+  conversation: Conversation,
+  sentence: Sentence,
+  index: number
+): boolean {
+  const { tokens, speaker } = sentence;
+  const followsCue = (cues: typeof INTRODUCTIONS): boolean =>
+    tokens[index - 1]?.punctuation === '' && matchPhraseBefore(tokens, index, cues) > 0;
+  if (followsCue(INTRODUCTIONS)) return true;
+  if (isListed(tokens[index + 1], CALLER_SUFFIXES) && tokens[index]?.punctuation === '') {
+    const standsAlone = isVocativePosition(tokens.toSpliced(index, 1), index);
+    return !sentence.isQuestion && (standsAlone || followsCue(CALLER_INTRODUCTIONS));
+  }
+  const [previous] = getPreceding(conversation, sentence, 1);
+  const turnOpening = [
+    ...(previous?.speaker === speaker ? previous.tokens : []),
+    ...tokens.slice(0, index),
+  ];
+  return (
+    followsCue(CALLER_INTRODUCTIONS) && turnOpening.length <= 5 && hasPhrase(turnOpening, GREETINGS)
+  );
+}
+
+function readFullName(firstName: Token, next: Token | undefined): string {
+  const hasSurname =
+    firstName.punctuation === '' &&
+    next?.tag === 'PROPN' &&
+    isCapitalized(next) &&
+    !isTimeWord(next);
+  return capitalize(firstName.text) + (hasSurname ? ` ${next.text}` : '');
+}
+
+/** Returns the speaker who answers a question, greeting or handover that names them. */
+function findRespondent(
+  conversation: Conversation,
+  sentence: Sentence,
+  nameIndex: number
+): string | null {
+  const { tokens, speaker } = sentence;
+  const following = getFollowing(conversation, sentence, 3);
+  const reply = following.find(other => other.speaker !== speaker);
+  if (!reply || hasPhrase(reply.tokens.slice(0, 4), ABSENCE_REPLIES)) return null;
+  const isDialogue = conversation.nameBySpeaker.size === 2;
+  if (matchPhraseBefore(tokens, nameIndex, THANKS) > 0) return isDialogue ? reply.speaker : null;
+  const isGreeting = matchPhraseBefore(tokens, nameIndex, GREETINGS) > 0;
+  const answersQuestion = getPreceding(conversation, sentence, 1).some(
+    other => other.isQuestion && other.speaker !== speaker
+  );
+  const isHandover = hasPhrase(tokens, HANDOVERS) || (tokens.length === 1 && !answersQuestion);
+  const isAnswered = isDialogue || reply === following[0];
+  return isAnswered && (sentence.isQuestion || isGreeting || isHandover) ? reply.speaker : null;
+}

@@ -1,0 +1,51 @@
+import compromise from 'compromise';
+
+// compromise is too slow for whole transcripts, so it only answers questions about single words.
+
+type Lexicon = Record<string, string | string[]>;
+
+const { lexicon } = (compromise.model() as { one: { lexicon: Lexicon } }).one;
+
+const NAME_TAGS = ['FirstName', 'MaleName', 'FemaleName', 'LastName', 'Person'];
+const PLACE_TAGS = ['Place', 'City', 'Country', 'Region', 'Demonym'];
+
+export function isPersonName(word: string): boolean {
+  return getDictionaryTags(word).some(tag => NAME_TAGS.includes(tag));
+}
+
+export function isPlaceName(word: string): boolean {
+  return getDictionaryTags(word).some(tag => PLACE_TAGS.includes(tag));
+}
+
+export function isHonorific(word: string): boolean {
+  return compromise(word).has('#Honorific');
+}
+
+/** True for a known name and for a word that has no other meaning. */
+export function isPossibleName(word: string): boolean {
+  const isUnknown = getDictionaryTags(word).length === 0;
+  return /^\p{L}[\p{L}-]+$/u.test(word) && (isUnknown || isPersonName(word));
+}
+
+export function conjugateThirdPerson(verb: string): string {
+  const document = compromise(verb);
+  document.tag('Infinitive');
+  const [forms] = document.verbs().conjugate() as {
+    PresentTense?: string;
+  }[];
+  return forms?.PresentTense ?? verb;
+}
+
+export function parseNumber(words: string): number | null {
+  const values = compromise(words).numbers().get() as number[];
+  return values.length === 1 ? (values[0] ?? null) : null;
+}
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function getDictionaryTags(word: string): string[] {
+  const key = word.toLowerCase();
+  return Object.hasOwn(lexicon, key) ? [lexicon[key] ?? []].flat() : [];
+}

@@ -1,0 +1,51 @@
+import { GENERIC_NOUNS, MONTHS, TIME_NOUNS, WEEKDAYS } from '../cues/grammar-cues.js';
+import { definePhrases, isListed, type Span } from './phrases.js';
+import { isNoun, type Token } from './tokens.js';
+
+export interface NounPhrase extends Span {
+  /** Modifiers and nouns, without the determiner. */
+  tokens: Token[];
+  head: Token;
+  determiner: Token | null;
+}
+
+const DETERMINERS = definePhrases(`
+  the, a, an, my, our, your, their, his, her, its, this, that, these, those, some`);
+
+/** Returns the noun phrases that name something specific, in order. */
+export function findNounPhrases(tokens: Token[]): NounPhrase[] {
+  return tokens.flatMap((head, index) => {
+    const continues = head.punctuation === '' && isSpecificNoun(tokens[index + 1]);
+    if (!isSpecificNoun(head) || (continues && !isPossessive(head))) return [];
+    let start = index;
+    while (isModifier(tokens, start - 1)) start--;
+    const previous = tokens[start - 1];
+    const determiner = previous && isListed(previous, DETERMINERS) ? previous : null;
+    const bareHead = { ...head, text: head.text.replace(/'s?$/, ''), punctuation: '' };
+    const phraseTokens = [...tokens.slice(start, index), bareHead];
+    return [{ start, end: index + 1, tokens: phraseTokens, head: bareHead, determiner }];
+  });
+}
+
+export function isTimeWord(token: Token | undefined): boolean {
+  return [TIME_NOUNS, WEEKDAYS, MONTHS].some(phrases => isListed(token, phrases));
+}
+
+export function isPlural(token: Token): boolean {
+  return token.word.endsWith('s') && token.word !== token.lemma && !isPossessive(token);
+}
+
+function isPossessive(token: Token): boolean {
+  return token.word.includes("'");
+}
+
+function isSpecificNoun(token: Token | undefined): boolean {
+  return isNoun(token) && !isListed(token, GENERIC_NOUNS) && !isTimeWord(token);
+}
+
+function isModifier(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (token?.punctuation !== '' || isPossessive(token)) return false;
+  if (token.tag === 'VERB') return tokens[index - 1]?.tag === 'DET';
+  return isSpecificNoun(token) || (token.tag === 'ADJ' && !token.isStopWord);
+}

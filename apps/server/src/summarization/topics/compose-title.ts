@@ -1,0 +1,104 @@
+import { MAX_TITLE_LENGTH, type ConversationType } from '../conversation-types.js';
+import { EVENT_NOUNS, JOB_NOUNS, WEAK_MODIFIERS } from '../cues/topic-cues.js';
+import { TYPE_CUES } from '../cues/type-cues.js';
+import { getName } from '../text/addressees.js';
+import type { Conversation } from '../text/conversation.js';
+import { capitalize } from '../text/lexicon.js';
+import { findNounPhrases } from '../text/noun-phrases.js';
+import { isListed, type PhraseSet } from '../text/phrases.js';
+import { findMainQuestioner, findMostFrequent } from '../text/statistics.js';
+import { joinTokens, type Token } from '../text/tokens.js';
+import { OPENING_SENTENCE_COUNT, type KeyPhrase } from './key-phrases.js';
+
+interface TitleSources {
+  conversation: Conversation;
+  keyPhrases: KeyPhrase[];
+  capturingSpeaker: string | null;
+}
+
+/** About what one row of the conversation list shows. */
+const TARGET_TITLE_LENGTH = 40;
+
+const COMPOSER_BY_TYPE: Record<ConversationType, (sources: TitleSources) => string> = {
+  standup: composeStandupTitle,
+  interview: composeInterviewTitle,
+  one_on_one: composeOneOnOneTitle,
+  sales_call: composeSalesTitle,
+  meeting: ({ conversation, keyPhrases }) =>
+    joinTokens(findOpeningPhrase(conversation, EVENT_NOUNS)) ||
+    listTopics(keyPhrases, '') ||
+    'Meeting',
+  other: ({ keyPhrases }) => listTopics(keyPhrases, '') || 'Quick note',
+};
+
+export function composeTitle(type: ConversationType, sources: TitleSources): string {
+  return capitalize(COMPOSER_BY_TYPE[type](sources)).slice(0, MAX_TITLE_LENGTH);
+}
+
+function composeStandupTitle({ conversation, keyPhrases }: TitleSources): string {
+  const name = joinTokens(findOpeningPhrase(conversation, TYPE_CUES.standupName)) || 'Standup';
+  const topics = listTopics(keyPhrases, `${name}: `);
+  return topics ? `${name}: ${topics}` : name;
+}
+
+function composeInterviewTitle({ conversation, keyPhrases }: TitleSources): string {
+  const role = joinTokens(findOpeningPhrase(conversation, JOB_NOUNS).slice(0, -1));
+  const suffix = describeCounterpart(conversation, findMainQuestioner(conversation.sentences));
+  if (role) return `${role} interview${suffix}`;
+  const topics = listTopics(keyPhrases, `Interview${suffix}: `);
+  return topics ? `Interview${suffix}: ${topics}` : `Interview${suffix}`;
+}
+
+function composeOneOnOneTitle({
+  conversation,
+  keyPhrases,
+  capturingSpeaker,
+}: TitleSources): string {
+  const suffix = describeCounterpart(
+    conversation,
+    capturingSpeaker ?? findMainQuestioner(conversation.sentences)
+  );
+  const topics = listTopics(keyPhrases, suffix || 'One-to-one: ');
+  if (!topics) return `One-to-one${suffix}`;
+  return suffix ? topics + suffix : `One-to-one: ${topics}`;
+}
+
+function composeSalesTitle({ conversation, keyPhrases, capturingSpeaker }: TitleSources): string {
+  const company = keyPhrases.find(phrase => phrase.isProperName)?.text;
+  const subjects = keyPhrases.filter(phrase => !phrase.isProperName);
+  if (company) return `${company} ${listTopics(subjects, `${company} `) || 'sales call'}`;
+  const suffix = describeCounterpart(
+    conversation,
+    capturingSpeaker ?? findMainQuestioner(conversation.sentences)
+  );
+  return (listTopics(subjects, suffix) || 'Sales call') + suffix;
+}
+
+/** Returns " with Dana" for the main speaker other than `host`, or nothing when anonymous. */
+function describeCounterpart(conversation: Conversation, host: string | null): string {
+  const speakers = conversation.sentences.map(({ speaker }) => speaker);
+  const name = getName(
+    conversation,
+    findMostFrequent(speakers.filter(speaker => speaker !== host))
+  );
+  return name ? ` with ${name}` : '';
+}
+
+/** Finds a modified noun such as "platform standup" among the opening sentences. */
+function findOpeningPhrase({ sentences }: Conversation, heads: PhraseSet): Token[] {
+  const phrases = sentences
+    .slice(0, OPENING_SENTENCE_COUNT / 2)
+    .flatMap(({ tokens }) => findNounPhrases(tokens))
+    .filter(({ head }) => isListed(head, heads))
+    .map(({ tokens }) => tokens.filter(token => !isListed(token, WEAK_MODIFIERS)));
+  return phrases.find(tokens => tokens.length > 1) ?? [];
+}
+
+/** Names the top two topics that `fixedText` lacks, or one if the title would get too long. */
+function listTopics(keyPhrases: KeyPhrase[], fixedText: string): string {
+  const topics = keyPhrases
+    .map(({ text }) => text)
+    .filter(text => !fixedText.toLowerCase().includes(text.toLowerCase()));
+  const pair = topics.slice(0, 2).join(' and ');
+  return fixedText.length + pair.length <= TARGET_TITLE_LENGTH ? pair : (topics[0] ?? '');
+}

@@ -1,0 +1,106 @@
+import { COORDINATORS, MODALS } from '../cues/grammar-cues.js';
+import { conjugateThirdPerson } from '../text/lexicon.js';
+import { definePhrases, isListed } from '../text/phrases.js';
+import { isVerb, type Token } from '../text/tokens.js';
+
+/** The pronouns of one party, and the name that replaces them (null when anonymous). */
+export interface Party {
+  pronouns: Pronouns;
+  name: string | null;
+}
+
+type Pronouns = Record<'subject' | 'object' | 'possessive' | 'reflexive', string>;
+
+export const FIRST_PERSON = definePronouns('i', 'me', 'my', 'myself');
+export const FIRST_PERSON_PLURAL = definePronouns('we', 'us', 'our', 'ourselves');
+export const SECOND_PERSON = definePronouns('you', 'you', 'your', 'yourself');
+
+const SINGULAR_BY_VERB = new Map([
+  ['am', 'is'],
+  ['are', 'is'],
+  ['were', 'was'],
+  ['have', 'has'],
+  ['do', 'does'],
+]);
+const PLURAL_BY_VERB = new Map([
+  ['am', 'are'],
+  ['was', 'were'],
+]);
+
+/** The past tense of these equals the base form, and is the likelier reading in a report. */
+const INVARIANT_VERBS = definePhrases(`put, cut, set, let, hit, read, split, shut, quit, reset`);
+
+/**
+ * Rewrites each party's pronouns in the third person. The first party mentioned is named once and
+ * is "they" afterwards. An anonymous subject is omitted, as in "Fixed the login bug".
+ */
+export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
+  const result = tokens.map(token => ({ ...token }));
+  let firstParty: Party | null = null;
+  let lastSubject: Party | null = null;
+  for (const [index, token] of result.entries()) {
+    const party = parties.find(({ pronouns }) => Object.values(pronouns).includes(token.word));
+    if (!party) continue;
+    const name = party === firstParty ? null : party.name;
+    firstParty ??= party;
+    if (token.word === party.pronouns.reflexive) {
+      token.text = 'themselves';
+    } else if (token.word === party.pronouns.possessive) {
+      token.text = name ? `${name}'s` : 'their';
+    } else if (isSubject(result, index, party.pronouns)) {
+      const isRepeated = lastSubject === party && isListed(result[index - 1], COORDINATORS);
+      rewriteSubject(result.slice(index), isRepeated ? '' : (name ?? (index === 0 ? '' : 'they')));
+      lastSubject = party;
+    } else {
+      token.text = name ?? 'them';
+    }
+  }
+  const keptTokens = result.filter(token => token.text !== '');
+  const startsWithCopula = result[0]?.text === '' && keptTokens[0]?.text === 'is';
+  return startsWithCopula ? keptTokens.slice(1) : keptTokens;
+}
+
+function definePronouns(
+  subject: string,
+  object: string,
+  possessive: string,
+  reflexive: string
+): Pronouns {
+  return { subject, object, possessive, reflexive };
+}
+
+function isSubject(tokens: Token[], index: number, { subject, object }: Pronouns): boolean {
+  if (subject !== object) return tokens[index]?.word === subject;
+  const nextToken = tokens.slice(index + 1).find(token => token.tag !== 'ADV');
+  const isParticiple = nextToken?.word.endsWith('ing') === true;
+  return tokens[index]?.punctuation === '' && isVerb(nextToken) && !isParticiple;
+}
+
+/** Replaces the first token of `clause` in place, and makes the clause's verbs agree with it. */
+function rewriteSubject([pronoun, ...predicate]: Token[], subject: string): void {
+  if (pronoun) pronoun.text = subject;
+  const verb = predicate.find(token => token.tag !== 'ADV');
+  if (!verb) return;
+  if (subject === 'they') {
+    verb.text = PLURAL_BY_VERB.get(verb.word) ?? verb.text;
+    return;
+  }
+  verb.text = getSingularForm(verb);
+  if (verb.text === verb.word) return;
+  for (const [index, token] of predicate.entries()) {
+    if (token.word === 'to' || token.tag === 'SCONJ' || isListed(token, MODALS)) return;
+    if (isVerb(token) && predicate[index - 1]?.tag === 'CCONJ') token.text = getSingularForm(token);
+  }
+}
+
+function getSingularForm(verb: Token): string {
+  const isBaseForm =
+    verb.word === verb.lemma &&
+    (['VERB', 'NOUN', 'ADJ'].includes(verb.tag) || verb.word === 'like') &&
+    !isListed(verb, MODALS) &&
+    !isListed(verb, INVARIANT_VERBS) &&
+    !/[^e]ed$/.test(verb.word);
+  return (
+    SINGULAR_BY_VERB.get(verb.word) ?? (isBaseForm ? conjugateThirdPerson(verb.word) : verb.text)
+  );
+}
