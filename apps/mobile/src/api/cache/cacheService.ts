@@ -1,0 +1,78 @@
+import { QueryStatus } from '@reduxjs/toolkit/query';
+
+import { selectUserId } from '../../auth/authSlice';
+import { createService, type Service, type ServiceContext } from '../../state/service';
+import type { RootState } from '../../state/store';
+import { watchState } from '../../state/watchState';
+import { api } from '../api.generated';
+import { isGoneError } from '../errors';
+import { startCacheRevalidation } from './cacheRevalidation';
+import { createCacheStorage, type CachedQuery } from './cacheStorage';
+import { replaceQueryData } from './untypedEndpoints';
+
+/** Results that are useless later: one per keystroke, a signed URL, or a whole export. */
+const TRANSIENT_ENDPOINT_PATTERN = /search|playback|export/i;
+
+type QueryState = NonNullable<RootState['api']['queries'][string]>;
+
+/**
+ * Persists query results for the signed-in user. A query that starts without data gets the stored
+ * result at once, and keeps it when its request fails.
+ */
+export function startCacheService(context: ServiceContext): Service {
+  const { store, dependencies } = context;
+  const storage = createCacheStorage(dependencies.keyValueStore);
+
+  async function restoreData(userId: string, query: CachedQuery): Promise<void> {
+    const data = await storage.readData(userId, query.cacheKey);
+    const state = store.getState();
+    const queryState = state.api.queries[query.cacheKey];
+    const isAwaitingData =
+      queryState !== undefined && queryState.data === undefined && !isGoneError(queryState.error);
+    if (data !== undefined && isAwaitingData && selectUserId(state) === userId) {
+      replaceQueryData(store, query, data);
+    }
+  }
+
+  async function syncQuery(
+    cacheKey: string,
+    current: QueryState,
+    previous: QueryState | undefined
+  ): Promise<void> {
+    const { endpointName, originalArgs: args, data } = current;
+    const userId = selectUserId(store.getState());
+    if (userId === null || !endpointName || TRANSIENT_ENDPOINT_PATTERN.test(endpointName)) return;
+
+    const query = { cacheKey, endpointName, args };
+    if (current.status === QueryStatus.rejected && isGoneError(current.error)) {
+      if (data !== undefined) replaceQueryData(store, query, undefined);
+      await storage.deleteData(userId, cacheKey);
+    } else if (data !== undefined && data !== previous?.data) {
+      await storage.writeData(userId, query, data);
+    } else if (previous === undefined) {
+      await restoreData(userId, query);
+    }
+  }
+
+  return createService([
+    watchState(
+      store,
+      state => state.api.queries,
+      (queries, previousQueries) => {
+        for (const [cacheKey, queryState] of Object.entries(queries)) {
+          if (queryState && queryState !== previousQueries[cacheKey]) {
+            syncQuery(cacheKey, queryState, previousQueries[cacheKey]).catch(
+              dependencies.reportError
+            );
+          }
+        }
+      }
+    ),
+    watchState(store, selectUserId, (_userId, previousUserId) => {
+      if (previousUserId === null) return;
+      store.dispatch(api.util.resetApiState());
+      storage.clear().catch(dependencies.reportError);
+    }),
+    startCacheRevalidation(context, storage).dispose,
+  ]);
+}

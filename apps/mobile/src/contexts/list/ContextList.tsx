@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { PanelList, QueryView } from '../../design';
+import { ContextRow } from './ContextRow';
+import type { ContextListRow } from './daySections';
+import { PendingUploadRow } from './PendingUploadRow';
+import type { ContextSections } from './useContextSections';
+
+interface ContextListProps {
+  list: ContextSections;
+  emptyState: ReactNode;
+  bottomPadding?: number;
+}
+
+export function ContextList({ list, emptyState, bottomPadding }: ContextListProps): ReactElement {
+  return (
+    <QueryView query={list} isEmpty={sections => sections.length === 0} emptyState={emptyState}>
+      {sections => (
+        <PanelList
+          sections={sections}
+          getKey={item => item.id}
+          renderRow={renderRow}
+          onRefresh={list.refetch}
+          onEndReached={list.loadMore}
+          isLoadingMore={list.isLoadingMore}
+          bottomPadding={bottomPadding}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function renderRow({ kind, value }: ContextListRow): ReactElement {
+  return kind === 'context' ? <ContextRow context={value} /> : <PendingUploadRow upload={value} />;
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRetryContextMutation, type ContextListItem } from '../../api/api.generated';
+import { describeError } from '../../api/errorMessages';
+import {
+  Badge,
+  conversationTypeStyles,
+  formatDuration,
+  formatTime,
+  Icon,
+  IconTile,
+  ListRow,
+  spacing,
+  Text,
+  useToast,
+} from '../../design';
+import { StatusRow } from './StatusRow';
+
+interface ContextRowProps {
+  context: ContextListItem;
+}
+
+/** A context in any status. A press opens it. */
+export const ContextRow = memo(function ContextRow({ context }: ContextRowProps): ReactElement {
+  const { id: contextId, title, receivedChunkCount, processedChunkCount, chunkCount } = context;
+  switch (context.status) {
+    case 'recording':
+    case 'uploading':
+      // The device that holds the audio shows its own pending upload instead of this row.
+      return (
+        <StatusRow {...{ contextId, title }} statusText="Waiting for audio" statusColor="warning" />
+      );
+    case 'processing': {
+      // The summary is one further step after the last chunk.
+      const progress = processedChunkCount / ((chunkCount ?? receivedChunkCount) + 1);
+      return <StatusRow {...{ contextId, title, progress }} statusText="Writing up…" />;
+    }
+    case 'failed':
+      return <FailedContextRow context={context} />;
+    case 'ready':
+      return <ReadyContextRow context={context} />;
+  }
+});
+
+function FailedContextRow({ context: { id, title } }: ContextRowProps): ReactElement {
+  const showToast = useToast();
+  const [retryContext, { isLoading }] = useRetryContextMutation();
+
+  function retryProcessing(): void {
+    retryContext({ id })
+      .unwrap()
+      .catch((error: unknown) => showToast({ message: describeError(error) }));
+  }
+
+  return (
+    <StatusRow
+      contextId={id}
+      title={title}
+      statusText="Couldn’t write it up"
+      statusColor="error"
+      onRetry={retryProcessing}
+      isRetrying={isLoading}
+    />
+  );
+}
+
+function ReadyContextRow({ context }: ContextRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { id, title, startedAt, timeZone, durationSec, isPrivate } = context;
+  const { label, icon, color } = conversationTypeStyles[context.type];
+  const timing = `${formatTime(startedAt, timeZone)} · ${formatDuration(durationSec)}`;
+
+  return (
+    <ListRow
+      title={title}
+      aria-label={`${title}, ${label}, ${timing}${isPrivate ? ', private' : ''}`}
+      leading={<IconTile icon={icon} color={color} />}
+      detail={
+        <View style={[styles.line, styles.wrapping]}>
+          <Badge label={label} color={color} />
+          <View style={styles.line}>
+            <Text variant="detail" color="textSecondary">
+              {timing}
+            </Text>
+            {isPrivate && <Icon name="lock-outline" size={14} color="textSecondary" />}
+          </View>
+        </View>
+      }
+      onPress={() => navigation.navigate('Context', { contextId: id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', columnGap: 6, flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { useCaptureService } from '../../capture/hooks';
+import type { PendingUpload } from '../../capture/hooks';
+import type { ColorName } from '../../design';
+import { StatusRow } from './StatusRow';
+
+const STATUS_COLORS: Record<PendingUpload['status'], ColorName> = {
+  recording: 'error',
+  waiting: 'warning',
+  uploading: 'primary',
+  rejected: 'error',
+  workspace_unavailable: 'error',
+};
+
+interface PendingUploadRowProps {
+  upload: PendingUpload;
+}
+
+export function PendingUploadRow({ upload }: PendingUploadRowProps): ReactElement {
+  const captureService = useCaptureService();
+  const { contextId, status } = upload;
+  const retryUpload = (): void => void captureService.retryUpload(contextId);
+
+  return (
+    <StatusRow
+      contextId={contextId}
+      title="New conversation"
+      statusText={upload.statusText}
+      statusColor={STATUS_COLORS[status]}
+      progress={upload.progress}
+      onRetry={status === 'rejected' ? retryUpload : undefined}
+    />
+  );
+}
