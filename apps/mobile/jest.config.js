@@ -1,0 +1,21 @@
+/** Packages that ship untranspiled source or only ES modules. */
+const transformedPackages = [
+  '@react-native',
+  '@react-native-community',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'react-native[^/]*',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+  // The first render in a file loads React Native's modules, and transforms them on a cold cache.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,5 @@
+export { createFakes, type Fakes } from './fakes';
+export { createErrorResponse, type FakeRequest } from './fakeServer';
+export * from './fixtures';
+export { getCurrentRoute, renderApp, startAppRuntime, stopApp } from './renderApp';
+export { createDeferred, createPagedHandler } from './responses';
