@@ -451,6 +451,99 @@ export type ListTeamTodosApiArg = {
   workspaceId: string;
   memberId: string;
 };
+export type NewContext = {
+  id: string;
+  workspaceId: string;
+  spaceId?: string | null;
+  startedAt: string;
+  timeZone: string;
+  /** Omit to let the summary decide */
+  isPrivate?: boolean | null;
+  note?: string;
+};
+export type ConversationType =
+  'standup' | 'interview' | 'one_on_one' | 'sales_call' | 'meeting' | 'other';
+export type ContextChanges = {
+  title?: string;
+  type?: ConversationType;
+  spaceId?: string | null;
+  isPrivate?: boolean;
+  note?: string;
+  topicTags?: string[];
+};
+export type SegmentChanges = {
+  text?: string;
+  speakerId?: string;
+};
+export type TextReplacement = {
+  searchText: string;
+  replacementText: string;
+};
+export type SpeakerChanges = {
+  name?: string | null;
+  userId?: string | null;
+};
+export type PointKind = 'summary' | 'decision' | 'commitment';
+export type SummarySection =
+  | 'yesterday'
+  | 'today'
+  | 'blockers'
+  | 'signals'
+  | 'concerns'
+  | 'needs'
+  | 'objections'
+  | 'next_steps'
+  | 'topics'
+  | 'feedback'
+  | 'follow_ups'
+  | 'key_points';
+export type NewPoint = {
+  kind: PointKind;
+  text: string;
+  sourceSegmentId: string;
+  /** Summary points only */
+  section?: SummarySection;
+  /** Omit to assign it to the user */
+  ownerSpeakerId?: string | null;
+  dueDate?: string | null;
+};
+export type PointChanges = {
+  text?: string;
+  done?: boolean;
+  ownerSpeakerId?: string | null;
+  dueDate?: string | null;
+};
+export type CacheTag =
+  | 'Account'
+  | 'Ask'
+  | 'Chats'
+  | 'Contexts'
+  | 'Members'
+  | 'Messages'
+  | 'Search'
+  | 'Segments'
+  | 'Server'
+  | 'Sharing'
+  | 'Spaces'
+  | 'Todos'
+  | 'Workspaces';
+export type CacheInvalidation = {
+  tags: CacheTag[];
+};
+export type PushMessage = {
+  kind:
+    | 'context_ready'
+    | 'approval_requested'
+    | 'share_received'
+    | 'invitation'
+    | 'message'
+    | 'agent_replied';
+  workspaceId: string;
+  title: string;
+  body: string;
+  contextId?: string;
+  chatId?: string;
+};
 export type ErrorResponse = {
   error: {
     code: string;
@@ -476,8 +569,6 @@ export type Workspace = {
   isPersonal: boolean;
   createdAt: string;
 };
-export type ConversationType =
-  'standup' | 'interview' | 'one_on_one' | 'sales_call' | 'meeting' | 'other';
 export type ContextStatus = 'recording' | 'uploading' | 'processing' | 'ready' | 'failed';
 export type FailureReason =
   'speech_models_missing' | 'decoding_failed' | 'transcription_failed' | 'summarization_failed';
@@ -495,20 +586,6 @@ export type Speaker = {
   /** The member who is this speaker */
   userId: string | null;
 };
-export type PointKind = 'summary' | 'decision' | 'commitment';
-export type SummarySection =
-  | 'yesterday'
-  | 'today'
-  | 'blockers'
-  | 'signals'
-  | 'concerns'
-  | 'needs'
-  | 'objections'
-  | 'next_steps'
-  | 'topics'
-  | 'feedback'
-  | 'follow_ups'
-  | 'key_points';
 export type Point = {
   id: string;
   contextId: string;
@@ -558,16 +635,6 @@ export type Context = {
   speakers: Speaker[];
   points: Point[];
 };
-export type NewContext = {
-  id: string;
-  workspaceId: string;
-  spaceId?: string | null;
-  startedAt: string;
-  timeZone: string;
-  /** Omit to let the summary decide */
-  isPrivate?: boolean | null;
-  note?: string;
-};
 export type ContextListItem = {
   id: string;
   workspaceId: string;
@@ -587,14 +654,6 @@ export type ContextListItem = {
   receivedChunkCount: number;
   processedChunkCount: number;
 };
-export type ContextChanges = {
-  title?: string;
-  type?: ConversationType;
-  spaceId?: string | null;
-  isPrivate?: boolean;
-  note?: string;
-  topicTags?: string[];
-};
 export type Segment = {
   id: string;
   contextId: string;
@@ -606,38 +665,10 @@ export type Segment = {
   endMs: number;
   text: string;
 };
-export type SegmentChanges = {
-  text?: string;
-  speakerId?: string;
-};
-export type TextReplacement = {
-  searchText: string;
-  replacementText: string;
-};
-export type SpeakerChanges = {
-  name?: string | null;
-  userId?: string | null;
-};
 export type AudioUrl = {
   /** Signed path and query, relative to the server's URL */
   path: string;
   expiresAt: string;
-};
-export type NewPoint = {
-  kind: PointKind;
-  text: string;
-  sourceSegmentId: string;
-  /** Summary points only */
-  section?: SummarySection;
-  /** Omit to assign it to the user */
-  ownerSpeakerId?: string | null;
-  dueDate?: string | null;
-};
-export type PointChanges = {
-  text?: string;
-  done?: boolean;
-  ownerSpeakerId?: string | null;
-  dueDate?: string | null;
 };
 export type Todo = {
   /** Also the id of the commitment: edit it at /points/{id} */
@@ -685,6 +716,27 @@ export type TeamTodo = {
     contextType: ConversationType;
     sourceSegmentId: string;
   } | null;
+};
+export type CacheInvalidationOutput = {
+  tags: CacheTag[];
+};
+export type PushMessageOutput = {
+  kind:
+    | 'context_ready'
+    | 'approval_requested'
+    | 'share_received'
+    | 'invitation'
+    | 'message'
+    | 'agent_replied';
+  workspaceId: string;
+  title: string;
+  body: string;
+  contextId?: string;
+  chatId?: string;
+};
+export type ServerEvents = {
+  'cache:invalidate': CacheInvalidationOutput;
+  'notification:new': PushMessageOutput;
 };
 export const {
   useGetHealthQuery,

@@ -1,0 +1,46 @@
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import type { TestUser } from './api';
+
+interface Fixtures {
+  /** Signs `user` in on another device, which has its own storage. */
+  openSecondDevice: (user: TestUser) => Promise<Page>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  async page({ page }, use) {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    await use(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  async openSecondDevice({ browser }, use) {
+    const contexts: BrowserContext[] = [];
+    await use(async user => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const page = await context.newPage();
+      await signIn(page, user);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});
+
+/** Opens the app and signs in through the account picker, which is made to list `user`. */
+export async function signIn(
+  page: Page,
+  { handle, displayName }: Pick<TestUser, 'handle' | 'displayName'>
+) {
+  const items = [{ handle, displayName, description: handle }];
+  await page.route('**/dev/accounts', route => route.fulfill({ json: { items } }), { times: 1 });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Continue with your work account' }).click();
+  await page.getByRole('button', { name: displayName }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+export async function openTab(page: Page, name: 'Home' | 'Spaces' | 'To-dos' | 'Conversations') {
+  await page.getByRole('tab', { name }).click();
+}
