@@ -67,6 +67,58 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             WHERE is_personal
         `);
     await queryRunner.query(`
+            CREATE TABLE "answers" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "workspace_id" uuid NOT NULL,
+                "user_id" uuid NOT NULL,
+                "is_agent" boolean NOT NULL,
+                "has_consent" boolean NOT NULL,
+                "content" jsonb,
+                CONSTRAINT "PK_9c32cec6c71e06da0254f2226c6" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3544a5de39ddff40d41754ea8b" ON "answers" ("workspace_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_f4cf663ebeca05b7a12f6a2cc9" ON "answers" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TYPE "public"."answer_ratings_rating_enum" AS ENUM('up', 'down', 'none')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "answer_ratings" (
+                "answer_id" uuid NOT NULL,
+                "user_id" uuid NOT NULL,
+                "rating" "public"."answer_ratings_rating_enum" NOT NULL,
+                CONSTRAINT "PK_44000199fc0ebd3403922c9b011" PRIMARY KEY ("answer_id", "user_id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_0146b3ba1db6b8aeb9ba8e6641" ON "answer_ratings" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TYPE "public"."ask_turns_scope_enum" AS ENUM('all', 'space', 'context')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "ask_turns" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "workspace_id" uuid NOT NULL,
+                "scope" "public"."ask_turns_scope_enum" NOT NULL,
+                "scope_id" uuid,
+                "question" text NOT NULL,
+                "answer_id" uuid NOT NULL,
+                "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL DEFAULT now(),
+                CONSTRAINT "UQ_f3d3cf0dc41f370c3ca03797ef0" UNIQUE ("answer_id"),
+                CONSTRAINT "CHK_8de44d7f3c9b8d2e3292b0bec8" CHECK ((scope = 'all') = (scope_id IS NULL)),
+                CONSTRAINT "PK_9cc674e7c8f02295b09be20afeb" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_8b202f29f8012b118d4e975803" ON "ask_turns" ("user_id", "workspace_id", "created_at", "id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "spaces" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "workspace_id" uuid NOT NULL,
@@ -157,22 +209,6 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             CREATE INDEX "IDX_a714b4b318980cd8cea6d042b1" ON "contexts" ("workspace_id", "started_at", "id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "audio_chunks" (
-                "context_id" uuid NOT NULL,
-                "index" integer NOT NULL,
-                "byte_count" integer NOT NULL,
-                "checksum" text NOT NULL,
-                CONSTRAINT "PK_8efce6304cc72c311728c4536f3" PRIMARY KEY ("context_id", "index")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "context_tombstones" (
-                "owner_id" uuid NOT NULL,
-                "context_id" uuid NOT NULL,
-                CONSTRAINT "PK_d1c918dda9a7c52bfb30234c08f" PRIMARY KEY ("owner_id", "context_id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "speakers" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "context_id" uuid NOT NULL,
@@ -203,6 +239,63 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_9124e7993b0d4b38b40bac9e1b" ON "segments" ("speaker_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "citations" (
+                "answer_id" uuid NOT NULL,
+                "index" integer NOT NULL,
+                "context_id" uuid NOT NULL,
+                "segment_id" uuid NOT NULL,
+                CONSTRAINT "PK_1c2c2dc755a76c29ed5ef8216eb" PRIMARY KEY ("answer_id", "index")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_8d6fad6b281031bad0f95990c2" ON "citations" ("context_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_34151e6a9cc391c924e0e78e5f" ON "citations" ("segment_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "indexed_contexts" (
+                "context_id" uuid NOT NULL,
+                "label_stems" text array NOT NULL,
+                "title_words" tsvector NOT NULL,
+                "passage_count" integer NOT NULL,
+                "stem_count" integer NOT NULL,
+                CONSTRAINT "PK_b113f82b08bbe6bb22918072f56" PRIMARY KEY ("context_id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "passages" (
+                "context_id" uuid NOT NULL,
+                "first_segment_index" integer NOT NULL,
+                "stems" tsvector NOT NULL,
+                "stem_count" integer NOT NULL,
+                "words" tsvector NOT NULL,
+                CONSTRAINT "PK_72317666a1973310c022221defe" PRIMARY KEY ("context_id", "first_segment_index")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_87a15761ad64393173e98fe9f0" ON "passages" USING gin ("stems")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_84308925bdcc37b2d430707c40" ON "passages" USING gin ("words")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "audio_chunks" (
+                "context_id" uuid NOT NULL,
+                "index" integer NOT NULL,
+                "byte_count" integer NOT NULL,
+                "checksum" text NOT NULL,
+                CONSTRAINT "PK_8efce6304cc72c311728c4536f3" PRIMARY KEY ("context_id", "index")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "context_tombstones" (
+                "owner_id" uuid NOT NULL,
+                "context_id" uuid NOT NULL,
+                CONSTRAINT "PK_d1c918dda9a7c52bfb30234c08f" PRIMARY KEY ("owner_id", "context_id")
+            )
         `);
     await queryRunner.query(`
             CREATE TYPE "public"."points_kind_enum" AS ENUM('summary', 'decision', 'commitment')
@@ -365,6 +458,34 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ADD CONSTRAINT "FK_3bc45ecdd8fdc2108bb92516dde" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "answers"
+            ADD CONSTRAINT "FK_3544a5de39ddff40d41754ea8bc" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answers"
+            ADD CONSTRAINT "FK_f4cf663ebeca05b7a12f6a2cc97" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answer_ratings"
+            ADD CONSTRAINT "FK_fd92e245555981b4da22ec0933e" FOREIGN KEY ("answer_id") REFERENCES "answers"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answer_ratings"
+            ADD CONSTRAINT "FK_0146b3ba1db6b8aeb9ba8e6641c" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ask_turns"
+            ADD CONSTRAINT "FK_c4adb745847744abb40669454a4" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ask_turns"
+            ADD CONSTRAINT "FK_dcbf9d6aff6d4b6fbf2ae67a518" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ask_turns"
+            ADD CONSTRAINT "FK_f3d3cf0dc41f370c3ca03797ef0" FOREIGN KEY ("answer_id") REFERENCES "answers"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "spaces"
             ADD CONSTRAINT "FK_727822d37f8354dbf168038744c" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -387,14 +508,6 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ADD CONSTRAINT "FK_598506285503a992f904e5a60a8" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE RESTRICT ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "audio_chunks"
-            ADD CONSTRAINT "FK_663eb73d718a6db45e72642f19b" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "context_tombstones"
-            ADD CONSTRAINT "FK_7a13c69b05e5fc4ee9a0cf91b3c" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "speakers"
             ADD CONSTRAINT "FK_9ed1c4fa007e52c897d4736002e" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -410,6 +523,34 @@ export class InitialSchema1799452800000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "segments"
             ADD CONSTRAINT "FK_9124e7993b0d4b38b40bac9e1b6" FOREIGN KEY ("speaker_id") REFERENCES "speakers"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "citations"
+            ADD CONSTRAINT "FK_05600b3e4b77c512452f5309328" FOREIGN KEY ("answer_id") REFERENCES "answers"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "citations"
+            ADD CONSTRAINT "FK_8d6fad6b281031bad0f95990c29" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "citations"
+            ADD CONSTRAINT "FK_34151e6a9cc391c924e0e78e5fc" FOREIGN KEY ("segment_id") REFERENCES "segments"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "indexed_contexts"
+            ADD CONSTRAINT "FK_b113f82b08bbe6bb22918072f56" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passages"
+            ADD CONSTRAINT "FK_47ebba0c33462530dd480cb9d15" FOREIGN KEY ("context_id") REFERENCES "indexed_contexts"("context_id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "audio_chunks"
+            ADD CONSTRAINT "FK_663eb73d718a6db45e72642f19b" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "context_tombstones"
+            ADD CONSTRAINT "FK_7a13c69b05e5fc4ee9a0cf91b3c" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "points"
@@ -514,6 +655,27 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ALTER TABLE "points" DROP CONSTRAINT "FK_d1b825a3040d0073282c210147e"
         `);
     await queryRunner.query(`
+            ALTER TABLE "context_tombstones" DROP CONSTRAINT "FK_7a13c69b05e5fc4ee9a0cf91b3c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "audio_chunks" DROP CONSTRAINT "FK_663eb73d718a6db45e72642f19b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passages" DROP CONSTRAINT "FK_47ebba0c33462530dd480cb9d15"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "indexed_contexts" DROP CONSTRAINT "FK_b113f82b08bbe6bb22918072f56"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "citations" DROP CONSTRAINT "FK_34151e6a9cc391c924e0e78e5fc"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "citations" DROP CONSTRAINT "FK_8d6fad6b281031bad0f95990c29"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "citations" DROP CONSTRAINT "FK_05600b3e4b77c512452f5309328"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "segments" DROP CONSTRAINT "FK_9124e7993b0d4b38b40bac9e1b6"
         `);
     await queryRunner.query(`
@@ -524,12 +686,6 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "speakers" DROP CONSTRAINT "FK_9ed1c4fa007e52c897d4736002e"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "context_tombstones" DROP CONSTRAINT "FK_7a13c69b05e5fc4ee9a0cf91b3c"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "audio_chunks" DROP CONSTRAINT "FK_663eb73d718a6db45e72642f19b"
         `);
     await queryRunner.query(`
             ALTER TABLE "contexts" DROP CONSTRAINT "FK_598506285503a992f904e5a60a8"
@@ -545,6 +701,27 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "spaces" DROP CONSTRAINT "FK_727822d37f8354dbf168038744c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ask_turns" DROP CONSTRAINT "FK_f3d3cf0dc41f370c3ca03797ef0"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ask_turns" DROP CONSTRAINT "FK_dcbf9d6aff6d4b6fbf2ae67a518"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ask_turns" DROP CONSTRAINT "FK_c4adb745847744abb40669454a4"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answer_ratings" DROP CONSTRAINT "FK_0146b3ba1db6b8aeb9ba8e6641c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answer_ratings" DROP CONSTRAINT "FK_fd92e245555981b4da22ec0933e"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answers" DROP CONSTRAINT "FK_f4cf663ebeca05b7a12f6a2cc97"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "answers" DROP CONSTRAINT "FK_3544a5de39ddff40d41754ea8bc"
         `);
     await queryRunner.query(`
             ALTER TABLE "workspaces" DROP CONSTRAINT "FK_3bc45ecdd8fdc2108bb92516dde"
@@ -619,6 +796,33 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             DROP TYPE "public"."points_kind_enum"
         `);
     await queryRunner.query(`
+            DROP TABLE "context_tombstones"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "audio_chunks"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_84308925bdcc37b2d430707c40"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_87a15761ad64393173e98fe9f0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "passages"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "indexed_contexts"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_34151e6a9cc391c924e0e78e5f"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_8d6fad6b281031bad0f95990c2"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "citations"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_9124e7993b0d4b38b40bac9e1b"
         `);
     await queryRunner.query(`
@@ -629,12 +833,6 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "speakers"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "context_tombstones"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "audio_chunks"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_a714b4b318980cd8cea6d042b1"
@@ -665,6 +863,33 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "spaces"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_8b202f29f8012b118d4e975803"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "ask_turns"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."ask_turns_scope_enum"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0146b3ba1db6b8aeb9ba8e6641"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "answer_ratings"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."answer_ratings_rating_enum"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_f4cf663ebeca05b7a12f6a2cc9"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3544a5de39ddff40d41754ea8b"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "answers"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_3bff4b070e6510989efdd1919c"

@@ -1,0 +1,73 @@
+/** UTF-16 offsets; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** A normalized word, and the range of the text that it came from. */
+export interface Word extends TextRange {
+  value: string;
+}
+
+const MAX_WORD_LENGTH = 64;
+const UNSPACED_LETTER = String.raw`(?=[\p{L}\p{M}])[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}\p{sc=Mymr}](?<![\u0300-\u036f])`;
+const INNER_PUNCTUATION = String.raw`(?<=\p{L})['’](?=\p{L})|(?<=\p{N})[.,:'’\u00a0\u202f](?=\p{N})`;
+const WORD_PATTERN = new RegExp(
+  String.raw`((?:${UNSPACED_LETTER})+)|(?:[a-zA-Z]|(?!${UNSPACED_LETTER})[\p{L}\p{M}\p{N}]|${INNER_PUNCTUATION})+`,
+  'gu'
+);
+
+/** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and variation selectors. */
+const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\ufe00-\ufe0f]/g;
+
+/** Letters that Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ' };
+
+/**
+ * Splits text into words without case, accents and punctuation: "Réunion" gives "reunion" and
+ * "$15,000" gives "15000". Indexing and queries both use it.
+ */
+export function findWords(text: string): Word[] {
+  return [...text.matchAll(WORD_PATTERN)]
+    .flatMap(({ 0: run, 1: unspacedRun, index }) =>
+      unspacedRun ? findBigrams(run, index) : [{ start: index, end: index + run.length }]
+    )
+    .map(({ start, end }) => ({ start, end, value: normalizeWord(text.slice(start, end)) }))
+    .filter(word => word.value !== '');
+}
+
+export function listWords(text: string): string[] {
+  return findWords(text).map(word => word.value);
+}
+
+/** `findWords`, and each hyphenated pair as one word, so that "setup" finds "set-up". */
+export function findIndexWords(text: string): Word[] {
+  return findWords(text).flatMap((word, index, words) => {
+    const next = words[index + 1];
+    return next && text.slice(word.end, next.start) === '-'
+      ? [word, { start: word.start, end: next.end, value: word.value + next.value }]
+      : [word];
+  });
+}
+
+/** A script without spaces has no word boundaries, so each character starts a two-character word. */
+function findBigrams(run: string, offset: number): TextRange[] {
+  return [...run.matchAll(/(?=(..?))/gu)].map(({ 1: bigram = '', index }) => ({
+    start: offset + index,
+    end: offset + index + bigram.length,
+  }));
+}
+
+function normalizeWord(word: string): string {
+  const letters = word
+    .normalize('NFKD')
+    // Upper case first, which expands "ß" to "SS".
+    .toUpperCase()
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '')
+    .replace(/[øłđæœς]/g, letter => BASE_LETTERS[letter] ?? letter);
+  return letters.length > MAX_WORD_LENGTH
+    ? [...letters].slice(0, MAX_WORD_LENGTH).join('')
+    : letters;
+}
