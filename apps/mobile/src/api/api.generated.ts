@@ -2,13 +2,15 @@ import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'Server',
   'Account',
+  'Members',
   'Workspaces',
   'Contexts',
-  'Spaces',
   'Todos',
+  'Spaces',
   'Sharing',
+  'Search',
+  'Ask',
   'Segments',
-  'Members',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -36,9 +38,167 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ['Account'],
       }),
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.body }),
+        invalidatesTags: ['Account', 'Members'],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: [],
+      }),
       listWorkspaces: build.query<ListWorkspacesApiResponse, ListWorkspacesApiArg>({
         query: () => ({ url: `/workspaces` }),
         providesTags: ['Workspaces'],
+      }),
+      createWorkspace: build.mutation<CreateWorkspaceApiResponse, CreateWorkspaceApiArg>({
+        query: queryArg => ({ url: `/workspaces`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Workspaces'],
+      }),
+      renameWorkspace: build.mutation<RenameWorkspaceApiResponse, RenameWorkspaceApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Workspaces'],
+      }),
+      deleteWorkspace: build.mutation<DeleteWorkspaceApiResponse, DeleteWorkspaceApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Workspaces', 'Contexts', 'Todos'],
+      }),
+      transferWorkspace: build.mutation<TransferWorkspaceApiResponse, TransferWorkspaceApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/transfer`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Workspaces', 'Members'],
+      }),
+      moveContexts: build.mutation<MoveContextsApiResponse, MoveContextsApiArg>({
+        query: queryArg => ({ url: `/context-moves`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Contexts', 'Spaces', 'Todos', 'Sharing', 'Search', 'Ask'],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/members`,
+        }),
+        providesTags: ['Members'],
+      }),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Members', 'Workspaces', 'Contexts', 'Sharing', 'Todos'],
+      }),
+      updateMembership: build.mutation<UpdateMembershipApiResponse, UpdateMembershipApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      leaveWorkspace: build.mutation<LeaveWorkspaceApiResponse, LeaveWorkspaceApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Workspaces'],
+      }),
+      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invitees`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      listInvitees: build.query<ListInviteesApiResponse, ListInviteesApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invitees`,
+        }),
+        providesTags: ['Members'],
+      }),
+      revokeInvitation: build.mutation<RevokeInvitationApiResponse, RevokeInvitationApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invitees/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      listInvitations: build.query<ListInvitationsApiResponse, ListInvitationsApiArg>({
+        query: () => ({ url: `/invitations` }),
+        providesTags: ['Workspaces'],
+      }),
+      acceptInvitation: build.mutation<AcceptInvitationApiResponse, AcceptInvitationApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invitation/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Workspaces'],
+      }),
+      declineInvitation: build.mutation<DeclineInvitationApiResponse, DeclineInvitationApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invitation/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Workspaces'],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invites`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+        query: queryArg => ({
+          url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/invites`,
+        }),
+        providesTags: ['Members'],
+      }),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      redeemInvite: build.mutation<RedeemInviteApiResponse, RedeemInviteApiArg>({
+        query: queryArg => ({ url: `/invite-redemptions`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Workspaces'],
+      }),
+      listSpaces: build.query<ListSpacesApiResponse, ListSpacesApiArg>({
+        query: queryArg => ({
+          url: `/spaces`,
+          params: {
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Spaces'],
+      }),
+      createSpace: build.mutation<CreateSpaceApiResponse, CreateSpaceApiArg>({
+        query: queryArg => ({ url: `/spaces`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Spaces'],
+      }),
+      renameSpace: build.mutation<RenameSpaceApiResponse, RenameSpaceApiArg>({
+        query: queryArg => ({
+          url: `/spaces/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Spaces', 'Contexts'],
+      }),
+      deleteSpace: build.mutation<DeleteSpaceApiResponse, DeleteSpaceApiArg>({
+        query: queryArg => ({
+          url: `/spaces/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Spaces', 'Contexts'],
       }),
       createContext: build.mutation<CreateContextApiResponse, CreateContextApiArg>({
         query: queryArg => ({ url: `/contexts`, method: 'POST', body: queryArg.newContext }),
@@ -258,6 +418,113 @@ const injectedRtkApi = api
         }),
         providesTags: ['Todos'],
       }),
+      listTopicShares: build.query<ListTopicSharesApiResponse, ListTopicSharesApiArg>({
+        query: queryArg => ({
+          url: `/topic-shares`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Sharing'],
+      }),
+      createTopicShare: build.mutation<CreateTopicShareApiResponse, CreateTopicShareApiArg>({
+        query: queryArg => ({ url: `/topic-shares`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Sharing'],
+      }),
+      updateTopicShare: build.mutation<UpdateTopicShareApiResponse, UpdateTopicShareApiArg>({
+        query: queryArg => ({
+          url: `/topic-shares/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      deleteTopicShare: build.mutation<DeleteTopicShareApiResponse, DeleteTopicShareApiArg>({
+        query: queryArg => ({
+          url: `/topic-shares/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      listApprovals: build.query<ListApprovalsApiResponse, ListApprovalsApiArg>({
+        query: queryArg => ({
+          url: `/share-requests`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Sharing'],
+      }),
+      approveShareRequest: build.mutation<
+        ApproveShareRequestApiResponse,
+        ApproveShareRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/share-requests/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      declineShareRequest: build.mutation<
+        DeclineShareRequestApiResponse,
+        DeclineShareRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/share-requests/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      revokeShareRequest: build.mutation<RevokeShareRequestApiResponse, RevokeShareRequestApiArg>({
+        query: queryArg => ({
+          url: `/share-requests/${encodeURIComponent(String(queryArg.id))}/revoke`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      listContextShares: build.query<ListContextSharesApiResponse, ListContextSharesApiArg>({
+        query: queryArg => ({ url: `/contexts/${encodeURIComponent(String(queryArg.id))}/shares` }),
+        providesTags: ['Sharing'],
+      }),
+      shareContext: build.mutation<ShareContextApiResponse, ShareContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/shares`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      listInbox: build.query<ListInboxApiResponse, ListInboxApiArg>({
+        query: queryArg => ({
+          url: `/inbox`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Sharing'],
+      }),
+      markContextRead: build.mutation<MarkContextReadApiResponse, MarkContextReadApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Sharing'],
+      }),
+      getSharingCounts: build.query<GetSharingCountsApiResponse, GetSharingCountsApiArg>({
+        query: queryArg => ({
+          url: `/sharing-counts`,
+          params: {
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Sharing'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -280,11 +547,153 @@ export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
 export type GetCurrentUserApiResponse = /** status 200 Success */ User;
 export type GetCurrentUserApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  body: {
+    displayName?: string;
+    handle?: string;
+  };
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type ListWorkspacesApiResponse = /** status 200 Success */ {
   items: Workspace[];
   nextCursor: string | null;
 };
 export type ListWorkspacesApiArg = void;
+export type CreateWorkspaceApiResponse = /** status 200 Success */ Workspace;
+export type CreateWorkspaceApiArg = {
+  body: {
+    name: string;
+  };
+};
+export type RenameWorkspaceApiResponse = unknown;
+export type RenameWorkspaceApiArg = {
+  id: string;
+  body: {
+    name: string;
+  };
+};
+export type DeleteWorkspaceApiResponse = unknown;
+export type DeleteWorkspaceApiArg = {
+  id: string;
+};
+export type TransferWorkspaceApiResponse = unknown;
+export type TransferWorkspaceApiArg = {
+  id: string;
+  body: {
+    newOwnerId: string;
+  };
+};
+export type MoveContextsApiResponse = unknown;
+export type MoveContextsApiArg = {
+  body: {
+    contextIds: string[];
+    /** The destination */
+    workspaceId: string;
+  };
+};
+export type ListMembersApiResponse = /** status 200 Success */ {
+  items: Member[];
+  nextCursor: string | null;
+};
+export type ListMembersApiArg = {
+  id: string;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  id: string;
+  userId: string;
+};
+export type UpdateMembershipApiResponse = unknown;
+export type UpdateMembershipApiArg = {
+  id: string;
+  body: {
+    agentAutoReply: boolean;
+  };
+};
+export type LeaveWorkspaceApiResponse = unknown;
+export type LeaveWorkspaceApiArg = {
+  id: string;
+};
+export type InviteMemberApiResponse = /** status 200 Success */ Person;
+export type InviteMemberApiArg = {
+  id: string;
+  body: {
+    handle: string;
+  };
+};
+export type ListInviteesApiResponse = /** status 200 Success */ {
+  items: Person[];
+  nextCursor: string | null;
+};
+export type ListInviteesApiArg = {
+  id: string;
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  id: string;
+  userId: string;
+};
+export type ListInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
+  nextCursor: string | null;
+};
+export type ListInvitationsApiArg = void;
+export type AcceptInvitationApiResponse = /** status 200 Success */ Workspace;
+export type AcceptInvitationApiArg = {
+  id: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  id: string;
+};
+export type CreateInviteApiResponse = /** status 200 Success */ Invite;
+export type CreateInviteApiArg = {
+  id: string;
+};
+export type ListInvitesApiResponse = /** status 200 Success */ {
+  items: Invite[];
+  nextCursor: string | null;
+};
+export type ListInvitesApiArg = {
+  id: string;
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  id: string;
+};
+export type RedeemInviteApiResponse = /** status 200 Success */ Workspace;
+export type RedeemInviteApiArg = {
+  body: {
+    code: string;
+  };
+};
+export type ListSpacesApiResponse = /** status 200 Success */ {
+  items: Space[];
+  nextCursor: string | null;
+};
+export type ListSpacesApiArg = {
+  workspaceId: string;
+};
+export type CreateSpaceApiResponse = /** status 200 Success */ Space;
+export type CreateSpaceApiArg = {
+  body: {
+    name: string;
+    workspaceId: string;
+  };
+};
+export type RenameSpaceApiResponse = unknown;
+export type RenameSpaceApiArg = {
+  id: string;
+  body: {
+    name: string;
+  };
+};
+export type DeleteSpaceApiResponse = unknown;
+export type DeleteSpaceApiArg = {
+  id: string;
+};
 export type CreateContextApiResponse = /** status 200 Success */ Context;
 export type CreateContextApiArg = {
   newContext: NewContext;
@@ -451,6 +860,86 @@ export type ListTeamTodosApiArg = {
   workspaceId: string;
   memberId: string;
 };
+export type ListTopicSharesApiResponse = /** status 200 Success */ {
+  items: TopicShare[];
+  nextCursor: string | null;
+};
+export type ListTopicSharesApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+};
+export type CreateTopicShareApiResponse = /** status 200 Success */ TopicShare;
+export type CreateTopicShareApiArg = {
+  body: {
+    workspaceId: string;
+    recipientId: string;
+    topic: string;
+  };
+};
+export type UpdateTopicShareApiResponse = unknown;
+export type UpdateTopicShareApiArg = {
+  id: string;
+  body: {
+    active: boolean;
+  };
+};
+export type DeleteTopicShareApiResponse = unknown;
+export type DeleteTopicShareApiArg = {
+  id: string;
+};
+export type ListApprovalsApiResponse = /** status 200 Success */ {
+  items: Approval[];
+  nextCursor: string | null;
+};
+export type ListApprovalsApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+};
+export type ApproveShareRequestApiResponse = unknown;
+export type ApproveShareRequestApiArg = {
+  id: string;
+};
+export type DeclineShareRequestApiResponse = unknown;
+export type DeclineShareRequestApiArg = {
+  id: string;
+};
+export type RevokeShareRequestApiResponse = unknown;
+export type RevokeShareRequestApiArg = {
+  id: string;
+};
+export type ListContextSharesApiResponse = /** status 200 Success */ {
+  items: ContextShare[];
+  nextCursor: string | null;
+};
+export type ListContextSharesApiArg = {
+  id: string;
+};
+export type ShareContextApiResponse = unknown;
+export type ShareContextApiArg = {
+  id: string;
+  body: {
+    recipientId: string;
+  };
+};
+export type ListInboxApiResponse = /** status 200 Success */ {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type ListInboxApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+};
+export type MarkContextReadApiResponse = unknown;
+export type MarkContextReadApiArg = {
+  id: string;
+};
+export type GetSharingCountsApiResponse = /** status 200 Success */ SharingCounts;
+export type GetSharingCountsApiArg = {
+  workspaceId: string;
+};
 export type NewContext = {
   id: string;
   workspaceId: string;
@@ -567,17 +1056,46 @@ export type Workspace = {
   name: string;
   ownerId: string;
   isPersonal: boolean;
+  memberCount: number;
   createdAt: string;
 };
-export type ContextStatus = 'recording' | 'uploading' | 'processing' | 'ready' | 'failed';
-export type FailureReason =
-  'speech_models_missing' | 'decoding_failed' | 'transcription_failed' | 'summarization_failed';
+export type Member = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+  role: 'owner' | 'member';
+  agentAutoReply: boolean;
+};
 export type Person = {
   id: string;
   handle: string;
   displayName: string;
   avatarColor: AvatarColor;
 };
+export type Invitation = {
+  workspaceId: string;
+  workspaceName: string;
+  owner: Person;
+};
+export type Invite = {
+  id: string;
+  workspaceId: string;
+  code: string;
+  expiresAt: string;
+};
+export type Space = {
+  id: string;
+  workspaceId: string;
+  name: string;
+  createdBy: string | null;
+  /** Covers only the contexts that the user can read */
+  contextCount: number;
+  lastContextAt: string | null;
+};
+export type ContextStatus = 'recording' | 'uploading' | 'processing' | 'ready' | 'failed';
+export type FailureReason =
+  'speech_models_missing' | 'decoding_failed' | 'transcription_failed' | 'summarization_failed';
 export type Speaker = {
   id: string;
   label: string;
@@ -717,6 +1235,38 @@ export type TeamTodo = {
     sourceSegmentId: string;
   } | null;
 };
+export type TopicShare = {
+  id: string;
+  workspaceId: string;
+  topic: string;
+  active: boolean;
+  recipient: Person;
+  createdAt: string;
+};
+export type Approval = {
+  id: string;
+  topic: string;
+  recipient: Person;
+  context: ContextListItem;
+  createdAt: string;
+};
+export type ContextShare = {
+  id: string;
+  state: 'pending' | 'approved';
+  recipient: Person;
+};
+export type InboxItem = {
+  id: string;
+  topic: string | null;
+  sender: Person;
+  context: ContextListItem;
+  sharedAt: string;
+  isRead: boolean;
+};
+export type SharingCounts = {
+  pendingCount: number;
+  unreadCount: number;
+};
 export type CacheInvalidationOutput = {
   tags: CacheTag[];
 };
@@ -747,8 +1297,38 @@ export const {
   useDeleteSessionMutation,
   useGetCurrentUserQuery,
   useLazyGetCurrentUserQuery,
+  useUpdateProfileMutation,
+  useDeleteAccountMutation,
   useListWorkspacesQuery,
   useLazyListWorkspacesQuery,
+  useCreateWorkspaceMutation,
+  useRenameWorkspaceMutation,
+  useDeleteWorkspaceMutation,
+  useTransferWorkspaceMutation,
+  useMoveContextsMutation,
+  useListMembersQuery,
+  useLazyListMembersQuery,
+  useRemoveMemberMutation,
+  useUpdateMembershipMutation,
+  useLeaveWorkspaceMutation,
+  useInviteMemberMutation,
+  useListInviteesQuery,
+  useLazyListInviteesQuery,
+  useRevokeInvitationMutation,
+  useListInvitationsQuery,
+  useLazyListInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
+  useCreateInviteMutation,
+  useListInvitesQuery,
+  useLazyListInvitesQuery,
+  useRevokeInviteMutation,
+  useRedeemInviteMutation,
+  useListSpacesQuery,
+  useLazyListSpacesQuery,
+  useCreateSpaceMutation,
+  useRenameSpaceMutation,
+  useDeleteSpaceMutation,
   useCreateContextMutation,
   useListContextsQuery,
   useLazyListContextsQuery,
@@ -786,4 +1366,22 @@ export const {
   useLazyListTeamTodoMembersQuery,
   useListTeamTodosQuery,
   useLazyListTeamTodosQuery,
+  useListTopicSharesQuery,
+  useLazyListTopicSharesQuery,
+  useCreateTopicShareMutation,
+  useUpdateTopicShareMutation,
+  useDeleteTopicShareMutation,
+  useListApprovalsQuery,
+  useLazyListApprovalsQuery,
+  useApproveShareRequestMutation,
+  useDeclineShareRequestMutation,
+  useRevokeShareRequestMutation,
+  useListContextSharesQuery,
+  useLazyListContextSharesQuery,
+  useShareContextMutation,
+  useListInboxQuery,
+  useLazyListInboxQuery,
+  useMarkContextReadMutation,
+  useGetSharingCountsQuery,
+  useLazyGetSharingCountsQuery,
 } = injectedRtkApi;

@@ -25,6 +25,7 @@ export const personalWorkspace: Workspace = {
   name: 'Personal',
   ownerId: currentUser.id,
   isPersonal: true,
+  memberCount: 1,
   createdAt: NOW,
 };
 
@@ -33,6 +34,7 @@ export const teamWorkspace: Workspace = {
   id: 'workspace-northwind',
   name: 'Northwind',
   isPersonal: false,
+  memberCount: 1,
 };
 
 export function createPage<Item>(items: Item[], nextCursor: string | null = null) {

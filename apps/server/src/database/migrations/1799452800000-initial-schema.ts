@@ -393,6 +393,21 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "invites" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "workspace_id" uuid NOT NULL,
+                "code" character varying(8) NOT NULL,
+                "expires_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "created_by" uuid NOT NULL,
+                "used_by" uuid,
+                CONSTRAINT "UQ_33fd8a248db1cd832baa8aa25bf" UNIQUE ("code"),
+                CONSTRAINT "PK_aa52e96b44a714372f4dd31a0af" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_568872c5b015a0e9d763837d53" ON "invites" ("workspace_id")
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."memberships_role_enum" AS ENUM('owner', 'member')
         `);
     await queryRunner.query(`
@@ -412,19 +427,38 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "rate_limit_counters" (
+                "user_id" uuid NOT NULL,
+                "action" text NOT NULL,
+                "hit_count" integer NOT NULL,
+                "resets_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_60313296d8bea07ee5137c919dd" PRIMARY KEY ("user_id", "action")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "topic_shares" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "workspace_id" uuid NOT NULL,
                 "owner_id" uuid NOT NULL,
                 "recipient_id" uuid NOT NULL,
                 "topic" character varying(60) NOT NULL,
+                "normalized_topic" text NOT NULL,
                 "active" boolean NOT NULL DEFAULT true,
                 "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL DEFAULT now(),
+                CONSTRAINT "UQ_3ca8164e6b34f6b60d3cc6725f9" UNIQUE (
+                    "owner_id",
+                    "workspace_id",
+                    "recipient_id",
+                    "normalized_topic"
+                ),
                 CONSTRAINT "PK_b581f1ef7c4d1d8631b2e9b6faf" PRIMARY KEY ("id")
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_00a360410ec9f76c3db37f193a" ON "topic_shares" ("owner_id", "workspace_id")
+            CREATE INDEX "IDX_33e7fb4d2f3a75d2befbb85b43" ON "topic_shares" ("recipient_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_bf1f3f6d0684c21f8e156f3e38" ON "topic_shares" ("owner_id", "workspace_id", "created_at", "id")
         `);
     await queryRunner.query(`
             CREATE TYPE "public"."share_requests_state_enum" AS ENUM('pending', 'approved', 'declined')
@@ -437,13 +471,22 @@ export class InitialSchema1799452800000 implements MigrationInterface {
                 "recipient_id" uuid NOT NULL,
                 "state" "public"."share_requests_state_enum" NOT NULL DEFAULT 'pending',
                 "decided_at" TIMESTAMP(3) WITH TIME ZONE,
+                "read_at" TIMESTAMP(3) WITH TIME ZONE,
                 "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL DEFAULT now(),
                 CONSTRAINT "UQ_9fe63c547a184b74df327f52446" UNIQUE ("context_id", "recipient_id"),
                 CONSTRAINT "PK_f600b5244fad23c4c17b1e9c179" PRIMARY KEY ("id")
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_f5a8c11dbc753fc9f531f2c25a" ON "share_requests" ("recipient_id", "state")
+            CREATE INDEX "IDX_41e4786300fe94a1db31282db8" ON "share_requests" ("topic_share_id", "state", "created_at", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_a8b6dae84f6cc9115962298c41" ON "share_requests" ("recipient_id")
+            WHERE state = 'approved'
+                AND read_at IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_cc9f08a0b7ef3fcc3dd7f9de47" ON "share_requests" ("recipient_id", "state", "decided_at", "id")
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions"
@@ -577,12 +620,28 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ADD CONSTRAINT "FK_ca90f4331ba368d0562f44474d8" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_568872c5b015a0e9d763837d530" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_547a8b9865f16d776c08c72eac0" FOREIGN KEY ("created_by") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_0ca8d76277aa4c68d4291d93634" FOREIGN KEY ("used_by") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "memberships"
             ADD CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships"
             ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "rate_limit_counters"
+            ADD CONSTRAINT "FK_a11d896b19dcc5a2ed08e2c3205" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "topic_shares"
@@ -631,10 +690,22 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ALTER TABLE "topic_shares" DROP CONSTRAINT "FK_766f968acb2f5e0610c907edafb"
         `);
     await queryRunner.query(`
+            ALTER TABLE "rate_limit_counters" DROP CONSTRAINT "FK_a11d896b19dcc5a2ed08e2c3205"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_0ca8d76277aa4c68d4291d93634"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_547a8b9865f16d776c08c72eac0"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_568872c5b015a0e9d763837d530"
         `);
     await queryRunner.query(`
             ALTER TABLE "todos" DROP CONSTRAINT "FK_ca90f4331ba368d0562f44474d8"
@@ -733,7 +804,13 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_f5a8c11dbc753fc9f531f2c25a"
+            DROP INDEX "public"."IDX_cc9f08a0b7ef3fcc3dd7f9de47"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_a8b6dae84f6cc9115962298c41"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_41e4786300fe94a1db31282db8"
         `);
     await queryRunner.query(`
             DROP TABLE "share_requests"
@@ -742,10 +819,16 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             DROP TYPE "public"."share_requests_state_enum"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_00a360410ec9f76c3db37f193a"
+            DROP INDEX "public"."IDX_bf1f3f6d0684c21f8e156f3e38"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_33e7fb4d2f3a75d2befbb85b43"
         `);
     await queryRunner.query(`
             DROP TABLE "topic_shares"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rate_limit_counters"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
@@ -758,6 +841,12 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TYPE "public"."memberships_role_enum"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_568872c5b015a0e9d763837d53"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "invites"
         `);
     await queryRunner.query(`
             DROP TABLE "socket_io_attachments"

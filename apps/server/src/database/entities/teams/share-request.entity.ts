@@ -7,12 +7,14 @@ import { TopicShare } from './topic-share.entity.js';
 
 @Entity('share_requests')
 @Unique(['contextId', 'recipientId'])
-@Index(['recipientId', 'state'])
+@Index(['recipientId', 'state', 'decidedAt', 'id'])
+@Index(['recipientId'], { where: `state = 'approved' AND read_at IS NULL` })
+@Index(['topicShareId', 'state', 'createdAt', 'id'])
 export class ShareRequest {
   @IdColumn()
   id!: string;
 
-  /** Null when the owner shared this context alone. */
+  /** Null when the owner sent this context alone, or removed the topic share after deciding. */
   @Column('uuid', { nullable: true })
   @ForeignKey(() => TopicShare, { onDelete: 'SET NULL' })
   topicShareId!: string | null;
@@ -25,11 +27,16 @@ export class ShareRequest {
   @ForeignKey(() => User, { onDelete: 'CASCADE' })
   recipientId!: string;
 
+  /** A revoked share becomes `declined`, so that it is never raised again. */
   @Column('enum', { enum: ['pending', 'approved', 'declined'], default: 'pending' })
   state!: 'pending' | 'approved' | 'declined';
 
   @TimestampColumn({ nullable: true })
   decidedAt!: Date | null;
+
+  /** When the recipient first opened the context. */
+  @TimestampColumn({ nullable: true })
+  readAt!: Date | null;
 
   @CreatedAtColumn()
   createdAt!: Date;

@@ -1,11 +1,12 @@
-import { Column, Entity, ForeignKey, Index } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, Unique } from 'typeorm';
 
 import { CreatedAtColumn, IdColumn } from '../../columns.js';
 import { User } from '../accounts/user.entity.js';
 import { Workspace } from './workspace.entity.js';
 
 @Entity('topic_shares')
-@Index(['ownerId', 'workspaceId'])
+@Unique(['ownerId', 'workspaceId', 'recipientId', 'normalizedTopic'])
+@Index(['ownerId', 'workspaceId', 'createdAt', 'id'])
 export class TopicShare {
   @IdColumn()
   id!: string;
@@ -20,10 +21,15 @@ export class TopicShare {
 
   @Column('uuid')
   @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  @Index()
   recipientId!: string;
 
   @Column('varchar', { length: 60 })
   topic!: string;
+
+  /** `topic` without case, accents and punctuation. */
+  @Column('text')
+  normalizedTopic!: string;
 
   @Column('boolean', { default: true })
   active!: boolean;

@@ -1,0 +1,44 @@
+import pg from 'pg';
+import { QueryFailedError, type EntityManager } from 'typeorm';
+
+import { Membership, User } from '../database/entities/index.js';
+import { runTransaction } from '../database/transaction.js';
+import type { Dependencies } from '../dependencies.js';
+import { ConflictError } from '../http/errors.js';
+import { announceWorkspaceChange, MEMBERSHIP_TAGS } from '../workspaces/workspace-events.js';
+import type { ProfileChanges } from './account.schemas.js';
+
+const UNIQUE_VIOLATION = '23505';
+
+export function updateProfile(
+  dependencies: Dependencies,
+  userId: string,
+  { displayName, handle }: ProfileChanges
+): Promise<User> {
+  return runTransaction(dependencies, async transaction => {
+    const { manager } = transaction;
+    if (handle) {
+      await changeHandle(manager, userId, handle);
+    }
+    if (displayName) {
+      await manager.update(User, userId, { displayName });
+    }
+    transaction.emitEvent([userId], 'cache:invalidate', { tags: ['Account'] });
+    for (const { workspaceId } of await manager.findBy(Membership, { userId, status: 'active' })) {
+      await announceWorkspaceChange(transaction, workspaceId, MEMBERSHIP_TAGS);
+    }
+    return manager.findOneByOrFail(User, { id: userId });
+  });
+}
+
+async function changeHandle(manager: EntityManager, userId: string, handle: string): Promise<void> {
+  try {
+    await manager.update(User, userId, { handle });
+  } catch (error) {
+    const cause: unknown = error instanceof QueryFailedError && error.driverError;
+    if (cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION) {
+      throw new ConflictError('handle_taken', `handle ${handle} belongs to another user`);
+    }
+    throw error;
+  }
+}

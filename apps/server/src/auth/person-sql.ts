@@ -1,0 +1,7 @@
+/** A `Person` as a JSON value. `userAlias` is an alias of `users`, never user input. */
+export function buildPersonJson(userAlias: string): string {
+  return `json_build_object(
+    'id', ${userAlias}.id, 'handle', ${userAlias}.handle,
+    'displayName', ${userAlias}.display_name, 'avatarColor', ${userAlias}.avatar_color
+  )`;
+}
