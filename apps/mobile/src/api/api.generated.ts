@@ -11,6 +11,8 @@ export const addTagTypes = [
   'Search',
   'Ask',
   'Segments',
+  'Chats',
+  'Messages',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -525,6 +527,60 @@ const injectedRtkApi = api
         }),
         providesTags: ['Sharing'],
       }),
+      listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
+        query: queryArg => ({
+          url: `/chats`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Chats'],
+      }),
+      createChat: build.mutation<CreateChatApiResponse, CreateChatApiArg>({
+        query: queryArg => ({ url: `/chats`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Chats'],
+      }),
+      countUnreadMessages: build.query<CountUnreadMessagesApiResponse, CountUnreadMessagesApiArg>({
+        query: queryArg => ({
+          url: `/chats/unread-count`,
+          params: {
+            workspaceId: queryArg.workspaceId,
+          },
+        }),
+        providesTags: ['Chats'],
+      }),
+      getChat: build.query<GetChatApiResponse, GetChatApiArg>({
+        query: queryArg => ({ url: `/chats/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Chats'],
+      }),
+      renameChat: build.mutation<RenameChatApiResponse, RenameChatApiArg>({
+        query: queryArg => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Chats'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: queryArg => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Messages'],
+      }),
+      rateMessage: build.mutation<RateMessageApiResponse, RateMessageApiArg>({
+        query: queryArg => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.id))}/rating`,
+          method: 'PUT',
+          body: queryArg.ratingChange,
+        }),
+        invalidatesTags: ['Messages'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -616,7 +672,7 @@ export type LeaveWorkspaceApiResponse = unknown;
 export type LeaveWorkspaceApiArg = {
   id: string;
 };
-export type InviteMemberApiResponse = /** status 200 Success */ Person;
+export type InviteMemberApiResponse = /** status 200 Success */ PersonOutput;
 export type InviteMemberApiArg = {
   id: string;
   body: {
@@ -624,7 +680,7 @@ export type InviteMemberApiArg = {
   };
 };
 export type ListInviteesApiResponse = /** status 200 Success */ {
-  items: Person[];
+  items: PersonOutput[];
   nextCursor: string | null;
 };
 export type ListInviteesApiArg = {
@@ -940,6 +996,55 @@ export type GetSharingCountsApiResponse = /** status 200 Success */ SharingCount
 export type GetSharingCountsApiArg = {
   workspaceId: string;
 };
+export type ListChatsApiResponse = /** status 200 Success */ {
+  items: Chat[];
+  nextCursor: string | null;
+};
+export type ListChatsApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+};
+export type CreateChatApiResponse = /** status 200 Success */ Chat;
+export type CreateChatApiArg = {
+  body: {
+    workspaceId: string;
+    participantIds: string[];
+    /** Applies to a group only */
+    title?: string;
+  };
+};
+export type CountUnreadMessagesApiResponse = /** status 200 Success */ {
+  unreadCount: number;
+};
+export type CountUnreadMessagesApiArg = {
+  workspaceId: string;
+};
+export type GetChatApiResponse = /** status 200 Success */ Chat;
+export type GetChatApiArg = {
+  id: string;
+};
+export type RenameChatApiResponse = /** status 200 Success */ Chat;
+export type RenameChatApiArg = {
+  id: string;
+  body: {
+    title: string | null;
+  };
+};
+export type ListMessagesApiResponse = /** status 200 Success */ {
+  items: MessageOutput[];
+  nextCursor: string | null;
+};
+export type ListMessagesApiArg = {
+  id: string;
+  before?: string;
+  limit?: number;
+};
+export type RateMessageApiResponse = unknown;
+export type RateMessageApiArg = {
+  id: string;
+  ratingChange: RatingChange;
+};
 export type NewContext = {
   id: string;
   workspaceId: string;
@@ -1002,6 +1107,10 @@ export type PointChanges = {
   ownerSpeakerId?: string | null;
   dueDate?: string | null;
 };
+export type Rating = 'up' | 'down' | 'none';
+export type RatingChange = {
+  rating: Rating;
+};
 export type CacheTag =
   | 'Account'
   | 'Ask'
@@ -1033,13 +1142,64 @@ export type PushMessage = {
   contextId?: string;
   chatId?: string;
 };
+export type AvatarColor = 'blue' | 'green' | 'orange' | 'violet' | 'pink' | 'teal' | 'yellow';
+export type Person = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+};
+export type Mention = {
+  userId: string;
+  /** True when it names the member's agent */
+  isAgent: boolean;
+  /** The part of `body` that is the mention */
+  text: string;
+};
+export type AnswerStatus = 'answered' | 'not_found' | 'source_removed';
+export type TextRange = {
+  start: number;
+  end: number;
+};
+export type Citation = {
+  contextId: string;
+  segmentId: string;
+  /** The current text of the segment */
+  quote: string;
+  speakerName: string;
+  isViewerSpeaking: boolean;
+  startMs: number;
+  contextTitle: string;
+  contextType: ConversationType;
+  contextStartedAt: string;
+  /** False when the viewer cannot read the context */
+  canOpen: boolean;
+};
+export type Message = {
+  id: string;
+  chatId: string;
+  sequence: number;
+  clientId: string;
+  /** Null after the account's deletion */
+  authorId: string | null;
+  author: Person | null;
+  isAgent: boolean;
+  agentOfUserId: string | null;
+  body: string;
+  mentions: Mention[];
+  createdAt: string;
+  answerStatus: AnswerStatus | null;
+  /** The key phrases of the text, in order */
+  emphasis: TextRange[];
+  citations: Citation[];
+  rating: Rating;
+};
 export type ErrorResponse = {
   error: {
     code: string;
     message: string;
   };
 };
-export type AvatarColor = 'blue' | 'green' | 'orange' | 'violet' | 'pink' | 'teal' | 'yellow';
 export type User = {
   id: string;
   handle: string;
@@ -1067,7 +1227,7 @@ export type Member = {
   role: 'owner' | 'member';
   agentAutoReply: boolean;
 };
-export type Person = {
+export type PersonOutput = {
   id: string;
   handle: string;
   displayName: string;
@@ -1076,7 +1236,7 @@ export type Person = {
 export type Invitation = {
   workspaceId: string;
   workspaceName: string;
-  owner: Person;
+  owner: PersonOutput;
 };
 export type Invite = {
   id: string;
@@ -1137,7 +1297,7 @@ export type Context = {
   chunkCount: number | null;
   receivedChunkCount: number;
   processedChunkCount: number;
-  owner: Person;
+  owner: PersonOutput;
   spaceName: string | null;
   source: 'capture' | 'audio_import' | 'transcript_import';
   /** Null for everyone but the owner */
@@ -1240,31 +1400,96 @@ export type TopicShare = {
   workspaceId: string;
   topic: string;
   active: boolean;
-  recipient: Person;
+  recipient: PersonOutput;
   createdAt: string;
 };
 export type Approval = {
   id: string;
   topic: string;
-  recipient: Person;
+  recipient: PersonOutput;
   context: ContextListItem;
   createdAt: string;
 };
 export type ContextShare = {
   id: string;
   state: 'pending' | 'approved';
-  recipient: Person;
+  recipient: PersonOutput;
 };
 export type InboxItem = {
   id: string;
   topic: string | null;
-  sender: Person;
+  sender: PersonOutput;
   context: ContextListItem;
   sharedAt: string;
   isRead: boolean;
 };
 export type SharingCounts = {
   pendingCount: number;
+  unreadCount: number;
+};
+export type ChatParticipant = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+  /** False after leaving the workspace */
+  isActive: boolean;
+  agentAutoReply: boolean;
+};
+export type StoredMention = {
+  userId: string;
+  /** True when it names the member's agent */
+  isAgent: boolean;
+  /** The part of `body` that is the mention */
+  text: string;
+};
+export type TextRangeOutput = {
+  start: number;
+  end: number;
+};
+export type CitationOutput = {
+  contextId: string;
+  segmentId: string;
+  /** The current text of the segment */
+  quote: string;
+  speakerName: string;
+  isViewerSpeaking: boolean;
+  startMs: number;
+  contextTitle: string;
+  contextType: ConversationType;
+  contextStartedAt: string;
+  /** False when the viewer cannot read the context */
+  canOpen: boolean;
+};
+export type MessageOutput = {
+  id: string;
+  chatId: string;
+  sequence: number;
+  clientId: string;
+  /** Null after the account's deletion */
+  authorId: string | null;
+  author: PersonOutput | null;
+  isAgent: boolean;
+  agentOfUserId: string | null;
+  body: string;
+  mentions: StoredMention[];
+  createdAt: string;
+  answerStatus: AnswerStatus | null;
+  /** The key phrases of the text, in order */
+  emphasis: TextRangeOutput[];
+  citations: CitationOutput[];
+  rating: Rating;
+};
+export type Chat = {
+  id: string;
+  workspaceId: string;
+  title: string | null;
+  isGroup: boolean;
+  participantIds: string[];
+  participants: ChatParticipant[];
+  lastMessage: MessageOutput | null;
+  lastActivityAt: string;
+  lastReadSequence: number;
   unreadCount: number;
 };
 export type CacheInvalidationOutput = {
@@ -1287,7 +1512,48 @@ export type PushMessageOutput = {
 export type ServerEvents = {
   'cache:invalidate': CacheInvalidationOutput;
   'notification:new': PushMessageOutput;
+  'message:new': MessageOutput;
+  'agent:reply': MessageOutput;
+  'chat:read': {
+    chatId: string;
+    sequence: number;
+  };
+  typing: {
+    chatId: string;
+    userId: string;
+  };
 };
+export type ClientEvents = {
+  'message:send': {
+    chatId: string;
+    clientId: string;
+    body: string;
+    mentions?: StoredMention[];
+    /** Confirms that mentioned members who are not in the chat join it */
+    addsMentionedMembers?: boolean;
+    timeZone?: string;
+  };
+  'chat:read': {
+    chatId: string;
+    sequence: number;
+  };
+  typing: {
+    chatId: string;
+  };
+};
+export type Acknowledgement =
+  | {
+      status: 'ok';
+      message?: MessageOutput;
+    }
+  | {
+      /** A failed event can be retried; a rejected one would fail again */
+      status: 'rejected' | 'failed';
+      error: {
+        code: string;
+        message: string;
+      };
+    };
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1384,4 +1650,15 @@ export const {
   useMarkContextReadMutation,
   useGetSharingCountsQuery,
   useLazyGetSharingCountsQuery,
+  useListChatsQuery,
+  useLazyListChatsQuery,
+  useCreateChatMutation,
+  useCountUnreadMessagesQuery,
+  useLazyCountUnreadMessagesQuery,
+  useGetChatQuery,
+  useLazyGetChatQuery,
+  useRenameChatMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useRateMessageMutation,
 } = injectedRtkApi;

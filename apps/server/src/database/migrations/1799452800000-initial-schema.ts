@@ -282,6 +282,61 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             CREATE INDEX "IDX_84308925bdcc37b2d430707c40" ON "passages" USING gin ("words")
         `);
     await queryRunner.query(`
+            CREATE TABLE "chats" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "workspace_id" uuid NOT NULL,
+                "title" text,
+                "pair_key" text,
+                "last_sequence" integer NOT NULL DEFAULT '0',
+                "last_activity_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_17e0132c441db42641daa0dca65" UNIQUE ("workspace_id", "pair_key"),
+                CONSTRAINT "PK_0117647b3c4a4e5ff198aeb6206" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "agent_timers" (
+                "chat_id" uuid NOT NULL,
+                "member_id" uuid NOT NULL,
+                "sequence" integer NOT NULL,
+                CONSTRAINT "PK_40ea1d73665ea92b2b7cc93fe8a" PRIMARY KEY ("chat_id", "member_id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "chat_participants" (
+                "chat_id" uuid NOT NULL,
+                "user_id" uuid NOT NULL,
+                "first_sequence" integer NOT NULL DEFAULT '1',
+                "last_read_sequence" integer NOT NULL DEFAULT '0',
+                "is_initiator" boolean NOT NULL DEFAULT false,
+                CONSTRAINT "PK_36c99e4a017767179cc49d0ac74" PRIMARY KEY ("chat_id", "user_id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b4129b3e21906ca57b503a1d83" ON "chat_participants" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "messages" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "chat_id" uuid NOT NULL,
+                "sequence" integer NOT NULL,
+                "client_id" text NOT NULL,
+                "author_id" uuid,
+                "is_agent" boolean NOT NULL DEFAULT false,
+                "body" text NOT NULL,
+                "mentions" jsonb NOT NULL DEFAULT '[]',
+                "time_zone" text NOT NULL DEFAULT 'UTC',
+                "answer_id" uuid,
+                "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_9192d9f5cef80dc28dd23ddcf70" UNIQUE ("author_id", "chat_id", "is_agent", "client_id"),
+                CONSTRAINT "UQ_c59bc03c8e7dc871cf9add12a5e" UNIQUE ("chat_id", "sequence"),
+                CONSTRAINT "PK_18325f38ae6de43878487eff986" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_30f042873c4ded6a3d0101e7a7" ON "messages" ("answer_id")
+            WHERE answer_id IS NOT NULL
+        `);
+    await queryRunner.query(`
             CREATE TABLE "audio_chunks" (
                 "context_id" uuid NOT NULL,
                 "index" integer NOT NULL,
@@ -588,6 +643,40 @@ export class InitialSchema1799452800000 implements MigrationInterface {
             ADD CONSTRAINT "FK_47ebba0c33462530dd480cb9d15" FOREIGN KEY ("context_id") REFERENCES "indexed_contexts"("context_id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "chats"
+            ADD CONSTRAINT "FK_822e513abf68c14b1e6c3be86fd" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "agent_timers"
+            ADD CONSTRAINT "FK_5b132cb61937edb9cf1fe43e989" FOREIGN KEY ("chat_id") REFERENCES "chats"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "agent_timers"
+            ADD CONSTRAINT "FK_12a4ba39b84f8a3f239da9483f3" FOREIGN KEY ("member_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "chat_participants"
+            ADD CONSTRAINT "FK_9946d299e9ccfbee23aa40c5545" FOREIGN KEY ("chat_id") REFERENCES "chats"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "chat_participants"
+            ADD CONSTRAINT "FK_b4129b3e21906ca57b503a1d834" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "messages"
+            ADD CONSTRAINT "FK_7540635fef1922f0b156b9ef74f" FOREIGN KEY ("chat_id") REFERENCES "chats"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "messages"
+            ADD CONSTRAINT "FK_05535bc695e9f7ee104616459d3" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE
+            SET NULL ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "messages"
+            ADD CONSTRAINT "FK_57608a785766ba9d857c06194d0" FOREIGN KEY ("answer_id") REFERENCES "answers"("id") ON DELETE
+            SET NULL ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "audio_chunks"
             ADD CONSTRAINT "FK_663eb73d718a6db45e72642f19b" FOREIGN KEY ("context_id") REFERENCES "contexts"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -730,6 +819,30 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "audio_chunks" DROP CONSTRAINT "FK_663eb73d718a6db45e72642f19b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "messages" DROP CONSTRAINT "FK_57608a785766ba9d857c06194d0"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "messages" DROP CONSTRAINT "FK_05535bc695e9f7ee104616459d3"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "messages" DROP CONSTRAINT "FK_7540635fef1922f0b156b9ef74f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "chat_participants" DROP CONSTRAINT "FK_b4129b3e21906ca57b503a1d834"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "chat_participants" DROP CONSTRAINT "FK_9946d299e9ccfbee23aa40c5545"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "agent_timers" DROP CONSTRAINT "FK_12a4ba39b84f8a3f239da9483f3"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "agent_timers" DROP CONSTRAINT "FK_5b132cb61937edb9cf1fe43e989"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "chats" DROP CONSTRAINT "FK_822e513abf68c14b1e6c3be86fd"
         `);
     await queryRunner.query(`
             ALTER TABLE "passages" DROP CONSTRAINT "FK_47ebba0c33462530dd480cb9d15"
@@ -889,6 +1002,24 @@ export class InitialSchema1799452800000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "audio_chunks"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_30f042873c4ded6a3d0101e7a7"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "messages"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b4129b3e21906ca57b503a1d83"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "chat_participants"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "agent_timers"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "chats"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_84308925bdcc37b2d430707c40"
