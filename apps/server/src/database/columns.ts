@@ -1,8 +1,8 @@
-import { Column, PrimaryColumn, type ColumnOptions } from 'typeorm';
+import { Column, PrimaryGeneratedColumn, type ColumnOptions } from 'typeorm';
 
 /** A UUID primary key that PostgreSQL generates when the insert omits it. */
 export function IdColumn(): PropertyDecorator {
-  return PrimaryColumn('uuid', { default: () => 'gen_random_uuid()' });
+  return PrimaryGeneratedColumn('uuid');
 }
 
 /** Millisecond precision makes the value round-trip through `Date` and page cursors. */

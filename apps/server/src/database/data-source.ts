@@ -11,6 +11,8 @@ export function createDataSource(databaseUrl: string): DataSource {
     entities: Object.values(entities),
     migrations,
     namingStrategy: new SnakeCaseNamingStrategy(),
+    // Selects gen_random_uuid(), which PostgreSQL has without the extension.
+    uuidExtension: 'pgcrypto',
     installExtensions: false,
     connectTimeoutMS: 10_000,
   });

@@ -7,8 +7,7 @@ import { insertRows } from '../database/insert-rows.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import type { WorkerDependencies } from '../jobs/job.js';
-import { MAX_SUMMARY_POINT_COUNT } from '../points/point.constants.js';
-import { SECTIONS_BY_TYPE } from '../summarization/conversation-types.js';
+import { MAX_POINT_COUNT, SECTIONS_BY_TYPE } from '../summarization/conversation-types.js';
 import type { RegenerationPayload } from './processing.queues.js';
 import { loadTranscript, toSummaryInput } from './summary-input.js';
 import { toPointRows } from './summary-points.js';
@@ -80,6 +79,6 @@ async function replaceUneditedPoints(
   ]);
   const newPoints = generatedPoints
     .filter(point => !excludedSegmentIds.has(point.sourceSegmentId))
-    .slice(0, Math.max(MAX_SUMMARY_POINT_COUNT - editedPoints.length, 0));
+    .slice(0, Math.max(MAX_POINT_COUNT - editedPoints.length, 0));
   await insertRows(manager, Point, newPoints);
 }

@@ -1,4 +1,4 @@
-import { Check, Column, Entity, ForeignKey, Index } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Generated, Index } from 'typeorm';
 
 import {
   CONTEXT_SOURCES,
@@ -68,7 +68,8 @@ export class Context {
   durationSec!: number;
 
   /** The storage prefix of the context's audio objects. */
-  @Column('uuid', { default: () => 'gen_random_uuid()' })
+  @Column('uuid')
+  @Generated('uuid')
   audioKey!: string;
 
   @Column('text', { array: true, default: '{}' })
