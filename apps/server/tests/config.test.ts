@@ -1,0 +1,20 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseConfig } from '../src/config.js';
+
+const environment = { DATABASE_URL: 'postgres://127.0.0.1/saidso', SIGNING_SECRET: 'x'.repeat(32) };
+
+describe('parseConfig', () => {
+  it.each([
+    ['DATABASE_URL', undefined],
+    ['SIGNING_SECRET', 'short'],
+    ['PORT', 'eighty'],
+    ['LANGUAGE_MODEL_URL', 'http://127.0.0.1/v1'],
+  ])('names %s when its value is %s', (name, value) => {
+    expect(() => parseConfig({ ...environment, [name]: value })).toThrow(name);
+  });
+
+  it('binds to loopback by default', () => {
+    expect(parseConfig(environment).host).toBe('127.0.0.1');
+  });
+});
