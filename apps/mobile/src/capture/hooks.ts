@@ -1,24 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
-export interface PendingUpload {
-  contextId: string;
-  spaceId: string | null;
-  startedAt: string;
-  timeZone: string;
-  status: 'recording' | 'waiting' | 'uploading' | 'rejected' | 'workspace_unavailable';
-  statusText: string;
-  progress: number | null;
+import { useAppSelector, useServices } from '../state/hooks';
+import type { CaptureService } from './captureService';
+import { selectCaptureStatus, selectPendingUploads } from './selectors';
+import type { PendingUpload } from './upload/pendingUpload';
+
+export function useCaptureService(): CaptureService {
+  return useServices().capture;
 }
 
-const NO_UPLOADS: PendingUpload[] = [];
-
+/** Returns the handler of a Capture button. The new context is filed in `spaceId`. */
 export function useStartCapture(): (spaceId?: string) => void {
-  const navigation = useNavigation();
-  return () => navigation.navigate('Capture');
+  const { requestCapture } = useCaptureService();
+  return spaceId => requestCapture('button', spaceId);
 }
 
-export const useIsCapturing = (): boolean => false;
-export const usePendingUploads: (workspaceId: string) => PendingUpload[] = () => NO_UPLOADS;
-export const useCaptureService = (): { retryUpload: (contextId: string) => void } => ({
-  retryUpload: () => undefined,
-});
+/** True while the microphone is open, pauses included. */
+export function useIsCapturing(): boolean {
+  return useAppSelector(state => selectCaptureStatus(state) !== 'idle');
+}
+
+export function useHasUnsentAudio(): boolean {
+  return useAppSelector(state => selectPendingUploads(state).length > 0);
+}
+
+export function usePendingUploads(workspaceId: string): PendingUpload[] {
+  const uploads = useAppSelector(selectPendingUploads);
+  return useMemo(
+    () => uploads.filter(upload => upload.workspaceId === workspaceId),
+    [uploads, workspaceId]
+  );
+}
+
+export function usePendingUpload(contextId: string): PendingUpload | undefined {
+  return useAppSelector(state =>
+    selectPendingUploads(state).find(upload => upload.contextId === contextId)
+  );
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SignedInGate } from '../auth/SignedInGate';
+import { CaptureOutcomeNotice } from '../capture/components/CaptureOutcomeNotice';
 import { Screen } from '../design';
 import { SignInScreen } from '../screens/SignInScreen';
 import { useAppSelector } from '../state/hooks';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
   return (
     <SignedInGate key={session.user.id} user={session.user}>
       <RootStack />
+      <CaptureOutcomeNotice />
     </SignedInGate>
   );
 }

@@ -1,11 +1,66 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Screen, StackHeader } from '../design';
+import { useListWorkspacesQuery } from '../api/api.generated';
+import { useCurrentWorkspace } from '../auth/signedInScope';
+import { CaptureBanner } from '../capture/components/CaptureBanner';
+import { CaptureControls } from '../capture/components/CaptureControls';
+import { CaptureDetailsForm } from '../capture/components/CaptureDetailsForm';
+import { CaptureMonitor } from '../capture/components/CaptureMonitor';
+import { DiscardButton } from '../capture/components/DiscardButton';
+import { StartFailureView } from '../capture/components/StartFailureView';
+import { selectActiveManifest, selectCaptureStatus } from '../capture/selectors';
+import { Screen, spacing, StackHeader } from '../design';
+import { useAppSelector } from '../state/hooks';
 
+/** Shows the capture that the service runs. Opening or leaving this screen never changes it. */
 export function CaptureScreen(): ReactElement {
+  const status = useAppSelector(selectCaptureStatus);
+  const startFailure = useAppSelector(state => state.capture.startFailure);
+  const manifest = useAppSelector(selectActiveManifest);
+  const currentWorkspace = useCurrentWorkspace();
+  const workspaceId = manifest?.workspaceId ?? currentWorkspace.id;
+  const workspace = useListWorkspacesQuery().data?.items.find(({ id }) => id === workspaceId);
+  const scrollView = useRef<ScrollView>(null);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+
+  // The keyboard shrinks the scroll view, which would hide the note at its end.
+  function revealFocusedNote(): void {
+    if (isNoteFocused) scrollView.current?.scrollToEnd();
+  }
+
   return (
     <Screen>
-      <StackHeader title="Capture" />
+      <StackHeader
+        title={workspace?.name}
+        backIcon="chevron-down"
+        backLabel={manifest ? 'Minimize' : 'Back'}
+        trailing={manifest && <DiscardButton />}
+      />
+      {startFailure ? (
+        <StartFailureView failure={startFailure} />
+      ) : (
+        <>
+          <ScrollView
+            ref={scrollView}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedNote}
+            contentContainerStyle={styles.content}
+          >
+            <CaptureBanner />
+            <CaptureMonitor status={status} />
+            {manifest && (
+              <CaptureDetailsForm manifest={manifest} onNoteFocusChange={setIsNoteFocused} />
+            )}
+          </ScrollView>
+          <CaptureControls status={status} />
+        </>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

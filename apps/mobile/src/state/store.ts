@@ -9,6 +9,9 @@ import {
 
 import { api } from '../api/api.generated';
 import { authReducer } from '../auth/authSlice';
+import { capturePreferencesReducer } from '../capture/capturePreferences';
+import { captureReducer } from '../capture/captureSlice';
+import { manifestsReducer } from '../capture/manifestsSlice';
 import type { AppDependencies } from '../dependencies';
 import { connectivityReducer } from './connectivitySlice';
 import { workspaceReducer } from './workspaceSlice';
@@ -17,7 +20,10 @@ import { workspaceReducer } from './workspaceSlice';
 const rootReducer = combineReducers({
   api: api.reducer,
   auth: authReducer,
+  capture: captureReducer,
+  capturePreferences: capturePreferencesReducer,
   connectivity: connectivityReducer,
+  manifests: manifestsReducer,
   workspace: workspaceReducer,
 });
 

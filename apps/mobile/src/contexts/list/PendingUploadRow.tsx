@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useCaptureService } from '../../capture/hooks';
-import type { PendingUpload } from '../../capture/hooks';
+import type { PendingUpload } from '../../capture/upload/pendingUpload';
 import type { ColorName } from '../../design';
 import { StatusRow } from './StatusRow';
 

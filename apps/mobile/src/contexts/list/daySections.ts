@@ -1,5 +1,5 @@
 import type { ContextListItem } from '../../api/api.generated';
-import type { PendingUpload } from '../../capture/hooks';
+import type { PendingUpload } from '../../capture/upload/pendingUpload';
 import { formatDay, getLocalDate, type PanelSection } from '../../design';
 
 export type ContextListRow =

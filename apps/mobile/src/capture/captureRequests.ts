@@ -1,0 +1,49 @@
+import { selectUserId } from '../auth/authSlice';
+import type { CaptureRequestSource } from '../native/captureShortcuts';
+import { navigateWhenReady } from '../navigation/navigationRef';
+import { createService, type Service, type ServiceContext } from '../state/service';
+import { watchState } from '../state/watchState';
+import { selectCurrentWorkspace } from '../state/workspaceSlice';
+import type { CaptureController } from './captureController';
+import { startFailureChanged } from './captureSlice';
+
+/** After a sign-in that took longer, Capture opens without starting the microphone. */
+const START_TIMEOUT_MS = 5 * 60_000;
+
+export type RequestCapture = (source: CaptureRequestSource | 'button', spaceId?: string) => void;
+
+/** The one handler for every way into Capture. It waits for launch or sign-in to complete. */
+export function startCaptureRequests(
+  { store, dependencies }: ServiceContext,
+  controller: CaptureController
+): Service & { requestCapture: RequestCapture } {
+  const { captureShortcuts, clock } = dependencies;
+  let pendingStart: { spaceId: string | null; requestedAtMs: number } | null = null;
+
+  const requestCapture: RequestCapture = (source, spaceId) => {
+    store.dispatch(startFailureChanged(null));
+    // Any app or web page can send a link, so a link never turns the microphone on.
+    if (source !== 'link') {
+      pendingStart = { spaceId: spaceId ?? null, requestedAtMs: clock.getTimeMs() };
+      startPendingCapture();
+    }
+    navigateWhenReady('Capture');
+  };
+
+  function startPendingCapture(): void {
+    const userId = selectUserId(store.getState());
+    const workspace = selectCurrentWorkspace(store.getState());
+    if (!pendingStart || !userId || !workspace) return;
+
+    const { spaceId, requestedAtMs } = pendingStart;
+    pendingStart = null;
+    if (clock.getTimeMs() - requestedAtMs > START_TIMEOUT_MS) return;
+    void controller.start({ userId, workspaceId: workspace.id, spaceId });
+  }
+
+  const service = createService([
+    watchState(store, selectCurrentWorkspace, startPendingCapture),
+    captureShortcuts.onCaptureRequest(requestCapture),
+  ]);
+  return { ...service, requestCapture };
+}

@@ -1,0 +1,74 @@
+import { selectUserId } from '../auth/authSlice';
+import { createService, type Service, type ServiceContext } from '../state/service';
+import { createCaptureController, type CaptureController } from './captureController';
+import { startCaptureGuards } from './captureGuards';
+import { navigateAfterCapture } from './captureNavigation';
+import { restoreCapturePreferences } from './capturePreferences';
+import { startCaptureRequests, type RequestCapture } from './captureRequests';
+import { createCaptureStorage } from './captureStorage';
+import { startIndicatorSync } from './indicatorSync';
+import type { CaptureDetails } from './manifest';
+import { createManifestStore } from './manifestStore';
+import { createLevelHistory, type LevelHistory } from './recording/levelHistory';
+import { selectActiveManifest } from './selectors';
+import { startUploadQueue } from './upload/uploadQueue';
+
+export interface CaptureService
+  extends Service, Pick<CaptureController, 'pause' | 'resume' | 'stop' | 'discard'> {
+  levels: LevelHistory;
+  requestCapture: RequestCapture;
+  updateDetails: (contextId: string, changes: Partial<CaptureDetails>) => Promise<void>;
+  retryUpload: (contextId: string) => Promise<void>;
+  moveUpload: (contextId: string, workspaceId: string) => Promise<void>;
+  discardUpload: (contextId: string) => Promise<void>;
+  /** Deletes the captures of a deleted account from this device, the current one included. */
+  eraseUserAudio: (userId: string) => Promise<void>;
+}
+
+export function startCaptureService(context: ServiceContext): CaptureService {
+  const { store, dependencies } = context;
+  const levels = createLevelHistory();
+  const manifests = createManifestStore(context);
+  const uploadQueue = startUploadQueue(context, manifests);
+  const storage = createCaptureStorage(context, manifests, uploadQueue.flush);
+  const controller = createCaptureController(context, { storage, levels, onEnded: handleEnd });
+  const requests = startCaptureRequests(context, controller);
+
+  function handleEnd(savedContextId: string | null): void {
+    const ownerId = savedContextId === null ? undefined : manifests.get(savedContextId)?.userId;
+    navigateAfterCapture(ownerId === selectUserId(store.getState()) ? savedContextId : null);
+  }
+
+  store.dispatch(restoreCapturePreferences()).catch(dependencies.reportError);
+
+  return {
+    ...createService([
+      controller.dispose,
+      requests.dispose,
+      uploadQueue.dispose,
+      startIndicatorSync(context, controller).dispose,
+      startCaptureGuards(context, controller).dispose,
+    ]),
+    levels,
+    pause: controller.pause,
+    resume: controller.resume,
+    stop: controller.stop,
+    discard: controller.discard,
+    requestCapture: requests.requestCapture,
+    updateDetails: storage.updateDetails,
+    discardUpload: storage.discardCapture,
+    retryUpload: contextId => storage.updateCapture(contextId, { rejection: null }),
+
+    async moveUpload(contextId, workspaceId) {
+      await storage.updateDetails(contextId, { spaceId: null });
+      const changes = { workspaceId, isCreatedOnServer: false, rejection: null };
+      await storage.updateCapture(contextId, changes);
+    },
+
+    async eraseUserAudio(userId) {
+      if (selectActiveManifest(store.getState())?.userId === userId) await controller.discard();
+      const userManifests = manifests.list().filter(manifest => manifest.userId === userId);
+      await Promise.all(userManifests.map(({ contextId }) => manifests.remove(contextId)));
+    },
+  };
+}

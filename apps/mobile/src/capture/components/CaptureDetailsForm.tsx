@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useListSpacesQuery } from '../../api/api.generated';
+import { Chip, spacing, Text, TextField, type IconName } from '../../design';
+import { SpacePickerSheet } from '../../spaces/SpacePickerSheet';
+import { useCaptureService } from '../hooks';
+import type { CaptureDetails, CaptureManifest } from '../manifest';
+
+const MAX_NOTE_LENGTH = 10_000;
+
+interface CaptureDetailsFormProps {
+  manifest: CaptureManifest;
+  onNoteFocusChange: (isFocused: boolean) => void;
+}
+
+export function CaptureDetailsForm({
+  manifest,
+  onNoteFocusChange,
+}: CaptureDetailsFormProps): ReactElement {
+  const { contextId, workspaceId, details } = manifest;
+  const { updateDetails } = useCaptureService();
+  const [isPickingSpace, setIsPickingSpace] = useState(false);
+  const spaces = useListSpacesQuery({ workspaceId }).currentData?.items;
+  const spaceName = spaces?.find(space => space.id === details.spaceId)?.name ?? 'No Space';
+  const privacy = describePrivacy(details.isPrivate);
+
+  function saveChanges(changes: Partial<CaptureDetails>): void {
+    void updateDetails(contextId, changes);
+  }
+
+  return (
+    <View style={styles.form}>
+      <View style={styles.chips}>
+        <Chip
+          label={spaceName}
+          accessibilityLabel={`Space: ${spaceName}`}
+          icon="folder-outline"
+          trailingIcon="chevron-down"
+          onPress={() => setIsPickingSpace(true)}
+        />
+        <Chip
+          label={privacy.label}
+          accessibilityLabel={`Privacy: ${privacy.label}`}
+          icon={privacy.icon}
+          onPress={() => saveChanges({ isPrivate: !details.isPrivate })}
+        />
+      </View>
+      <TextField
+        label="Note"
+        isLabelHidden
+        icon="pencil-outline"
+        placeholder="Jot a note…"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={details.note}
+        onFocus={() => onNoteFocusChange(true)}
+        onBlur={() => onNoteFocusChange(false)}
+        // The server refuses U+0000, and a refused note would hold the audio back.
+        onChangeText={note => saveChanges({ note: note.replaceAll('\u0000', '') })}
+      />
+      <Text aria-live="polite" variant="detail" color="textSecondary" align="center">
+        {privacy.hint}
+      </Text>
+      <SpacePickerSheet
+        isVisible={isPickingSpace}
+        onClose={() => setIsPickingSpace(false)}
+        workspaceId={workspaceId}
+        selectedSpaceId={details.spaceId}
+        onSelect={spaceId => saveChanges({ spaceId })}
+      />
+    </View>
+  );
+}
+
+interface PrivacyDescription {
+  label: string;
+  icon: IconName;
+  hint: string;
+}
+
+function describePrivacy(isPrivate: boolean | null): PrivacyDescription {
+  if (isPrivate === null) {
+    const hint = 'Saved as you go. Let people know you’re recording.';
+    return { label: 'Auto', icon: 'shield-lock-outline', hint };
+  }
+  if (isPrivate) {
+    const hint = 'Kept out of team to-dos and your agent’s replies.';
+    return { label: 'Private', icon: 'lock-outline', hint };
+  }
+  const hint = 'Your team sees your to-dos. Your agent may quote it.';
+  return { label: 'Not private', icon: 'lock-open-variant-outline', hint };
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1, gap: spacing.md },
+  chips: {
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, ConfirmDialog } from '../../design';
+import { useCaptureService } from '../hooks';
+
+export function DiscardButton(): ReactElement {
+  const { discard } = useCaptureService();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button label="Discard" variant="mutedText" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Discard this recording?"
+        message="The audio and your note are deleted for good, and nothing is written up."
+        confirmLabel="Discard recording"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={discard}
+      />
+    </>
+  );
+}

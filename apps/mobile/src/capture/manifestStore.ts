@@ -1,0 +1,73 @@
+import { createSerialQueue } from '../state/serialQueue';
+import type { ServiceContext } from '../state/service';
+import { getCaptureDirectory } from './chunkFiles';
+import type { CaptureManifest } from './manifest';
+import {
+  manifestRemoved,
+  manifestSaved,
+  selectManifests,
+  selectManifestsById,
+} from './manifestsSlice';
+
+const KEY_PREFIX = 'capture/manifest/';
+
+/** Keeps each manifest in the Redux store and under its own storage key. */
+export interface ManifestStore {
+  load(): Promise<void>;
+  list(): CaptureManifest[];
+  get(contextId: string): CaptureManifest | undefined;
+  /** Persists the manifest and creates its audio directory. Rejects when the disk is full. */
+  add(manifest: CaptureManifest): Promise<void>;
+  /** Applies `changes` synchronously, then persists them. */
+  update(contextId: string, changes: Partial<CaptureManifest>): Promise<void>;
+  /** Deletes the audio, then the manifest. */
+  remove(contextId: string): Promise<void>;
+}
+
+export function createManifestStore({ store, dependencies }: ServiceContext): ManifestStore {
+  const { fileStore, keyValueStore, reportError } = dependencies;
+  const enqueue = createSerialQueue();
+
+  function get(contextId: string): CaptureManifest | undefined {
+    return selectManifestsById(store.getState())[contextId];
+  }
+
+  function persistManifest(manifest: CaptureManifest): Promise<void> {
+    const key = KEY_PREFIX + manifest.contextId;
+    return enqueue(() => keyValueStore.setItem(key, JSON.stringify(manifest)));
+  }
+
+  return {
+    get,
+    list: () => selectManifests(store.getState()),
+
+    async load() {
+      const keys = (await keyValueStore.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+      for (const json of await Promise.all(keys.map(key => keyValueStore.getItem(key)))) {
+        if (json) store.dispatch(manifestSaved(JSON.parse(json) as CaptureManifest));
+      }
+    },
+
+    async add(manifest) {
+      await fileStore.createDirectory(getCaptureDirectory(manifest.contextId));
+      await persistManifest(manifest);
+      store.dispatch(manifestSaved(manifest));
+    },
+
+    async update(contextId, changes) {
+      const previous = get(contextId);
+      // A response that arrives after Discard must not restore the capture.
+      if (!previous || previous.stage === 'discarded') return;
+      const manifest = { ...previous, ...changes };
+      store.dispatch(manifestSaved(manifest));
+      // A full disk must not block the upload. A stale manifest only repeats idempotent requests.
+      await persistManifest(manifest).catch(reportError);
+    },
+
+    async remove(contextId) {
+      store.dispatch(manifestRemoved(contextId));
+      await fileStore.deletePath(getCaptureDirectory(contextId));
+      await enqueue(() => keyValueStore.removeItem(KEY_PREFIX + contextId));
+    },
+  };
+}

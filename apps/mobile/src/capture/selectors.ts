@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectUserId } from '../auth/authSlice';
+import type { RootState } from '../state/store';
+import type { CaptureStatus } from './captureMachine';
+import { isUnsent, type CaptureManifest } from './manifest';
+import { selectManifests, selectManifestsById } from './manifestsSlice';
+import { describePendingUpload } from './upload/pendingUpload';
+
+export function selectCaptureStatus(state: RootState): CaptureStatus {
+  return state.capture.status;
+}
+
+export function selectActiveManifest(state: RootState): CaptureManifest | undefined {
+  const { contextId } = state.capture;
+  return contextId === null ? undefined : selectManifestsById(state)[contextId];
+}
+
+/** The signed-in user's captures that the server does not have in full, newest first. */
+export const selectPendingUploads = createSelector(
+  [
+    selectManifests,
+    selectUserId,
+    (state: RootState) => state.connectivity.isNetworkAvailable,
+    (state: RootState) => state.capture.retryingUploads,
+  ],
+  (manifests, userId, isNetworkAvailable, retryingUploads) =>
+    manifests
+      .filter(manifest => manifest.userId === userId && isUnsent(manifest))
+      .map(manifest =>
+        describePendingUpload(manifest, isNetworkAvailable && !retryingUploads[manifest.contextId])
+      )
+);
