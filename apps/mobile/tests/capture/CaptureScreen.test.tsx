@@ -1,0 +1,173 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { workspaceSelected } from '../../src/state/workspaceSlice';
+import { getCurrentRoute, personalWorkspace, renderApp, stopApp, teamWorkspace } from '../support';
+import { createAudio, createSilence } from './support/audio';
+import {
+  createCaptureFakes,
+  emitAudio,
+  pressButton,
+  renderRecording,
+  type CaptureFakes,
+} from './support/screenActions';
+
+let fakes: CaptureFakes;
+
+beforeEach(() => {
+  fakes = createCaptureFakes();
+});
+
+function waitForFinishedContext(expectedFields: object = {}) {
+  const expectedContext = { status: 'processing', ...expectedFields };
+  return waitFor(() =>
+    expect([...fakes.uploadServer.contexts.values()]).toMatchObject([expectedContext])
+  );
+}
+
+describe('start', () => {
+  it('acceptance 2: a denied microphone shows a settings link and creates no context', async () => {
+    fakes.permissions.requestMicrophone.mockResolvedValue('denied');
+    const { store } = await renderApp(fakes);
+
+    await pressButton('Capture');
+    await pressButton('Open Settings');
+
+    expect(screen.getByText('Saidso needs your microphone')).toBeOnTheScreen();
+    expect(fakes.permissions.openSystemSettings).toHaveBeenCalled();
+    expect(store.getState().manifests.ids).toEqual([]);
+  });
+
+  it('starts on Try again after the microphone was busy', async () => {
+    fakes.recorder.start.mockRejectedValueOnce(new Error('A call holds the microphone'));
+    await renderApp(fakes);
+    await pressButton('Capture');
+    await screen.findByText('The microphone is busy');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Recording')).toBeOnTheScreen();
+  });
+
+  it('names the server’s language in the first-capture notice', async () => {
+    await renderRecording(fakes);
+
+    expect(await screen.findByText(/Saidso understands English/)).toBeOnTheScreen();
+  });
+
+  it('does not repeat a dismissed first-capture notice after a restart', async () => {
+    await renderApp(fakes, 'Capture');
+    await pressButton('Got it');
+    stopApp();
+
+    await renderRecording(fakes);
+
+    expect(screen.queryByText('Tell everyone you’re recording')).toBeNull();
+  });
+});
+
+describe('recording', () => {
+  it('shows the recorded duration', async () => {
+    await renderRecording(fakes, 75);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('1:15');
+  });
+
+  it('shows the no-sound warning', async () => {
+    await renderRecording(fakes);
+
+    await emitAudio(fakes, createSilence(30));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/No sound/);
+  });
+
+  it('sends the privacy choice and the note', async () => {
+    await renderRecording(fakes);
+
+    await pressButton('Privacy: Auto');
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Ask about pricing');
+    await pressButton('Stop');
+
+    await waitForFinishedContext({ isPrivate: true, note: 'Ask about pricing' });
+  });
+
+  it('keeps its new Space and its workspace through a change of tab and workspace', async () => {
+    const space = { id: 'space-acme', workspaceId: teamWorkspace.id, name: 'Acme' };
+    fakes.server.setResponse('POST /spaces', space);
+    const { store } = await renderRecording(fakes);
+    await pressButton('Space: No Space');
+    await pressButton('New Space');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Acme');
+    await pressButton('Create Space');
+
+    await pressButton('Minimize');
+    fireEvent.press(await screen.findByRole('tab', { name: 'To-dos' }));
+    act(() => void store.dispatch(workspaceSelected(personalWorkspace.id)));
+    await pressButton('Recording. Back to Capture');
+    await screen.findByRole('heading', { name: teamWorkspace.name });
+    await pressButton('Stop');
+
+    await waitForFinishedContext({ workspaceId: teamWorkspace.id, spaceId: space.id });
+  });
+
+  it('keeps Stop reachable on Sign-in after the session expires', async () => {
+    await renderRecording(fakes);
+    fakes.uploadServer.validTokens.clear();
+    await emitAudio(fakes, createAudio(60));
+    await screen.findByText(/You were signed out/);
+
+    await pressButton('Stop');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull());
+    expect(fakes.recorder.stop).toHaveBeenCalled();
+  });
+});
+
+describe('end', () => {
+  it('opens Context on Stop', async () => {
+    await renderRecording(fakes);
+
+    await pressButton('Stop');
+    await waitForFinishedContext();
+
+    const [contextId] = fakes.uploadServer.contexts.keys();
+    expect(getCurrentRoute()).toMatchObject({ name: 'Context', params: { contextId } });
+  });
+
+  it('returns Home with a message after a capture under 5 s', async () => {
+    await renderRecording(fakes, 3);
+
+    await pressButton('Stop');
+
+    expect(await screen.findByText(/under 5 seconds/)).toBeOnTheScreen();
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+  });
+
+  it('keeps the audio when Discard is cancelled', async () => {
+    await renderRecording(fakes);
+
+    await pressButton('Discard');
+    await pressButton('Keep it');
+    await pressButton('Stop');
+
+    await waitForFinishedContext();
+  });
+
+  it('deletes the audio and returns Home when Discard is confirmed', async () => {
+    await renderRecording(fakes);
+
+    await pressButton('Discard');
+    await pressButton('Discard recording');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+    expect(fakes.fileStore.files.size).toBe(0);
+  });
+
+  it('tells the user about a capture recovered after a crash', async () => {
+    await renderRecording(fakes);
+    stopApp();
+
+    await renderApp(fakes);
+
+    expect(await screen.findByText('Your recording was recovered')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,239 @@
+import { BYTES_PER_SECOND } from '../../src/capture/audioFormat';
+import { getChunkPath } from '../../src/capture/chunkFiles';
+import { createAudio, createSilence, digestAudio } from './support/audio';
+import { advanceTime, launchApp, type CaptureHarness } from './support/captureHarness';
+
+let app: CaptureHarness;
+let contextId: string;
+
+beforeEach(async () => {
+  app = await launchApp();
+  contextId = await app.start();
+});
+
+function getChunkDurationsSec() {
+  return [...app.fakes.fileStore.files.values()].map(file => file.length / BYTES_PER_SECOND);
+}
+
+function expectServerAudio(...parts: Uint8Array[]) {
+  expect(app.server.getFinishedAudio()).toEqual({ [contextId]: digestAudio(...parts) });
+}
+
+describe('background', () => {
+  it('acceptance 3: the timer and the audio include a minute spent in another app', async () => {
+    const before = await app.record(10);
+
+    app.fakes.appLifecycle.setForeground(false);
+    const during = await app.emitAudio(createAudio(60), { areTimersFrozen: true });
+    app.fakes.appLifecycle.setForeground(true);
+    const { elapsedSec } = app.getCapture();
+    await app.stop();
+
+    expect(elapsedSec).toBe(70);
+    expectServerAudio(before, during);
+  });
+
+  it('cuts chunks of 60, 60 and 30 s while timers are frozen', async () => {
+    await app.emitAudio(createAudio(150), { areTimersFrozen: true });
+    await app.stop();
+
+    expect(getChunkDurationsSec()).toEqual([60, 60, 30]);
+  });
+});
+
+describe('pause', () => {
+  it('acceptance 4: the audio excludes a pause of 30 s', async () => {
+    const before = await app.record(10);
+    app.getService().pause();
+    await app.record(30);
+    app.getService().resume();
+    const after = await app.record(10);
+    await app.stop();
+
+    expectServerAudio(before, after);
+  });
+
+  it('drops the last frame of a capture that is stopped while paused', async () => {
+    const audio = await app.record(10);
+    app.getService().pause();
+    emitFrameOnStop(createAudio(0.5));
+
+    await app.stop();
+
+    expectServerAudio(audio);
+  });
+});
+
+describe('stop', () => {
+  it('keeps the frame that the recorder delivers while stopping', async () => {
+    const audio = await app.record(10);
+    const lastFrame = createAudio(0.5);
+    emitFrameOnStop(lastFrame);
+
+    await app.stop();
+
+    expectServerAudio(audio, lastFrame);
+  });
+
+  it('sends finish once, after a delayed last write, when Stop is pressed twice', async () => {
+    const firstMinute = await app.record(60);
+    const { appendBytes } = app.fakes.fileStore;
+    app.fakes.fileStore.appendBytes = async (path, bytes) => {
+      await new Promise<void>(resolve => setTimeout(resolve, 2000));
+      await appendBytes(path, bytes);
+    };
+    const lastSecond = await app.record(1);
+
+    await app.stop();
+    await app.stop();
+    await advanceTime(2000);
+
+    expect(app.server.requestNames).toEqual(['create', 'chunk 0', 'chunk 1', 'finish']);
+    expectServerAudio(firstMinute, lastSecond);
+  });
+
+  it('discards a capture under 5 s without a request', async () => {
+    await app.record(4.9);
+    await app.stop();
+
+    expect(app.getCapture().outcomes).toMatchObject([{ isSaved: false }]);
+    expect(getChunkDurationsSec()).toEqual([]);
+    expect(app.server.requestNames).toEqual([]);
+  });
+
+  it('keeps a capture of exactly 5 s', async () => {
+    const audio = await app.record(5);
+    await app.stop();
+
+    expectServerAudio(audio);
+  });
+
+  it('stops on a full disk and uploads what was written', async () => {
+    const audio = await app.record(70);
+    app.fakes.fileStore.appendBytes = () => Promise.reject(new Error('ENOSPC'));
+    app.fakes.keyValueStore.setItem = () => Promise.reject(new Error('ENOSPC'));
+
+    await app.record(2);
+
+    expect(app.getCapture()).toMatchObject({
+      status: 'idle',
+      outcomes: [{ reason: 'storage_full' }],
+    });
+    expectServerAudio(audio);
+  });
+});
+
+describe('interruption', () => {
+  it('reports an interruption after 3 s without frames', async () => {
+    await advanceTime(3000);
+
+    expect(app.getCapture().status).toBe('interrupted');
+  });
+
+  it('keeps the audio from both sides of 15 s in which the recorder cannot restart', async () => {
+    const before = await app.record(20);
+    for (let attempt = 0; attempt < 4; attempt++) {
+      app.fakes.recorder.start.mockRejectedValueOnce(new Error('A call holds the microphone'));
+    }
+
+    await advanceTime(15_000);
+    const after = await app.record(20);
+    await app.stop();
+
+    expectServerAudio(before, after);
+  });
+
+  it('restarts a stalled recorder and returns to recording', async () => {
+    await app.record(30);
+
+    await advanceTime(3000);
+    await app.record(1);
+
+    expect(app.fakes.recorder.start).toHaveBeenCalledTimes(2);
+    expect(app.getCapture()).toMatchObject({ status: 'recording', contextId, elapsedSec: 31 });
+  });
+
+  it('restarts the recorder at once on Resume', async () => {
+    await advanceTime(3000);
+
+    app.getService().resume();
+    await advanceTime();
+
+    expect(app.fakes.recorder.start).toHaveBeenCalledTimes(3);
+  });
+
+  it('does not restart the recorder after Stop', async () => {
+    await app.stop();
+
+    await advanceTime(10_000);
+
+    expect(app.fakes.recorder.start).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('lock-screen indicator', () => {
+  const getIndicator = () => app.fakes.captureIndicator.show.mock.lastCall[0];
+
+  it('warns about a long run of zero samples', async () => {
+    await app.record(10);
+    await app.emitAudio(createSilence(30));
+
+    expect(getIndicator()).toMatchObject({ status: 'recording', warning: 'No sound' });
+  });
+
+  it('clears the warning when sound returns', async () => {
+    await app.emitAudio(createSilence(30));
+    await app.record(1);
+
+    expect(getIndicator().warning).toBeNull();
+  });
+
+  it('resumes its timer from the recorded duration', async () => {
+    await app.record(10);
+    app.fakes.captureIndicator.emitCommand('pause');
+    await app.record(30);
+
+    app.fakes.captureIndicator.emitCommand('resume');
+    await advanceTime();
+
+    expect(getIndicator()).toEqual({ status: 'recording', elapsedMs: 10_000, warning: null });
+  });
+
+  it('stops the capture and hides on its Stop button', async () => {
+    const audio = await app.record(10);
+    app.fakes.captureIndicator.hide.mockClear();
+
+    app.fakes.captureIndicator.emitCommand('stop');
+    await advanceTime();
+
+    expectServerAudio(audio);
+    expect(app.fakes.captureIndicator.hide).toHaveBeenCalled();
+  });
+});
+
+describe('crash', () => {
+  it('finishes the capture at the next launch, less its last partial second', async () => {
+    const audio = await app.record(90.5);
+
+    await app.crashAndRelaunch();
+
+    expect(app.getCapture().outcomes).toMatchObject([{ reason: 'crash', isSaved: true }]);
+    expectServerAudio(audio.subarray(0, 90 * BYTES_PER_SECOND));
+  });
+
+  it('pads a sample that the crash cut in half', async () => {
+    const audio = await app.record(10);
+    await app.fakes.fileStore.appendBytes(getChunkPath(contextId, 0), Uint8Array.of(7));
+
+    await app.crashAndRelaunch();
+
+    expectServerAudio(audio, Uint8Array.of(7, 0));
+  });
+});
+
+function emitFrameOnStop(frame: Uint8Array) {
+  const { recorder } = app.fakes;
+  recorder.stop.mockImplementationOnce(() =>
+    Promise.resolve().then(() => recorder.emitFrame(frame))
+  );
+}

@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+
+import { createUser, expect, PROCESSING_TIMEOUT_MS, signIn, test, type TestUser } from './support';
+
+/** The preview's recorder delivers this many seconds of audio per second. */
+const AUDIO_SPEED = 10;
+
+let user: TestUser;
+
+test.beforeEach(async ({ page }) => {
+  user = await createUser();
+  await signIn(page, user);
+});
+
+test('acceptance 2: a denied microphone shows a settings link and creates no context', async ({
+  page,
+}) => {
+  await pressButton(page, 'Capture');
+
+  await expect(page.getByRole('heading', { name: 'Saidso needs your microphone' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  expect(await listContexts()).toEqual([]);
+});
+
+test('acceptance 3: the timer and the audio include a minute in the background', async ({
+  page,
+}) => {
+  await startCapture(page, 'standup-one-voice');
+
+  await setPageHidden(page, true);
+  const hiddenAtSec = await readElapsedSec(page);
+  await waitForElapsedSec(page, hiddenAtSec + 60);
+  await setPageHidden(page, false);
+  await pressButton(page, 'Stop');
+
+  expect((await waitForReadyContext()).durationSec).toBeGreaterThanOrEqual(hiddenAtSec + 60);
+});
+
+test('acceptance 4: the duration excludes a pause of 30 s', async ({ page }) => {
+  await startCapture(page, 'standup-one-voice');
+  await waitForElapsedSec(page, 6);
+
+  await pressButton(page, 'Pause');
+  const pausedAtSec = await readElapsedSec(page);
+  await page.waitForTimeout(30_000 / AUDIO_SPEED);
+  const resumedAtSec = await readElapsedSec(page);
+  await pressButton(page, 'Resume');
+  await waitForElapsedSec(page, resumedAtSec + 6);
+  // A second pause holds the timer still for an exact reading.
+  await pressButton(page, 'Pause');
+  const stoppedAtSec = await readElapsedSec(page);
+  await pressButton(page, 'Stop');
+
+  const { durationSec } = await waitForReadyContext();
+  expect(resumedAtSec).toBe(pausedAtSec);
+  expect([stoppedAtSec, stoppedAtSec + 1]).toContain(durationSec);
+});
+
+for (const sampleName of ['standup-one-voice', 'standup-two-voices']) {
+  test(`acceptance 5: ${sampleName} becomes a standup with the user’s todo`, async ({ page }) => {
+    await startCapture(page, sampleName);
+    await waitForElapsedSec(page, 25);
+
+    await pressButton(page, 'Stop');
+
+    const context = await waitForReadyContext();
+    const todos = await user.api.get(`/todos?workspaceId=${user.personalWorkspaceId}`);
+    expect(context.type).toBe('standup');
+    expect(todos.items).toMatchObject([
+      { contextId: context.id, text: expect.stringMatching(/send the report/i) },
+    ]);
+  });
+}
+
+test('uploads a capture made offline after reconnecting', async ({ page, context }) => {
+  await startCapture(page, 'standup-one-voice');
+  await context.setOffline(true);
+  await waitForElapsedSec(page, 15);
+  await pressButton(page, 'Stop');
+  await expect(page.getByText('Waiting for connection').last()).toBeAttached();
+
+  await context.setOffline(false);
+
+  expect((await waitForReadyContext()).type).toBe('standup');
+});
+
+test('recovers a capture after the app is killed', async ({ page }) => {
+  await startCapture(page, 'standup-one-voice');
+  await waitForElapsedSec(page, 25);
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Your recording was recovered' })).toBeVisible();
+  expect((await waitForReadyContext()).type).toBe('standup');
+});
+
+async function startCapture(page: Page, sampleName: string) {
+  await page.getByRole('combobox', { name: 'Preview audio source' }).selectOption(sampleName);
+  await page.evaluate(`localStorage.setItem('preview.audioSpeed', '${AUDIO_SPEED}')`);
+  await pressButton(page, 'Capture');
+  await expect(page.getByText('Recording', { exact: true })).toBeVisible();
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Headless Chromium never hides a page, so this simulates the Page Visibility API. */
+function setPageHidden(page: Page, isHidden: boolean) {
+  return page.evaluate(`
+    Object.defineProperty(document, 'hidden', { value: ${isHidden}, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  `);
+}
+
+async function readElapsedSec(page: Page) {
+  const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':');
+  return Number(minutes) * 60 + Number(seconds);
+}
+
+function waitForElapsedSec(page: Page, minimumSec: number) {
+  return expect
+    .poll(() => readElapsedSec(page), { intervals: [100] })
+    .toBeGreaterThanOrEqual(minimumSec);
+}
+
+async function listContexts() {
+  return (await user.api.get(`/contexts?workspaceId=${user.personalWorkspaceId}`)).items;
+}
+
+async function waitForReadyContext() {
+  await expect
+    .poll(listContexts, { timeout: PROCESSING_TIMEOUT_MS })
+    .toMatchObject([{ status: 'ready' }]);
+  return (await listContexts())[0];
+}
