@@ -10,7 +10,7 @@ import type { AppDependencies } from '../dependencies';
 import { serverReachabilityChanged } from '../state/connectivitySlice';
 import { getErrorStatus, isConnectionError } from './errors';
 
-const READ_TIMEOUT_MS = 10_000;
+const READ_TIMEOUT_MS = 15_000;
 /** A write can wait for a language model. */
 const WRITE_TIMEOUT_MS = 45_000;
 

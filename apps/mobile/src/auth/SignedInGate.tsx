@@ -1,8 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { useListWorkspacesQuery, type User } from '../api/api.generated';
-import { Button, QueryView, Screen, TabHeader } from '../design';
+import { Button, OverlayHost, QueryView, Screen, TabHeader } from '../design';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectCurrentWorkspace } from '../state/workspaceSlice';
 import { signOut } from './authThunks';
@@ -33,7 +32,7 @@ export function SignedInGate({ user, children }: SignedInGateProps): ReactElemen
   return (
     <SignedInScopeContext value={scope}>
       {/* Sheets and dialogs render here, where they can read the scope. */}
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
     </SignedInScopeContext>
   );
 }

@@ -4,6 +4,8 @@ import { selectIsOffline } from '../state/connectivitySlice';
 import type { AppThunk } from '../state/store';
 import { signedIn, signedOut } from './authSlice';
 
+const REVOCATION_TIMEOUT_MS = 5000;
+
 /** Resolves without a session when the user cancels, and rejects when signing in fails. */
 export function signIn(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { identityProvider, reportError }) => {
@@ -25,7 +27,10 @@ export function signIn(): AppThunk<Promise<void>> {
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!selectIsOffline(getState())) {
-      await dispatch(api.endpoints.deleteSession.initiate(undefined, { track: false }));
+      const request = dispatch(api.endpoints.deleteSession.initiate(undefined, { track: false }));
+      const timer = setTimeout(() => request.abort(), REVOCATION_TIMEOUT_MS);
+      await request;
+      clearTimeout(timer);
     }
     dispatch(signedOut());
   };

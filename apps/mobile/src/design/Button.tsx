@@ -82,7 +82,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
 
 const SIZES = {
   small: { minHeight: 34, paddingHorizontal: 12, fontSize: 13, iconSize: 16 },
-  medium: { minHeight: 44, paddingHorizontal: 20, fontSize: 15, iconSize: 20 },
+  medium: { minHeight: 44, paddingHorizontal: 16, fontSize: 15, iconSize: 20 },
   large: { minHeight: 58, paddingHorizontal: 24, fontSize: 17, iconSize: 24 },
 };
 

@@ -1,10 +1,19 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Animated, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { useToggleAnimation } from './motion';
+import { useOverlayRegistration } from './OverlayHost';
 import { createThemedStyles } from './theme';
 import { durationsMs, spacing } from './tokens';
 
@@ -23,6 +32,7 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { progress, isPresent } = useToggleAnimation(isVisible, durationsMs.medium);
+  useOverlayRegistration(isVisible);
 
   // The exit animation shows the last visible content, so callers can clear their state on close.
   const lastContent = useRef<ReactNode>(null);
@@ -36,7 +46,7 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
   }, [isVisible]);
 
   useEffect(() => {
-    if (!isVisible) return undefined;
+    if (!isVisible || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -48,7 +58,6 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
   return (
     <Portal>
       <View
-        accessibilityViewIsModal
         aria-hidden={!isVisible}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, styles.root, !isVisible && styles.closing]}

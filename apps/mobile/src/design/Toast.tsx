@@ -19,15 +19,27 @@ export interface ToastContent {
 }
 
 interface ToastProps extends ToastContent {
+  /** Further distance from the bottom of the screen. */
+  clearance: number;
   progress: Animated.Value;
   onDismiss: () => void;
 }
 
-export function Toast({ message, icon, action, progress, onDismiss }: ToastProps): ReactElement {
+export function Toast({
+  message,
+  icon,
+  action,
+  clearance,
+  progress,
+  onDismiss,
+}: ToastProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.md, 0] });
-  const placement = { marginBottom: bottom + BOTTOM_OFFSET, transform: [{ translateY }] };
+  const placement = {
+    marginBottom: bottom + BOTTOM_OFFSET + clearance,
+    transform: [{ translateY }],
+  };
 
   return (
     <KeyboardSafeView bottomInset={bottom} style={StyleSheet.absoluteFill}>

@@ -1,8 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
   useContext,
   useEffect,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -18,18 +20,30 @@ const ACTION_TIMEOUT_MS = 6000;
 
 type ShowToast = (content: ToastContent) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface ToastControls {
+  showToast: ShowToast;
+  addClearance: (height: number) => void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
   const [isVisible, setIsVisible] = useState(false);
+  const [clearance, setClearance] = useState(0);
   const { progress, isPresent } = useToggleAnimation(isVisible, durationsMs.medium);
 
-  const showToast = useCallback<ShowToast>(newContent => {
-    setContent(newContent);
-    setIsVisible(true);
-    AccessibilityInfo.announceForAccessibility(newContent.message);
-  }, []);
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast(newContent) {
+        setContent(newContent);
+        setIsVisible(true);
+        AccessibilityInfo.announceForAccessibility(newContent.message);
+      },
+      addClearance: height => setClearance(total => total + height),
+    }),
+    []
+  );
 
   useEffect(() => {
     if (!isVisible) return undefined;
@@ -39,10 +53,15 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [content, isVisible]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
       {content && isPresent && (
-        <Toast {...content} progress={progress} onDismiss={() => setIsVisible(false)} />
+        <Toast
+          {...content}
+          clearance={clearance}
+          progress={progress}
+          onDismiss={() => setIsVisible(false)}
+        />
       )}
     </ToastContext>
   );
@@ -50,7 +69,22 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
 /** Returns the function that shows a toast. A new toast replaces the current one. */
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast requires a DesignProvider ancestor');
-  return showToast;
+  return useToastControls().showToast;
+}
+
+/** Raises toasts by `height` while the screen is focused, so they do not cover a floating control. */
+export function useToastClearance(height: number): void {
+  const { addClearance } = useToastControls();
+  useFocusEffect(
+    useCallback(() => {
+      addClearance(height);
+      return () => addClearance(-height);
+    }, [addClearance, height])
+  );
+}
+
+function useToastControls(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (!controls) throw new Error('Toasts require a DesignProvider ancestor');
+  return controls;
 }

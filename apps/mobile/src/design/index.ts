@@ -32,6 +32,7 @@ export { createNavigationTheme } from './libraryThemes';
 export { ListRow, ROW_PADDING, SwitchRow } from './ListRow';
 export { useReducedMotion } from './motion';
 export { OfflineBadge, OfflineContext } from './OfflineBadge';
+export { OverlayHost } from './OverlayHost';
 export { Panel, PanelItem } from './Panel';
 export { PanelList, type PanelSection } from './PanelList';
 export { ProgressBar } from './ProgressBar';
@@ -48,7 +49,7 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { createThemedStyles, useTheme } from './theme';
 export { Tile } from './Tile';
-export { useToast } from './ToastProvider';
+export { useToast, useToastClearance } from './ToastProvider';
 export {
   COMPACT_FONT_SCALE_LIMIT,
   durationsMs,

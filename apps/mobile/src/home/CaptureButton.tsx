@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsCapturing, useStartCapture } from '../capture/hooks';
 import { Button } from '../design';
@@ -7,11 +7,10 @@ import { Button } from '../design';
 interface CaptureButtonProps {
   /** The Space in which the new context is filed. */
   spaceId?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Hidden during a capture, when the capture bar leads back to it. */
-export function CaptureButton({ spaceId, style }: CaptureButtonProps): ReactElement | null {
+export function CaptureButton({ spaceId }: CaptureButtonProps): ReactElement | null {
   const startCapture = useStartCapture();
   const isCapturing = useIsCapturing();
 
@@ -23,7 +22,7 @@ export function CaptureButton({ spaceId, style }: CaptureButtonProps): ReactElem
       size="large"
       isFloating
       onPress={() => startCapture(spaceId)}
-      style={[styles.button, style]}
+      style={styles.button}
     />
   );
 }

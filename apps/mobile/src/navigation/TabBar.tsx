@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CaptureBar } from '../capture/CaptureBar';
@@ -11,6 +11,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useToastClearance,
   type IconName,
 } from '../design';
 import type { TabParamList } from './routes';
@@ -27,6 +28,8 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selected
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const unreadCount = useUnreadCount();
+  const [captureBarHeight, setCaptureBarHeight] = useState(0);
+  useToastClearance(captureBarHeight);
 
   function renderTab({ key, name }: { key: string; name: string }, index: number): ReactElement {
     const { label, icon, selectedIcon } = TABS[name as keyof TabParamList];
@@ -68,7 +71,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={styles.container}>
-      <CaptureBar />
+      <View onLayout={event => setCaptureBarHeight(event.nativeEvent.layout.height)}>
+        <CaptureBar />
+      </View>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map(renderTab)}
       </View>
@@ -85,7 +90,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
   },
-  tab: { alignItems: 'center', flex: 1, gap: 2, paddingBottom: spacing.xs, paddingTop: spacing.sm },
+  tab: {
+    alignItems: 'center',
+    flexBasis: 'auto',
+    flexGrow: 1,
+    gap: 2,
+    minWidth: 72,
+    paddingBottom: spacing.xs,
+    paddingTop: spacing.sm,
+  },
   label: { fontSize: 11, letterSpacing: -0.1 },
   badge: { left: '50%', marginLeft: spacing.xs, position: 'absolute', top: 2 },
 }));

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { ContextList } from '../contexts/list/ContextList';
 import { useContextSections } from '../contexts/list/useContextSections';
-import { EmptyState, Screen, spacing } from '../design';
+import { EmptyState, Screen } from '../design';
 import { CaptureButton } from '../home/CaptureButton';
+import { CAPTURE_BUTTON_CLEARANCE, FloatingCaptureButton } from '../home/FloatingCaptureButton';
 import { HomeHeader } from '../home/HomeHeader';
-
-const CAPTURE_BUTTON_CLEARANCE = 96;
 
 export function HomeScreen(): ReactElement {
   const workspace = useCurrentWorkspace();
@@ -31,11 +29,7 @@ export function HomeScreen(): ReactElement {
           />
         }
       />
-      {!isEmpty && <CaptureButton style={styles.floating} />}
+      {!isEmpty && <FloatingCaptureButton />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { alignSelf: 'center', bottom: spacing.lg, position: 'absolute' },
-});

@@ -17,7 +17,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 
 const MIN_REGULAR_WIDTH = 375;
-const MIN_ILLUSTRATED_HEIGHT = 640;
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();

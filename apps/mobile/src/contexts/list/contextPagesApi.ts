@@ -6,7 +6,7 @@ export interface ContextFilter {
   spaceId?: string;
 }
 
-export const { useListContextPagesInfiniteQuery } = api.injectEndpoints({
+export const contextPagesApi = api.injectEndpoints({
   endpoints: build => ({
     listContextPages: build.infiniteQuery<ListContextsApiResponse, ContextFilter, PageCursor>({
       query: ({ queryArg, pageParam }) => ({
@@ -18,3 +18,5 @@ export const { useListContextPagesInfiniteQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useListContextPagesInfiniteQuery } = contextPagesApi;
