@@ -1,0 +1,143 @@
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  ConfirmDialog,
+  DesignProvider,
+  ErrorBoundary,
+  FormSheet,
+  OverlayHost,
+  Text,
+  useToast,
+} from '../../src/design';
+import { createDeferred } from '../support/responses';
+
+const renderInDesign = (element: ReactElement) =>
+  render(<OverlayHost>{element}</OverlayHost>, { wrapper: DesignProvider });
+
+const pressButton = async (name: string) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+describe('FormSheet', () => {
+  async function renderWithText(text: string, onSubmit = jest.fn().mockResolvedValue(undefined)) {
+    const onClose = jest.fn();
+    renderInDesign(
+      <FormSheet
+        isVisible
+        title="New Space"
+        label="Name"
+        submitLabel="Create"
+        {...{ onSubmit, onClose }}
+      />
+    );
+    await userEvent.paste(await screen.findByLabelText('Name'), text);
+    return { onSubmit, onClose };
+  }
+
+  it('submits the trimmed text', async () => {
+    const { onSubmit } = await renderWithText('  Acme ');
+
+    await pressButton('Create');
+
+    expect(onSubmit).toHaveBeenCalledWith('Acme');
+  });
+
+  it('keeps the text beside the error when the write fails', async () => {
+    await renderWithText('Acme', jest.fn().mockRejectedValue({ status: 'FETCH_ERROR' }));
+
+    await pressButton('Create');
+
+    expect(await screen.findByText(/Can’t reach Saidso/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Acme');
+  });
+
+  it('asks before discarding typed text', async () => {
+    const { onClose } = await renderWithText('Acme');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('BottomSheet', () => {
+  it('closes on Android’s Back button', () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onClose = jest.fn();
+    renderInDesign(<BottomSheet isVisible title="Workspaces" onClose={onClose} />);
+    platform.restore();
+
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('hides the screen behind it from screen readers', async () => {
+    renderInDesign(
+      <>
+        <Text>Behind</Text>
+        <BottomSheet isVisible title="Workspaces" onClose={jest.fn()} />
+      </>
+    );
+
+    await screen.findByText('Workspaces');
+
+    expect(screen.queryByText('Behind')).toBeNull();
+  });
+});
+
+it('runs a confirmed action once for two presses', async () => {
+  const onConfirm = jest.fn(() => createDeferred().promise);
+  renderInDesign(
+    <ConfirmDialog
+      isVisible
+      title="Delete it?"
+      message="This can’t be undone."
+      confirmLabel="Delete"
+      onConfirm={onConfirm}
+      onClose={jest.fn()}
+    />
+  );
+
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+it('runs a toast’s action', async () => {
+  const action = { label: 'Undo', onPress: jest.fn() };
+  function CompleteButton() {
+    const showToast = useToast();
+    return <Button label="Complete" onPress={() => showToast({ message: 'Done', action })} />;
+  }
+  renderInDesign(<CompleteButton />);
+  await pressButton('Complete');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(action.onPress).toHaveBeenCalledTimes(1));
+});
+
+it('renders the children of an error boundary again after a failure', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const Content = jest.fn((): ReactElement => {
+    throw new Error('render failed');
+  });
+  renderInDesign(
+    <ErrorBoundary onError={jest.fn()}>
+      <Content />
+    </ErrorBoundary>
+  );
+  consoleError.mockRestore();
+  Content.mockImplementation(() => <Text>Recovered</Text>);
+
+  await pressButton('Back to Home');
+
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
