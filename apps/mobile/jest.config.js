@@ -2,6 +2,7 @@
 const transformedPackages = [
   '@react-native',
   '@react-native-community',
+  '@react-native-documents',
   '@react-navigation',
   '@reduxjs',
   '@shopify/flash-list',
