@@ -5,6 +5,7 @@ import { assertContextReady, editContext } from '../contexts/context-change.js';
 import { Context, Point, Segment, Speaker } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
 import { BadRequestError, NotFoundError } from '../http/errors.js';
+import { indexContext } from '../retrieval/search-index.js';
 import { findOrCreateOwnerSpeaker } from '../speakers/speaker-rows.js';
 import { SECTIONS_BY_TYPE, type SummarySection } from '../summarization/conversation-types.js';
 import { deleteTodos } from '../todos/todo-sync.js';
@@ -73,6 +74,7 @@ export async function deletePoint(
     // The cascade alone would remove the to-do without invalidating the Team lists.
     await deleteTodos(transaction, contextId);
     await manager.delete(Point, pointId);
+    await indexContext(manager, contextId);
   });
 }
 
@@ -98,7 +100,8 @@ async function savePoint(
   if (ownerSpeakerId) {
     await getContextRow(manager, Speaker, point.contextId, ownerSpeakerId);
   }
-  if (text !== undefined && text !== point.text) {
+  const isTextChanged = text !== undefined && text !== point.text;
+  if (isTextChanged) {
     point.text = text;
     point.editedAt = now;
   }
@@ -107,6 +110,9 @@ async function savePoint(
   }
   // `merge` skips undefined values.
   await manager.save(manager.merge(Point, point, { dueDate, ownerSpeakerId }));
+  if (isTextChanged) {
+    await indexContext(manager, point.contextId);
+  }
 
   const view = (await listPointViews(manager, point.contextId)).find(({ id }) => id === point.id);
   if (!view) {

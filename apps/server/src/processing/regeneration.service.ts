@@ -7,6 +7,7 @@ import { insertRows } from '../database/insert-rows.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import type { WorkerDependencies } from '../jobs/job.js';
+import { indexContext } from '../retrieval/search-index.js';
 import { MAX_POINT_COUNT, SECTIONS_BY_TYPE } from '../summarization/conversation-types.js';
 import type { RegenerationPayload } from './processing.queues.js';
 import { loadTranscript, toSummaryInput } from './summary-input.js';
@@ -53,6 +54,7 @@ function completeRegeneration(
     }
     if (generatedPoints) {
       await replaceUneditedPoints(manager, context, generatedPoints);
+      await indexContext(manager, contextId);
     }
     const sections = SECTIONS_BY_TYPE[type];
     await manager.update(
