@@ -21,7 +21,7 @@ export function createFakeServer() {
   const requests: FakeRequest[] = [];
   let isReachable = true;
 
-  async function fetch(httpRequest: Request) {
+  async function serveRequest(httpRequest: Request) {
     if (!isReachable) throw new TypeError('Network request failed');
     const request = await parseRequest(httpRequest);
     requests.push(request);
@@ -34,7 +34,8 @@ export function createFakeServer() {
   }
 
   return {
-    fetch,
+    fetch: (request: Request) =>
+      Promise.race([serveRequest(request), rejectOnAbort(request.signal)]),
     /** Sets a route's response or handler. A later call overrides an earlier one. */
     setResponse(route: string, response?: Handler | object) {
       const handler = typeof response === 'function' ? (response as Handler) : () => response;
@@ -45,6 +46,12 @@ export function createFakeServer() {
       isReachable = value;
     },
   };
+}
+
+function rejectOnAbort(signal?: AbortSignal) {
+  return new Promise<never>((_resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
 }
 
 async function parseRequest(request: Request): Promise<FakeRequest> {
