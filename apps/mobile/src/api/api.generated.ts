@@ -527,6 +527,55 @@ const injectedRtkApi = api
         }),
         providesTags: ['Sharing'],
       }),
+      askQuestion: build.mutation<AskQuestionApiResponse, AskQuestionApiArg>({
+        query: queryArg => ({ url: `/ask`, method: 'POST', body: queryArg.newQuestion }),
+        invalidatesTags: ['Ask'],
+      }),
+      listAskSuggestions: build.query<ListAskSuggestionsApiResponse, ListAskSuggestionsApiArg>({
+        query: queryArg => ({
+          url: `/ask/suggestions`,
+          params: {
+            workspaceId: queryArg.workspaceId,
+            scope: queryArg.scope,
+            scopeId: queryArg.scopeId,
+          },
+        }),
+        providesTags: ['Search'],
+      }),
+      listAskTurns: build.query<ListAskTurnsApiResponse, ListAskTurnsApiArg>({
+        query: queryArg => ({
+          url: `/ask-turns`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+            scopeId: queryArg.scopeId,
+          },
+        }),
+        providesTags: ['Ask'],
+      }),
+      rateAskTurn: build.mutation<RateAskTurnApiResponse, RateAskTurnApiArg>({
+        query: queryArg => ({
+          url: `/ask-turns/${encodeURIComponent(String(queryArg.id))}/rating`,
+          method: 'PUT',
+          body: queryArg.ratingChange,
+        }),
+        invalidatesTags: ['Ask'],
+      }),
+      searchSegments: build.query<SearchSegmentsApiResponse, SearchSegmentsApiArg>({
+        query: queryArg => ({
+          url: `/search`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+            workspaceId: queryArg.workspaceId,
+            query: queryArg.query,
+            spaceId: queryArg.spaceId,
+            contextId: queryArg.contextId,
+          },
+        }),
+        providesTags: ['Search'],
+      }),
       listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
         query: queryArg => ({
           url: `/chats`,
@@ -996,6 +1045,49 @@ export type GetSharingCountsApiResponse = /** status 200 Success */ SharingCount
 export type GetSharingCountsApiArg = {
   workspaceId: string;
 };
+export type AskQuestionApiResponse = /** status 200 Success */ AskTurn;
+export type AskQuestionApiArg = {
+  newQuestion: NewQuestion;
+};
+export type ListAskSuggestionsApiResponse = /** status 200 Success */ {
+  suggestions: string[];
+};
+export type ListAskSuggestionsApiArg = {
+  workspaceId: string;
+  scope: AskScope;
+  /** The Space or context; ignored for scope `all` */
+  scopeId?: string | null;
+};
+export type ListAskTurnsApiResponse = /** status 200 Success */ {
+  items: AskTurn[];
+  nextCursor: string | null;
+};
+export type ListAskTurnsApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+  /** Only the turns about this Space or context */
+  scopeId?: string;
+};
+export type RateAskTurnApiResponse = unknown;
+export type RateAskTurnApiArg = {
+  id: string;
+  ratingChange: RatingChange;
+};
+export type SearchSegmentsApiResponse = /** status 200 Success */ {
+  items: SearchMatch[];
+  nextCursor: string | null;
+  /** The newest contexts whose title or tags match; first page only */
+  titleMatches: TitleMatch[];
+};
+export type SearchSegmentsApiArg = {
+  before?: string;
+  limit?: number;
+  workspaceId: string;
+  query: string;
+  spaceId?: string;
+  contextId?: string;
+};
 export type ListChatsApiResponse = /** status 200 Success */ {
   items: Chat[];
   nextCursor: string | null;
@@ -1106,6 +1198,17 @@ export type PointChanges = {
   done?: boolean;
   ownerSpeakerId?: string | null;
   dueDate?: string | null;
+};
+export type AskScope = 'all' | 'space' | 'context';
+export type NewQuestion = {
+  workspaceId: string;
+  scope: AskScope;
+  /** The Space or context; ignored for scope `all` */
+  scopeId?: string | null;
+  question: string;
+  timeZone: string;
+  /** The turn that this may follow up on */
+  previousTurnId?: string | null;
 };
 export type Rating = 'up' | 'down' | 'none';
 export type RatingChange = {
@@ -1427,22 +1530,6 @@ export type SharingCounts = {
   pendingCount: number;
   unreadCount: number;
 };
-export type ChatParticipant = {
-  id: string;
-  handle: string;
-  displayName: string;
-  avatarColor: AvatarColor;
-  /** False after leaving the workspace */
-  isActive: boolean;
-  agentAutoReply: boolean;
-};
-export type StoredMention = {
-  userId: string;
-  /** True when it names the member's agent */
-  isAgent: boolean;
-  /** The part of `body` that is the mention */
-  text: string;
-};
 export type TextRangeOutput = {
   start: number;
   end: number;
@@ -1460,6 +1547,58 @@ export type CitationOutput = {
   contextStartedAt: string;
   /** False when the viewer cannot read the context */
   canOpen: boolean;
+};
+export type AskTurn = {
+  id: string;
+  userId: string;
+  workspaceId: string;
+  scope: AskScope;
+  scopeId: string | null;
+  question: string;
+  answer: string;
+  answerStatus: AnswerStatus;
+  /** The key phrases of the text, in order */
+  emphasis: TextRangeOutput[];
+  citations: CitationOutput[];
+  rating: Rating;
+  /** Follow-up questions that have answers */
+  suggestions: string[];
+  createdAt: string;
+};
+export type SearchMatch = {
+  contextId: string;
+  segmentId: string;
+  /** The current text of the segment */
+  quote: string;
+  speakerName: string;
+  isViewerSpeaking: boolean;
+  startMs: number;
+  contextTitle: string;
+  contextType: ConversationType;
+  contextStartedAt: string;
+  highlights: TextRangeOutput[];
+};
+export type TitleMatch = {
+  contextId: string;
+  contextTitle: string;
+  contextType: ConversationType;
+  contextStartedAt: string;
+};
+export type ChatParticipant = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarColor: AvatarColor;
+  /** False after leaving the workspace */
+  isActive: boolean;
+  agentAutoReply: boolean;
+};
+export type StoredMention = {
+  userId: string;
+  /** True when it names the member's agent */
+  isAgent: boolean;
+  /** The part of `body` that is the mention */
+  text: string;
 };
 export type MessageOutput = {
   id: string;
@@ -1650,6 +1789,14 @@ export const {
   useMarkContextReadMutation,
   useGetSharingCountsQuery,
   useLazyGetSharingCountsQuery,
+  useAskQuestionMutation,
+  useListAskSuggestionsQuery,
+  useLazyListAskSuggestionsQuery,
+  useListAskTurnsQuery,
+  useLazyListAskTurnsQuery,
+  useRateAskTurnMutation,
+  useSearchSegmentsQuery,
+  useLazySearchSegmentsQuery,
   useListChatsQuery,
   useLazyListChatsQuery,
   useCreateChatMutation,

@@ -1,37 +1,89 @@
+import { DateTime } from 'luxon';
+
 import type { AnswerDraft } from '../citations/answer-store.js';
 import { NOT_FOUND_TEXT } from '../citations/answer.constants.js';
 import type { Dependencies } from '../dependencies.js';
-import type { RetrievalScope } from '../retrieval/retrieval-scope.js';
+import { MAX_QUESTION_LENGTH } from '../retrieval/retrieval.constants.js';
+import { findSources, type FindingRequest } from './finding.service.js';
+import { isQuestion } from './questions/utterances.js';
+import type { Finding } from './selection/selection.types.js';
+import { wordWithLanguageModel } from './wording/language-model-wording.js';
+import type { WordingInput } from './wording/references.js';
+import type { RichText } from './wording/rich-text.js';
+import { suggestQuestions } from './wording/suggestions.js';
+import { wordPoints } from './wording/word-points.js';
+import { wordStatements } from './wording/word-statements.js';
 
-export interface AnswerRequest extends RetrievalScope {
-  question: string;
+export interface AnswerRequest extends FindingRequest {
   /** The asker's IANA time zone. */
   timeZone: string;
-  /** The answer that `question` may follow up on. */
-  previousAnswerId?: string | null;
 }
 
+type WordedAnswer = RichText & { findings: Finding[] };
+
+const FOLLOW_UP_SUGGESTION_COUNT = 2;
+const NOT_FOUND_ANSWER: WordedAnswer = { text: NOT_FOUND_TEXT, emphasis: [], findings: [] };
+
 /** May call the language model, so it must run outside a transaction. */
-export function answerQuestion(
-  _dependencies: Dependencies,
-  { workspaceId, access, question }: AnswerRequest
+export async function answerQuestion(
+  dependencies: Dependencies,
+  request: AnswerRequest
 ): Promise<AnswerDraft> {
-  return Promise.resolve({
+  const { workspaceId, access, timeZone } = request;
+  // A chat message can be longer than a question.
+  const question = request.question.slice(0, MAX_QUESTION_LENGTH);
+  const now = DateTime.fromJSDate(dependencies.getNow(), { zone: timeZone });
+  const found = await findSources(dependencies.dataSource.manager, { ...request, question }, now);
+  const { query } = found;
+  const { text, emphasis, findings } = await wordAnswer(dependencies, question, found.findings, {
+    query,
+    access,
+    now,
+  });
+
+  const contextIdBySegmentId = new Map(
+    findings.map(({ excerpt, segment }) => [segment.id, excerpt.contextId])
+  );
+  // Suggestions come from the cited contexts alone, so they are hidden and erased with the answer.
+  const suggestions = suggestQuestions({
+    excerpts: access.kind === 'asker' ? [...new Set(findings.map(({ excerpt }) => excerpt))] : [],
+    access,
+    now,
+    citedSegmentIds: [...contextIdBySegmentId.keys()],
+    maxCount: FOLLOW_UP_SUGGESTION_COUNT,
+  });
+  return {
     workspaceId,
     access,
-    text: NOT_FOUND_TEXT,
-    emphasis: [],
-    citations: [],
-    suggestions: [],
-    isQuestion: question.includes('?'),
-    query: {
-      intent: 'lookup',
-      answerType: 'any',
-      terms: [],
-      subject: null,
-      startedRange: null,
-      dueRange: null,
-      isOpenEnded: false,
-    },
-  });
+    query,
+    text,
+    emphasis,
+    suggestions,
+    citations: [...contextIdBySegmentId].map(([segmentId, contextId]) => ({
+      contextId,
+      segmentId,
+    })),
+    isQuestion: isQuestion(question),
+  };
+}
+
+async function wordAnswer(
+  { languageModel, logger }: Dependencies,
+  question: string,
+  findings: Finding[],
+  input: WordingInput
+): Promise<WordedAnswer> {
+  if (findings.length === 0) {
+    return NOT_FOUND_ANSWER;
+  }
+  if (languageModel) {
+    try {
+      const answer = await wordWithLanguageModel(languageModel, question, findings, input);
+      return answer.findings.length > 0 ? { ...answer, emphasis: [] } : NOT_FOUND_ANSWER;
+    } catch (error) {
+      logger.warn({ err: error }, 'language model answer rejected; using the built-in wording');
+    }
+  }
+  const wordFindings = findings.some(finding => finding.point) ? wordPoints : wordStatements;
+  return { ...wordFindings(findings, input), findings };
 }

@@ -12,7 +12,8 @@ export interface AnswerView extends AnswerDetails {
   text: string;
 }
 
-export interface FollowUpState {
+export interface ResolvedAnswer {
+  view: AnswerView;
   suggestions: string[];
   query: Query | null;
 }
@@ -46,7 +47,7 @@ export async function resolveAnswersWithFollowUps(
   manager: EntityManager,
   viewerId: string,
   answerIds: string[]
-): Promise<(answerId: string | null) => FollowUpState & { view: AnswerView }> {
+): Promise<(answerId: string | null) => ResolvedAnswer> {
   const rows = answerIds.length > 0 ? await selectAnswerRows(manager, viewerId, answerIds) : [];
   return answerId => toResolvedAnswer(rows.filter(row => row.answerId === answerId));
 }
@@ -76,7 +77,7 @@ function selectAnswerRows(
   );
 }
 
-function toResolvedAnswer(rows: AnswerRow[]): FollowUpState & { view: AnswerView } {
+function toResolvedAnswer(rows: AnswerRow[]): ResolvedAnswer {
   const { content, rating = 'none' } = rows[0] ?? {};
   const citationRows = rows.filter(row => row.segmentId !== null);
   if (!content || citationRows.some(row => !row.isVisible)) {

@@ -1,3 +1,5 @@
+import type { ConversationType } from '../../summarization/conversation-types.js';
+
 export type Intent =
   | 'lookup'
   | 'commitments'
@@ -12,7 +14,7 @@ export type Intent =
   | 'summary';
 
 /** The kind of value that a question asks for. */
-export type AnswerType = 'quantity' | 'duration' | 'date' | 'person' | 'reason' | 'any';
+export type AnswerType = 'quantity' | 'duration' | 'date' | 'person' | 'entity' | 'reason' | 'any';
 
 /** Whose words or commitments a question asks about. */
 export type Subject =
@@ -46,6 +48,10 @@ export interface Query {
   startedRange: DateRange | null;
   /** When a commitment is due. */
   dueRange: DateRange | null;
+  /** The kind of conversation that the question names, as in "at the standup". */
+  contextType: ConversationType | null;
+  /** True for "the last call" and the like. */
+  isLatestOnly: boolean;
   /** True for "What was said about…", which any statement on the topic answers. */
   isOpenEnded: boolean;
 }

@@ -1,0 +1,102 @@
+import type { DateTime } from 'luxon';
+import type { EntityManager } from 'typeorm';
+
+import { resolveAnswersWithFollowUps } from '../citations/answer-view.js';
+import type { RetrievalScope } from '../retrieval/retrieval-scope.js';
+import { retrieveEvidence, retrieveNeighbours } from '../retrieval/retrieval.service.js';
+import { readFollowUp } from './questions/follow-ups.js';
+import { parseQuestion } from './questions/parse-question.js';
+import type { Query } from './questions/query.types.js';
+import { isSmallTalk } from './questions/utterances.js';
+import { POINT_FILTERS } from './selection/intents.js';
+import { selectDetails } from './selection/select-details.js';
+import { selectFindings } from './selection/select-findings.js';
+import type { Finding } from './selection/selection.types.js';
+import { getSubjectUserId } from './selection/speaker-matching.js';
+
+export interface FindingRequest extends RetrievalScope {
+  question: string;
+  /** The answer that `question` may follow up on. */
+  previousAnswerId?: string | null;
+}
+
+interface FindingResult {
+  query: Query;
+  findings: Finding[];
+}
+
+/** Finds the segments that answer the question, under the first reading that has an answer. */
+export async function findSources(
+  manager: EntityManager,
+  request: FindingRequest,
+  now: DateTime
+): Promise<FindingResult> {
+  const readings = parseQuestion(request.question, now);
+  const notFound = { query: readings[0], findings: [] };
+  if (isSmallTalk(request.question)) {
+    return notFound;
+  }
+  const followUpResult = await findFollowUpSources(manager, request, readings[0]);
+  if (followUpResult) {
+    return followUpResult;
+  }
+  for (const query of readings) {
+    const findings = await findForQuery(manager, request, query);
+    if (findings.length > 0) return { query, findings };
+  }
+  return notFound;
+}
+
+/** Returns null when the question is to be read on its own. */
+async function findFollowUpSources(
+  manager: EntityManager,
+  request: FindingRequest,
+  ownQuery: Query
+): Promise<FindingResult | null> {
+  const { previousAnswerId, access, question } = request;
+  if (!previousAnswerId) {
+    return null;
+  }
+  const getAnswer = await resolveAnswersWithFollowUps(manager, access.askerId, [previousAnswerId]);
+  const previous = getAnswer(previousAnswerId);
+  const followUp = previous.query && readFollowUp(question, ownQuery, previous.query);
+  if (!followUp) {
+    return null;
+  }
+
+  const { kind, query } = followUp;
+  const { citations } = previous.view;
+  if (kind === 'variation') {
+    return { query, findings: await findForQuery(manager, request, query) };
+  }
+  if (kind === 'detail') {
+    const segmentIds = citations.map(citation => citation.segmentId);
+    const excerpts = await retrieveNeighbours(manager, request, segmentIds);
+    return { query, findings: selectDetails(excerpts, segmentIds, query.answerType) };
+  }
+  const contextIds = citations
+    .map(citation => citation.contextId)
+    .filter(contextId => request.contextIds?.includes(contextId) ?? true);
+  const findings = await findForQuery(manager, { ...request, contextIds }, query);
+  return findings.length > 0 ? { query, findings } : null;
+}
+
+async function findForQuery(
+  manager: EntityManager,
+  scope: RetrievalScope,
+  query: Query
+): Promise<Finding[]> {
+  const { access } = scope;
+  const { intent, startedRange, dueRange } = query;
+  // Within one context, "the standup" means that context, whatever its type.
+  const contextType = scope.contextIds ? undefined : (query.contextType ?? undefined);
+  const pointFilter = POINT_FILTERS[intent];
+  const ownerId = intent === 'commitments' ? getSubjectUserId(query.subject, access) : null;
+  const evidence = await retrieveEvidence(
+    manager,
+    { ...scope, startedRange, contextType },
+    query.terms.map(term => term.stem),
+    pointFilter && { ...pointFilter, ownerId, dueRange }
+  );
+  return selectFindings({ ...evidence, query, access });
+}

@@ -1,0 +1,69 @@
+import { mergeTerms } from './query-terms.js';
+import type { Query, QueryTerm } from './query.types.js';
+
+export type FollowUp =
+  /** "By when?": asks for a detail of the previous answer's sources. */
+  | { kind: 'detail'; query: Query }
+  /** "What about Theo?": repeats the previous question with one part replaced. */
+  | { kind: 'variation'; query: Query }
+  /** "When does it start?": a new question about the previous answer's conversations. */
+  | { kind: 'reference'; query: Query };
+
+const VARIATION_OPENING =
+  /^\W*(?:(?:and )?(?:what|how) about|and(?! (?:wh|how|did|is|by when)))\b/i;
+const CONTINUATION = /\b(?:tell me more|(?:what|anything) else|more details?|go on)\W*$/i;
+const PRONOUN =
+  /\b(?:it|its|that|those|they|them|their|he|him|his|she|her)\b|\b(?:this|there)\W*$/i;
+
+/** Returns how `question` builds on the previous query, or null when it stands alone. */
+export function readFollowUp(question: string, query: Query, previous: Query): FollowUp | null {
+  if (VARIATION_OPENING.test(question)) {
+    return { kind: 'variation', query: varyQuery(previous, query) };
+  }
+  const hasTopic = query.terms.some(term => term.role !== 'generic');
+  const hasFilter = query.startedRange !== null || query.contextType !== null || query.isLatestOnly;
+  if (hasFilter) {
+    return null;
+  }
+  if (!hasTopic && (query.intent === 'lookup' || CONTINUATION.test(question))) {
+    return { kind: 'detail', query: { ...previous, answerType: query.answerType } };
+  }
+  if (!PRONOUN.test(question)) {
+    return null;
+  }
+  const hints = previous.terms.map(({ stem }): QueryTerm => ({ stem, role: 'generic' }));
+  return { kind: 'reference', query: { ...query, terms: mergeTerms([...query.terms, ...hints]) } };
+}
+
+function varyQuery(previous: Query, change: Query): Query {
+  const changedRange = previous.dueRange
+    ? { dueRange: change.startedRange ?? previous.dueRange }
+    : { startedRange: change.startedRange ?? previous.startedRange };
+  return {
+    ...previous,
+    ...changedRange,
+    ...varyTerms(previous, change.terms),
+    intent: change.intent === 'lookup' ? previous.intent : change.intent,
+    contextType: change.contextType ?? previous.contextType,
+  };
+}
+
+/** A name replaces the previous subject or name; any other words replace the previous topic. */
+function varyTerms(previous: Query, newTerms: QueryTerm[]): Pick<Query, 'terms' | 'subject'> {
+  const { subject, terms } = previous;
+  if (newTerms.length === 0) {
+    return { subject, terms };
+  }
+  const subjectStems = subject?.kind === 'name' ? subject.stems : [];
+  const subjectTerms = terms.filter(term => subjectStems.includes(term.stem));
+  if (newTerms.some(term => term.role !== 'name')) {
+    return { subject, terms: mergeTerms([...newTerms, ...subjectTerms]) };
+  }
+  const replacedTerms =
+    subjectTerms.length > 0 ? subjectTerms : terms.filter(term => term.role === 'name');
+  const replacesSubject = subjectTerms.length > 0 || replacedTerms.length === 0;
+  return {
+    subject: replacesSubject ? { kind: 'name', stems: newTerms.map(term => term.stem) } : subject,
+    terms: mergeTerms([...newTerms, ...terms.filter(term => !replacedTerms.includes(term))]),
+  };
+}

@@ -1,0 +1,105 @@
+import { BM25_K1 } from '../../retrieval/retrieval.constants.js';
+import type { ExcerptSegment } from '../../retrieval/retrieval.types.js';
+import type { Query } from '../questions/query.types.js';
+import { findAnswerValues } from './answer-values.js';
+import { SPOKEN_CUES } from './intents.js';
+import {
+  getStrength,
+  measureCoverage,
+  type MatchedExcerpt,
+  type MatchedTerm,
+} from './term-matching.js';
+
+const FEATURE_WEIGHTS = {
+  /** The share of the query in the segment, or in the question that it replies to. */
+  segmentMatch: 1,
+  replyMatch: 0.2,
+  neighbourMatch: 0.4,
+  /** BM25 of the surrounding segments, in which nearer occurrences count more. */
+  passageMatch: 1.5,
+  labelMatch: 0.4,
+  hasValue: 0.35,
+  hasIntentCue: 0.2,
+  isBySubject: 0.3,
+  isByNamedSpeaker: 0.1,
+  isPointSource: 0.1,
+  informativeness: 0.3,
+  isQuestion: -0.4,
+};
+
+export type SegmentFeatures = Record<keyof typeof FEATURE_WEIGHTS, number>;
+
+export interface ScoredSegment {
+  match: MatchedExcerpt;
+  segment: ExcerptSegment;
+  /** The index of the question that the segment replies to, or else its own. */
+  firstIndex: number;
+  features: SegmentFeatures;
+  score: number;
+}
+
+const NEIGHBOUR_RADIUS = 2;
+const PASSAGE_RADIUS = 12;
+const INFORMATIVE_STEM_COUNT = 8;
+
+export function scoreSegments(match: MatchedExcerpt, query: Query): ScoredSegment[] {
+  return match.excerpt.segments.map((segment, position) => {
+    const firstIndex = findQuestion(match, position)?.index ?? segment.index;
+    const features = measureFeatures(match, query, segment, firstIndex);
+    const score = Object.entries(FEATURE_WEIGHTS).reduce(
+      (sum, [name, weight]) => sum + weight * features[name as keyof SegmentFeatures],
+      0
+    );
+    return { match, segment, firstIndex, features, score };
+  });
+}
+
+function measureFeatures(
+  match: MatchedExcerpt,
+  query: Query,
+  { id, index, text, speakerId }: ExcerptSegment,
+  firstIndex: number
+): SegmentFeatures {
+  const contentTerms = match.terms.filter(term => !term.isSpeakerName);
+  const terms = contentTerms.length > 0 ? contentTerms : match.terms;
+  return {
+    segmentMatch: measureCoverage(terms, term => getStrength(term, firstIndex, index)),
+    replyMatch: measureCoverage(terms, term => getStrength(term, firstIndex, index - 1)),
+    neighbourMatch: measureCoverage(terms, term =>
+      getStrength(term, index - NEIGHBOUR_RADIUS, index + 1)
+    ),
+    passageMatch: measureCoverage(terms, term => measurePassageFrequency(term, index)),
+    labelMatch: measureCoverage(match.terms, term => Number(term.isLabel)),
+    hasValue: Number(findAnswerValues(text, query.answerType).length > 0),
+    hasIntentCue: Number(SPOKEN_CUES[query.intent]?.test(text) ?? false),
+    isBySubject: Number(match.subjectSpeakerIds.includes(speakerId)),
+    isByNamedSpeaker: Number(match.namedSpeakerIds.includes(speakerId)),
+    isPointSource: Number(match.excerpt.points.some(point => point.sourceSegmentId === id)),
+    informativeness: Math.min(1, (match.stemCounts.get(index) ?? 0) / INFORMATIVE_STEM_COUNT),
+    isQuestion: Number(endsWithQuestion(text)),
+  };
+}
+
+function measurePassageFrequency(term: MatchedTerm, segmentIndex: number): number {
+  let frequency = 0;
+  for (const [index, strength] of term.strengths) {
+    frequency += strength * Math.max(0, 1 - Math.abs(index - segmentIndex) / PASSAGE_RADIUS);
+  }
+  return frequency / (frequency + BM25_K1);
+}
+
+/** Returns the question that the segment at `position` replies to. One "Hmm." may lie between. */
+function findQuestion(match: MatchedExcerpt, position: number): ExcerptSegment | undefined {
+  const { segments } = match.excerpt;
+  const index = segments[position]?.index ?? 0;
+  const isAfterFiller = (match.stemCounts.get(index - 1) ?? 0) <= 1;
+  return segments
+    .slice(Math.max(0, position - 2), position)
+    .findLast(
+      other => endsWithQuestion(other.text) && index - other.index <= (isAfterFiller ? 2 : 1)
+    );
+}
+
+function endsWithQuestion(text: string): boolean {
+  return /[?？؟]\W*$|\b(?:tell|walk|talk) (?:me|us) (?:about|through)\b[^.]*\.?$/i.test(text);
+}

@@ -1,0 +1,64 @@
+import type { Excerpt } from '../../retrieval/retrieval.types.js';
+import { listStems } from '../../retrieval/text/stems.js';
+import type { AnswerType } from '../questions/query.types.js';
+import { findAnswerValues } from './answer-values.js';
+import type { Finding } from './selection.types.js';
+
+const MAX_DETAIL_COUNT = 3;
+const MIN_STATEMENT_STEM_COUNT = 3;
+
+/** Answers "By when?", "Who?" or "Tell me more" from the previously cited segments' surroundings. */
+export function selectDetails(
+  excerpts: Excerpt[],
+  citedSegmentIds: string[],
+  answerType: AnswerType
+): Finding[] {
+  const all = excerpts.flatMap(excerpt => excerpt.segments.map(segment => ({ excerpt, segment })));
+  const cited = citedSegmentIds.flatMap(id => all.filter(({ segment }) => segment.id === id));
+  const [first] = cited;
+  if (!first) {
+    return [];
+  }
+  if (listCommitments(first).length > 0 && (answerType === 'date' || answerType === 'person')) {
+    const commitments = cited
+      .flatMap(listCommitments)
+      .filter(({ point }) => answerType === 'person' || point?.dueDate);
+    // A neighbouring segment's date would be the deadline of something else.
+    return commitments.length > 0
+      ? commitments
+      : cited.filter(finding => hasDetail(finding, answerType));
+  }
+  if (answerType === 'person') {
+    return [first];
+  }
+
+  const getDistance = ({ segment }: Finding): number =>
+    Math.abs(segment.index - first.segment.index);
+  const neighbours = all
+    .filter(({ excerpt }) => excerpt === first.excerpt)
+    .sort((a, b) => getDistance(a) - getDistance(b));
+  if (answerType === 'any') {
+    return neighbours
+      .filter(
+        finding => !cited.includes(finding) && getDistance(finding) <= 3 && isStatement(finding)
+      )
+      .slice(0, MAX_DETAIL_COUNT);
+  }
+  return [first, ...cited, ...neighbours.filter(finding => getDistance(finding) <= 1)]
+    .filter(finding => hasDetail(finding, answerType))
+    .slice(0, 1);
+}
+
+function listCommitments({ excerpt, segment }: Finding): Finding[] {
+  return excerpt.points
+    .filter(point => point.kind === 'commitment' && point.sourceSegmentId === segment.id)
+    .map(point => ({ excerpt, segment, point }));
+}
+
+function hasDetail({ segment }: Finding, answerType: AnswerType): boolean {
+  return findAnswerValues(segment.text, answerType).length > 0;
+}
+
+function isStatement({ segment: { text } }: Finding): boolean {
+  return !text.endsWith('?') && listStems(text).length >= MIN_STATEMENT_STEM_COUNT;
+}
