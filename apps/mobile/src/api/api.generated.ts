@@ -1413,6 +1413,8 @@ export type Context = {
   isSummaryPending: boolean;
   missingChunkIndexes: number[];
   canFinishPartially: boolean;
+  /** The type's sections, in order */
+  sections: SummarySection[];
   speakers: Speaker[];
   points: Point[];
 };

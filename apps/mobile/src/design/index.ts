@@ -61,6 +61,8 @@ export {
 } from './tokens';
 export { Touchable } from './Touchable';
 export { typography, type TextVariant } from './typography';
+export { useErrorToast } from './useErrorToast';
 export { useRefreshControl } from './useRefreshControl';
+export { useSheets } from './useSheets';
 export { useSubmission } from './useSubmission';
 export { Waveform } from './Waveform';

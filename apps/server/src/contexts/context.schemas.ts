@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from '../http/common.schemas.js';
 import { workspacePageQuerySchema } from '../http/pagination.js';
-import { pointSchema } from '../points/point.schemas.js';
+import { pointSchema, sectionSchema } from '../points/point.schemas.js';
 import { speakerSchema } from '../speakers/speaker.schemas.js';
 import { CONVERSATION_TYPES } from '../summarization/conversation-types.js';
 import {
@@ -59,6 +59,7 @@ export const contextSchema = contextListItemSchema
     isSummaryPending: z.boolean(),
     missingChunkIndexes: z.array(z.int()),
     canFinishPartially: z.boolean(),
+    sections: z.array(sectionSchema).meta({ description: "The type's sections, in order" }),
     speakers: z.array(speakerSchema),
     points: z.array(pointSchema),
   })

@@ -6,6 +6,7 @@ import { createPage, type Page } from '../http/pagination.js';
 import { listPointViews } from '../points/point-view.js';
 import { listSpeakerViews } from '../speakers/speaker-view.js';
 import { listAudioChunks } from '../storage/recorded-audio.js';
+import { SECTIONS_BY_TYPE } from '../summarization/conversation-types.js';
 import { canFinishPartially, listMissingChunkIndexes } from '../uploads/upload-state.js';
 import type { ContextListItem, ContextView, ListContextsQuery } from './context.schemas.js';
 
@@ -63,6 +64,7 @@ export async function getContext(
     needsSpeakerConfirmation: isOwner && context.needsSpeakerConfirmation,
     missingChunkIndexes: listMissingChunkIndexes(context, chunks),
     canFinishPartially: canFinishPartially(context, getNow()),
+    sections: SECTIONS_BY_TYPE[context.type],
     speakers,
     points,
   };

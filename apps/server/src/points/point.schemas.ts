@@ -5,7 +5,7 @@ import { SUMMARY_SECTIONS } from '../summarization/conversation-types.js';
 import { POINT_KINDS } from './point.constants.js';
 
 const kindSchema = z.enum(POINT_KINDS).meta({ id: 'PointKind' });
-const sectionSchema = z.enum(SUMMARY_SECTIONS).meta({ id: 'SummarySection' });
+export const sectionSchema = z.enum(SUMMARY_SECTIONS).meta({ id: 'SummarySection' });
 const textSchema = createTextSchema(1, 1000);
 
 export const pointSchema = z
