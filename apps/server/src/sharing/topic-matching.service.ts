@@ -12,7 +12,7 @@ export async function listActiveTopics(
   return [...new Set(topicShares.map(topicShare => topicShare.topic))];
 }
 
-export function matchesTopic({ topicTags }: Context, { topic }: TopicShare): boolean {
+export function matchesTopic({ topicTags }: Context, topic: string): boolean {
   return topicTags.some(tag => containsWholeWords(tag, topic));
 }
 
@@ -31,7 +31,7 @@ export async function createMatchingShareRequests(
     order: { createdAt: 'ASC' },
     lock: { mode: 'pessimistic_read' },
   });
-  for (const topicShare of topicShares.filter(share => matchesTopic(context, share))) {
+  for (const topicShare of topicShares.filter(share => matchesTopic(context, share.topic))) {
     const requestKey = { contextId: context.id, recipientId: topicShare.recipientId };
     if (!(await manager.existsBy(ShareRequest, requestKey))) {
       await manager.insert(ShareRequest, { ...requestKey, topicShareId: topicShare.id });

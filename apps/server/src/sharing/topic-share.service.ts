@@ -96,7 +96,7 @@ async function reassignOrCancelRequest(
     recipientId,
     active: true,
   });
-  const matchingShare = shares.find(share => matchesTopic(context, share));
+  const matchingShare = shares.find(share => matchesTopic(context, share.topic));
   if (matchingShare) {
     await manager.update(ShareRequest, id, { topicShareId: matchingShare.id });
   } else {
