@@ -1,9 +1,17 @@
 import { getErrorCode, getErrorStatus, isConnectionError } from './errors';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  already_member: 'Already a member of this workspace.',
   context_deleted: 'This conversation was deleted.',
   context_not_found: 'This conversation is no longer available.',
+  handle_not_found: 'Nobody has that handle. Check it, or give them an invite code.',
+  handle_taken: 'That handle is taken. Try another.',
+  invitation_not_found: 'This invitation is no longer open.',
+  invite_not_found: 'That code is wrong, used or expired. Ask for a new one.',
+  member_not_found: 'That person is no longer in this workspace.',
+  rate_limited: 'Too many tries. Try again in 15 minutes.',
   space_not_found: 'This Space no longer exists.',
+  workspace_has_members: 'You still own a workspace with members. Hand it over or delete it first.',
   workspace_not_found: 'You’re no longer in this workspace.',
 };
 

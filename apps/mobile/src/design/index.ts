@@ -35,6 +35,7 @@ export { OfflineBadge, OfflineContext } from './OfflineBadge';
 export { OverlayHost } from './OverlayHost';
 export { Panel, PanelItem } from './Panel';
 export { PanelList, type PanelSection } from './PanelList';
+export { PanelNote } from './PanelNote';
 export { ProgressBar } from './ProgressBar';
 export { QueryView } from './QueryView';
 export { QuoteBlock } from './QuoteBlock';

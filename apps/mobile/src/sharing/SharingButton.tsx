@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../design';
+import { useSharingCounts } from './useSharingCounts';
 
 export function SharingButton(): ReactElement {
   const navigation = useNavigation();
+  const { pendingCount, unreadCount } = useSharingCounts();
+  const tab = pendingCount === 0 && unreadCount > 0 ? 'inbox' : 'approvals';
+
   return (
     <IconButton
       icon="inbox-outline"
       label="Approvals and Inbox"
-      onPress={() => navigation.navigate('Sharing')}
+      badgeCount={pendingCount + unreadCount}
+      onPress={() => navigation.navigate('Sharing', { tab })}
     />
   );
 }

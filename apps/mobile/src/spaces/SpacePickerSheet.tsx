@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCreateSpaceMutation, useListSpacesQuery } from '../api/api.generated';
+import { useListSpacesQuery } from '../api/api.generated';
 import { describeError } from '../api/errorMessages';
-import { ActionSheet, Button, FormSheet, InlineError, Spinner, type SheetAction } from '../design';
-
-const MAX_SPACE_NAME_LENGTH = 60;
+import { ActionSheet, Button, InlineError, Spinner, type SheetAction } from '../design';
+import { SpaceNameSheet } from './SpaceNameSheet';
 
 interface SpacePickerSheetProps {
   isVisible: boolean;
@@ -25,7 +24,6 @@ export function SpacePickerSheet({
   onSelect,
 }: SpacePickerSheetProps): ReactElement {
   const { currentData, error } = useListSpacesQuery({ workspaceId }, { skip: !isVisible });
-  const [createSpace] = useCreateSpaceMutation();
   const [isCreating, setIsCreating] = useState(false);
   const options = [{ id: null, name: 'No Space' }, ...(currentData?.items ?? [])];
 
@@ -40,11 +38,6 @@ export function SpacePickerSheet({
   function openForm(): void {
     onClose();
     setIsCreating(true);
-  }
-
-  async function createAndSelectSpace(name: string): Promise<void> {
-    const space = await createSpace({ body: { workspaceId, name } }).unwrap();
-    onSelect(space.id);
   }
 
   const footer = (
@@ -63,15 +56,11 @@ export function SpacePickerSheet({
         actions={actions}
         footer={footer}
       />
-      <FormSheet
+      <SpaceNameSheet
         isVisible={isCreating}
         onClose={() => setIsCreating(false)}
-        title="New Space"
-        label="Name"
-        placeholder="A client, a project, a hiring loop"
-        maxLength={MAX_SPACE_NAME_LENGTH}
-        submitLabel="Create Space"
-        onSubmit={createAndSelectSpace}
+        workspaceId={workspaceId}
+        onCreated={space => onSelect(space.id)}
       />
     </>
   );

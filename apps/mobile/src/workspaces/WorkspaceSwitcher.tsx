@@ -1,61 +1,64 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useListWorkspacesQuery } from '../api/api.generated';
+import { useListInvitationsQuery } from '../api/api.generated';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import {
-  ActionSheet,
-  Avatar,
   COMPACT_FONT_SCALE_LIMIT,
+  CountBadge,
+  formatCount,
   Icon,
   spacing,
   Text,
   Touchable,
 } from '../design';
-import { useAppDispatch } from '../state/hooks';
-import { workspaceSelected } from '../state/workspaceSlice';
+import { useOverlays } from '../state/useOverlays';
+import { AddWorkspaceSheets, type AddWorkspaceForm } from './AddWorkspaceSheets';
+import { useRemovalNotice } from './useRemovalNotice';
+import { WorkspaceAvatar } from './WorkspaceAvatar';
+import { WorkspaceSheet } from './WorkspaceSheet';
 
 export function WorkspaceSwitcher(): ReactElement {
-  const dispatch = useAppDispatch();
-  const currentWorkspace = useCurrentWorkspace();
-  const workspaces = useListWorkspacesQuery().currentData?.items ?? [];
-  const [isOpen, setIsOpen] = useState(false);
+  const workspace = useCurrentWorkspace();
+  const invitations = useListInvitationsQuery().currentData?.items ?? [];
+  const { openOverlay, getOverlayProps } = useOverlays<'list' | AddWorkspaceForm>();
+  const invitationHint =
+    invitations.length > 0 ? `, ${formatCount(invitations.length, 'invitation')}` : '';
+  useRemovalNotice();
 
   return (
     <>
       <Touchable
-        aria-label={`${currentWorkspace.name}, switch workspace`}
-        onPress={() => setIsOpen(true)}
+        aria-label={`${workspace.name}, switch workspace${invitationHint}`}
+        onPress={() => openOverlay('list')}
         style={styles.button}
       >
-        <Avatar name={currentWorkspace.name} color="green" />
+        <View>
+          <WorkspaceAvatar name={workspace.name} size={32} />
+          <CountBadge count={invitations.length} style={styles.badge} />
+        </View>
         <Text
           variant="heading"
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.name}
         >
-          {currentWorkspace.name}
+          {workspace.name}
         </Text>
         <Icon name="chevron-down" size={22} color="textSecondary" />
       </Touchable>
-      <ActionSheet
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Workspaces"
-        actions={workspaces.map(({ id, name }) => ({
-          key: id,
-          label: name,
-          leading: <Avatar name={name} color="green" />,
-          isSelected: id === currentWorkspace.id,
-          onPress: () => dispatch(workspaceSelected(id)),
-        }))}
+      <WorkspaceSheet
+        {...getOverlayProps('list')}
+        invitations={invitations}
+        onOpenForm={openOverlay}
       />
+      <AddWorkspaceSheets getOverlayProps={getOverlayProps} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
+  badge: { position: 'absolute', right: -7, top: -6 },
   name: { flexShrink: 1, marginLeft: 6 },
 });

@@ -23,6 +23,8 @@ export function createFakes({ isSignedIn = true } = {}) {
   server.setResponse('POST /auth/session', { sessionToken: SESSION_TOKEN, user: currentUser });
   server.setResponse('DELETE /auth/session');
   server.setResponse('GET /me', currentUser);
+  server.setResponse('GET /invitations', createPage([]));
+  server.setResponse('GET /sharing-counts', { pendingCount: 0, unreadCount: 0 });
   server.setResponse('GET /workspaces', createPage([personalWorkspace, teamWorkspace]));
   server.setResponse('GET /contexts', createPage([]));
   server.setResponse('GET /spaces', createPage([]));

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, Text } from '../design';
+
+interface IdentityHeaderProps {
+  avatar: ReactNode;
+  name: string;
+  detail: string;
+  action?: ReactNode;
+}
+
+/** Names the user or the workspace at the top of its settings. */
+export function IdentityHeader({
+  avatar,
+  name,
+  detail,
+  action,
+}: IdentityHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {avatar}
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={3}>
+          {name}
+        </Text>
+        <Text selectable variant="bodySmall" color="textSecondary">
+          {detail}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import { useListMembersQuery, type ContextListItem } from '../api/api.generated';
+import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
+import { BottomSheet, ConfirmDialog, QueryView, Skeleton, SkeletonBlock, radii } from '../design';
+import { ContextShareList } from './ContextShareList';
+import { NoTeammatesState } from './NoTeammatesState';
+import { ShareForm } from './ShareForm';
+
+interface ShareSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** One of the user's own contexts. Without it, the sheet shares a topic of the current workspace. */
+  context?: ContextListItem;
+}
+
+export function ShareSheet({ isVisible, onClose, context }: ShareSheetProps): ReactElement {
+  const user = useCurrentUser();
+  const currentWorkspace = useCurrentWorkspace();
+  const workspaceId = context?.workspaceId ?? currentWorkspace.id;
+  const membersQuery = useListMembersQuery({ id: workspaceId }, { skip: !isVisible });
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock height={240} radius={radii.lg} />
+    </Skeleton>
+  );
+
+  return (
+    <>
+      <BottomSheet
+        title="Share topic"
+        isVisible={isVisible}
+        onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+      >
+        <QueryView
+          query={membersQuery}
+          skeleton={skeleton}
+          isEmpty={members => members.items.length === 1}
+          emptyState={<NoTeammatesState onNavigate={onClose} />}
+        >
+          {members => (
+            <ShareForm
+              workspaceId={workspaceId}
+              teammates={members.items.filter(member => member.id !== user.id)}
+              context={context?.status === 'ready' ? context : undefined}
+              onDirtyChange={setIsDirty}
+              onShared={onClose}
+            />
+          )}
+        </QueryView>
+        {context && <ContextShareList contextId={context.id} />}
+      </BottomSheet>
+      <ConfirmDialog
+        isVisible={isConfirmingClose}
+        onClose={() => setIsConfirmingClose(false)}
+        onConfirm={onClose}
+        title="Discard this topic?"
+        message="It hasn’t been shared with anyone."
+        cancelLabel="Keep editing"
+        confirmLabel="Discard"
+        isDestructive
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Space } from '../api/api.generated';
+import {
+  formatCount,
+  formatDay,
+  getSoftColorName,
+  IconTile,
+  Panel,
+  spacing,
+  Text,
+  Touchable,
+} from '../design';
+import { useTodayMs } from '../state/useTodayMs';
+import { SpaceMenu } from './SpaceMenu';
+
+interface SpaceCardProps {
+  space: Space;
+}
+
+export function SpaceCard({ space }: SpaceCardProps): ReactElement {
+  const navigation = useNavigation();
+  const activity = describeActivity(space, useTodayMs());
+
+  return (
+    <Panel hasDividers={false} style={styles.card}>
+      <Touchable
+        aria-label={`${space.name}, ${activity}`}
+        onPress={() => navigation.navigate('Space', { spaceId: space.id })}
+        style={styles.content}
+      >
+        <IconTile icon="folder-outline" color={getSoftColorName(space.id)} />
+        <View style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {space.name}
+          </Text>
+          <Text variant="detail" color="textSecondary">
+            {activity}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.menu}>
+        <SpaceMenu space={space} />
+      </View>
+    </Panel>
+  );
+}
+
+function describeActivity({ contextCount, lastContextAt }: Space, todayMs: number): string {
+  if (lastContextAt === null) return 'No contexts yet';
+  return `${formatCount(contextCount, 'context')} · ${formatDay(lastContextAt, todayMs)}`;
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: 22, padding: spacing.lg, paddingRight: spacing.xs },
+  texts: { gap: spacing.xs },
+  menu: { position: 'absolute', right: spacing.xs, top: spacing.xs },
+});

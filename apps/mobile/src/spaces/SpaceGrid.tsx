@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Space } from '../api/api.generated';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  Panel,
+  radii,
+  Skeleton,
+  SkeletonBlock,
+  spacing,
+  useRefreshControl,
+} from '../design';
+import { SpaceCard } from './SpaceCard';
+
+const CELL_PADDING = 6;
+
+interface SpaceGridProps {
+  spaces: Space[];
+  onRefresh: () => unknown;
+}
+
+/** Two columns, or one with large text. */
+export function SpaceGrid({ spaces, onRefresh }: SpaceGridProps): ReactElement {
+  const columnCount = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT ? 1 : 2;
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <FlatList
+      key={columnCount}
+      numColumns={columnCount}
+      data={spaces}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, columnCount === 2 && styles.halfWidth]}>
+          <SpaceCard space={item} />
+        </View>
+      )}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.grid}
+    />
+  );
+}
+
+export function SpaceGridSkeleton(): ReactElement {
+  return (
+    <Skeleton style={[styles.grid, styles.skeleton]}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} style={[styles.cell, styles.halfWidth]}>
+          <Panel hasDividers={false} style={styles.skeletonCard}>
+            <SkeletonBlock width={44} height={44} radius={radii.lg} />
+            <SkeletonBlock width="60%" />
+            <SkeletonBlock width="85%" height={10} />
+          </Panel>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingBottom: spacing.xl, paddingHorizontal: spacing.gutter - CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  halfWidth: { width: '50%' },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonCard: { gap: spacing.lg, padding: spacing.lg },
+});
