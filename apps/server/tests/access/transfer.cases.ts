@@ -1,0 +1,3 @@
+import type { AccessCases } from './access-case.js';
+
+export const transferCases: AccessCases = {};
