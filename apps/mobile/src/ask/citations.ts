@@ -1,0 +1,17 @@
+import type { Citation } from '../api/api.generated';
+import { formatTimer } from '../design';
+
+/** "Dana · Acme renewal pricing · 12:04". */
+export function describeCitation(citation: Omit<Citation, 'canOpen'>, hasTitle = true): string {
+  const speaker = citation.isViewerSpeaking ? 'You' : citation.speakerName;
+  const title = hasTitle ? [citation.contextTitle] : [];
+  return [speaker, ...title, formatTimer(citation.startMs)].join(' · ');
+}
+
+/** Returns the first citation of each context. */
+export function listSources(citations: Citation[]): Citation[] {
+  return citations.filter(
+    (citation, index) =>
+      citations.findIndex(other => other.contextId === citation.contextId) === index
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { useListAskSuggestionsQuery, type AskScope } from '../../api/api.generated';
+import { EmptyState } from '../../design';
+import type { AskTarget } from '../askTarget';
+import { SuggestionList } from './SuggestionList';
+
+const TITLES: Record<AskScope, string> = {
+  all: 'Ask what was said',
+  space: 'Ask this Space',
+  context: 'Ask this conversation',
+};
+
+interface AskIntroProps {
+  target: AskTarget;
+  onAsk: (question: string) => void;
+}
+
+export function AskIntro({ target, onAsk }: AskIntroProps): ReactElement {
+  const { currentData } = useListAskSuggestionsQuery(target);
+  return (
+    <EmptyState
+      illustration="ask"
+      title={TITLES[target.scope]}
+      message="Type a word to search, or ask a question. Every answer quotes its source."
+      action={<SuggestionList questions={currentData?.suggestions ?? []} onAsk={onAsk} />}
+    />
+  );
+}

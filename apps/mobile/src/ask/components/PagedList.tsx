@@ -1,0 +1,140 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type ListRenderItem,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+
+import { Button, spacing, Spinner, useReducedMotion } from '../../design';
+import { useHeldItems } from './useHeldItems';
+
+const AT_NEWEST_MAX_OFFSET = 48;
+
+export interface PagedListHandle {
+  scrollToNewest: () => void;
+  /** Scrolls to the top of the newest item when it is taller than the list. */
+  revealNewest: (itemHeight: number) => void;
+}
+
+interface PagedListProps<Item> {
+  /** Newest first. */
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: ListRenderItem<Item>;
+  /** Names the list for screen readers. */
+  label?: string;
+  hasOlder: boolean;
+  isLoadingOlder: boolean;
+  onLoadOlder: () => void;
+  /** Whether an arriving item waits behind the "N new" pill. By default all do. */
+  countsAsNew?: (item: Item) => boolean;
+  onAtNewestChange?: (isAtNewest: boolean) => void;
+  /** Shown below the newest item. */
+  footer?: ReactElement | null;
+  ref?: Ref<PagedListHandle>;
+}
+
+/** A list, with gutters, that opens at its newest item and loads older pages on scroll-up. */
+export function PagedList<Item>({
+  ref,
+  onAtNewestChange,
+  ...props
+}: PagedListProps<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
+  const listHeight = useRef(0);
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { visibleItems, heldCount, releaseItems } = useHeldItems({
+    ...props,
+    shouldHold: isScrolledUp || !isFocused,
+  });
+  const isAtNewest = !isScrolledUp && heldCount === 0;
+
+  useEffect(() => {
+    onAtNewestChange?.(isAtNewest);
+  }, [isAtNewest, onAtNewestChange]);
+
+  function scrollToNewest(): void {
+    releaseItems();
+    setIsScrolledUp(false);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function revealNewest(itemHeight: number): void {
+    const offset = itemHeight + spacing.md - listHeight.current;
+    if (offset > 0) listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }
+
+  useImperativeHandle(ref, () => ({ scrollToNewest, revealNewest }));
+
+  function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const isAway = nativeEvent.contentOffset.y > AT_NEWEST_MAX_OFFSET;
+    if (!isFocused || isAway === isScrolledUp) return;
+    setIsScrolledUp(isAway);
+    if (!isAway) releaseItems();
+  }
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => (listHeight.current = nativeEvent.layout.height)}
+    >
+      <FlatList
+        ref={listRef}
+        inverted
+        aria-label={props.label}
+        data={visibleItems}
+        keyExtractor={props.getKey}
+        renderItem={props.renderItem}
+        ListHeaderComponent={props.footer}
+        ListFooterComponent={
+          props.hasOlder ? (
+            <View style={styles.older}>{props.isLoadingOlder && <Spinner />}</View>
+          ) : null
+        }
+        onEndReached={() => props.onLoadOlder()}
+        onEndReachedThreshold={0.5}
+        onScroll={trackScroll}
+        scrollEventThrottle={50}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {heldCount > 0 && (
+        <Button
+          isFloating
+          size="small"
+          icon="arrow-down"
+          label={`${heldCount} new`}
+          onPress={scrollToNewest}
+          style={styles.pill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // The list is inverted, so `flex-end` puts a short list at the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+  older: { height: spacing.xxxl, justifyContent: 'center' },
+  pill: { alignSelf: 'center', bottom: spacing.sm, position: 'absolute' },
+});
