@@ -1,6 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
-import { useListWorkspacesQuery, type User } from '../api/api.generated';
+import { useGetCurrentUserQuery, useListWorkspacesQuery, type User } from '../api/api.generated';
 import { Button, OverlayHost, QueryView, Screen, TabHeader } from '../design';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectCurrentWorkspace } from '../state/workspaceSlice';
@@ -8,12 +8,14 @@ import { signOut } from './authThunks';
 import { SignedInScopeContext } from './signedInScope';
 
 interface SignedInGateProps extends PropsWithChildren {
-  user: User;
+  /** The user as of sign-in, shown until the current profile has loaded. */
+  sessionUser: User;
 }
 
 /** Renders its children once the current workspace is known, from the server or the cache. */
-export function SignedInGate({ user, children }: SignedInGateProps): ReactElement {
+export function SignedInGate({ sessionUser, children }: SignedInGateProps): ReactElement {
   const dispatch = useAppDispatch();
+  const user = useGetCurrentUserQuery().currentData ?? sessionUser;
   const workspacesQuery = useListWorkspacesQuery();
   const workspace = useAppSelector(selectCurrentWorkspace);
   const scope = useMemo(() => workspace && { user, workspace }, [user, workspace]);

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 import { spacing } from './tokens';
+
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -22,13 +24,14 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCompact && styles.compact]}
     >
-      <Illustration name={illustration} tone={tone} />
+      <Illustration name={illustration} size={isCompact ? 88 : 124} tone={tone} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.lg,
   },
+  compact: { gap: spacing.lg, paddingBottom: spacing.lg },
   texts: { gap: spacing.sm, maxWidth: 300 },
 });

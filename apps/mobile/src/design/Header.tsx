@@ -22,7 +22,7 @@ export function TabHeader({ title, actions, trailing }: TabHeaderProps): ReactEl
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View style={styles.main}>
+      <View style={[styles.main, styles.wrapping]}>
         <Text role="heading" variant="screenTitle" {...singleLineProps} style={styles.titles}>
           {title}
         </Text>
@@ -106,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stackBar: { paddingLeft: 2 },
   divider: { borderBottomColor: colors.border, borderBottomWidth: 1 },
   main: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap', paddingVertical: spacing.sm, rowGap: 0 },
   titles: { flexShrink: 1 },
   trailing: { marginLeft: spacing.sm, maxWidth: '55%' },
   actions: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginRight: -10 },

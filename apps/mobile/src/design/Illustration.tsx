@@ -65,10 +65,11 @@ export type IllustrationName = keyof typeof DRAWINGS;
 
 interface IllustrationProps {
   name: IllustrationName;
+  size: number;
   tone?: 'primary' | 'muted';
 }
 
-export function Illustration({ name, tone = 'primary' }: IllustrationProps): ReactElement {
+export function Illustration({ name, size, tone = 'primary' }: IllustrationProps): ReactElement {
   const { colors } = useTheme();
   const { shape, lines } = DRAWINGS[name];
   const isMuted = tone === 'muted';
@@ -80,8 +81,8 @@ export function Illustration({ name, tone = 'primary' }: IllustrationProps): Rea
   } as const;
 
   return (
-    <Tile size={124} backgroundColor={isMuted ? colors.fill : colors.primaryContainer}>
-      <Svg width={72} height={72}>
+    <Tile size={size} backgroundColor={isMuted ? colors.fill : colors.primaryContainer}>
+      <Svg width={size * 0.58} height={size * 0.58} viewBox="0 0 72 72">
         {shape !== '' && <Path d={shape} fill={colors.surface} {...strokeProps} />}
         <Path d={lines} fill="none" {...strokeProps} />
       </Svg>

@@ -22,6 +22,7 @@ interface PanelListProps<Item> {
   onEndReached?: () => void;
   isLoadingMore?: boolean;
   header?: ReactElement;
+  footer?: ReactElement;
   /** Space below the last row, to clear a floating control. */
   bottomPadding?: number;
 }
@@ -35,6 +36,7 @@ export function PanelList<Item>({
   onEndReached,
   isLoadingMore = false,
   header,
+  footer,
   bottomPadding = spacing.xl,
 }: PanelListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
@@ -51,7 +53,7 @@ export function PanelList<Item>({
         </PanelItem>
       )}
       ListHeaderComponent={header}
-      ListFooterComponent={isLoadingMore ? <Spinner style={styles.spinner} /> : null}
+      ListFooterComponent={isLoadingMore ? <Spinner style={styles.spinner} /> : footer}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       initialNumToRender={20}

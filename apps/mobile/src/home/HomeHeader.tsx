@@ -16,19 +16,24 @@ import {
 } from '../design';
 import { ImportButton } from '../imports/ImportButton';
 import { SharingButton } from '../sharing/SharingButton';
+import { selectIsOffline } from '../state/connectivitySlice';
+import { useAppSelector } from '../state/hooks';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 
+const SEARCH_LABEL = 'Search or ask anything';
+
+/** The Offline badge is in the search field, where it does not truncate the workspace's name. */
 export function HomeHeader(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isOffline = useAppSelector(selectIsOffline);
 
   return (
     <View style={styles.header}>
       <View style={[styles.row, styles.topRow]}>
         <View style={styles.workspace}>
           <WorkspaceSwitcher />
-          <OfflineBadge />
         </View>
         <SharingButton />
         <Touchable
@@ -40,11 +45,16 @@ export function HomeHeader(): ReactElement {
         </Touchable>
       </View>
       <View style={styles.row}>
-        <Touchable onPress={() => navigation.navigate('Ask')} style={styles.search}>
+        <Touchable
+          aria-label={isOffline ? `${SEARCH_LABEL}, offline` : SEARCH_LABEL}
+          onPress={() => navigation.navigate('Ask')}
+          style={styles.search}
+        >
           <Icon name="magnify" size={22} color="textSecondary" />
           <Text color="textSecondary" numberOfLines={1} style={styles.searchText}>
-            Search or ask anything
+            {isOffline ? 'Search' : SEARCH_LABEL}
           </Text>
+          <OfflineBadge />
         </Touchable>
         <ImportButton />
       </View>
@@ -56,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   topRow: { gap: 0, minHeight: HEADER_HEIGHT },
-  workspace: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.xs },
+  workspace: { flex: 1, flexDirection: 'row' },
   settings: { alignItems: 'flex-end', justifyContent: 'center' },
   search: {
     alignItems: 'center',

@@ -13,7 +13,7 @@ export function RootNavigator(): ReactElement {
   if (isRestoring) return <Screen />;
   if (session === null) return <SignInScreen />;
   return (
-    <SignedInGate key={session.user.id} user={session.user}>
+    <SignedInGate key={session.user.id} sessionUser={session.user}>
       <RootStack />
       <CaptureOutcomeNotice />
     </SignedInGate>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PanelList, QueryView } from '../../design';
 import { ContextRow } from './ContextRow';
@@ -13,23 +14,31 @@ interface ContextListProps {
 }
 
 export function ContextList({ list, emptyState, bottomPadding }: ContextListProps): ReactElement {
+  // Rows scroll under a floating control, but the skeleton and the error state stay above it.
+  const paddingBottom = list.currentData === undefined ? bottomPadding : 0;
   return (
-    <QueryView query={list} isEmpty={sections => sections.length === 0} emptyState={emptyState}>
-      {sections => (
-        <PanelList
-          sections={sections}
-          getKey={item => item.id}
-          renderRow={renderRow}
-          onRefresh={list.refetch}
-          onEndReached={list.loadMore}
-          isLoadingMore={list.isLoadingMore}
-          bottomPadding={bottomPadding}
-        />
-      )}
-    </QueryView>
+    <View style={[styles.container, { paddingBottom }]}>
+      <QueryView query={list} isEmpty={sections => sections.length === 0} emptyState={emptyState}>
+        {sections => (
+          <PanelList
+            sections={sections}
+            getKey={item => item.id}
+            renderRow={renderRow}
+            onRefresh={list.refetch}
+            onEndReached={list.loadMore}
+            isLoadingMore={list.isLoadingMore}
+            bottomPadding={bottomPadding}
+          />
+        )}
+      </QueryView>
+    </View>
   );
 }
 
 function renderRow({ kind, value }: ContextListRow): ReactElement {
   return kind === 'context' ? <ContextRow context={value} /> : <PendingUploadRow upload={value} />;
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

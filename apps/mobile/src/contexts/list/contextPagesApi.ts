@@ -1,10 +1,11 @@
-import { api, type ListContextsApiResponse } from '../../api/api.generated';
+import {
+  api,
+  type ListContextsApiArg,
+  type ListContextsApiResponse,
+} from '../../api/api.generated';
 import { cursorPagingOptions, getPageParams, type PageCursor } from '../../api/paging';
 
-export interface ContextFilter {
-  workspaceId: string;
-  spaceId?: string;
-}
+export type ContextFilter = Omit<ListContextsApiArg, 'before' | 'limit'>;
 
 export const contextPagesApi = api.injectEndpoints({
   endpoints: build => ({

@@ -10,8 +10,9 @@ import { groupByDay, mergePendingUploads, type ContextListRow } from './daySecti
 export type ContextSections = PagedList<PanelSection<ContextListRow>>;
 
 /** The server's contexts and this device's pending uploads, grouped by day. */
-export function useContextSections({ workspaceId, spaceId }: ContextFilter): ContextSections {
-  const list = usePagedList(useListContextPagesInfiniteQuery({ workspaceId, spaceId }));
+export function useContextSections(filter: ContextFilter): ContextSections {
+  const { workspaceId, spaceId } = filter;
+  const list = usePagedList(useListContextPagesInfiniteQuery(filter));
   const workspaceUploads = usePendingUploads(workspaceId);
   const todayMs = useTodayMs();
   const contexts = list.currentData;
