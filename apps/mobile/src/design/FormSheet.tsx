@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
@@ -16,6 +16,8 @@ interface FieldProps extends Pick<
   submitLabel: string;
   /** Receives the trimmed, non-empty text. A rejection keeps the text and shows the error. */
   onSubmit: (value: string) => Promise<unknown>;
+  /** Renders content for the current text, between the field and the button. */
+  children?: (value: string) => ReactNode;
 }
 
 /** A sheet with one text field. It closes after `onSubmit`, and asks before discarding an edit. */
@@ -64,6 +66,7 @@ function FieldForm({
   onSubmit,
   onDirtyChange,
   onSubmitted,
+  children,
   ...textFieldProps
 }: FieldFormProps): ReactElement {
   const [value, setValue] = useState(initialValue);
@@ -96,6 +99,7 @@ function FieldForm({
         }}
         onSubmitEditing={submitValue}
       />
+      {children?.(value)}
       <Button
         label={submitLabel}
         isLoading={isSubmitting}

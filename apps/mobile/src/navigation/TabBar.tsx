@@ -92,10 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tab: {
     alignItems: 'center',
-    flexBasis: 'auto',
-    flexGrow: 1,
+    flex: 1,
     gap: 2,
-    minWidth: 72,
     paddingBottom: spacing.xs,
     paddingTop: spacing.sm,
   },
