@@ -32,7 +32,8 @@ export function CaptureScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader
-        title={workspace?.name}
+        title="Capture"
+        subtitle={workspace && `In ${workspace.name}`}
         backIcon="chevron-down"
         backLabel={manifest ? 'Minimize' : 'Back'}
         trailing={manifest && <DiscardButton />}

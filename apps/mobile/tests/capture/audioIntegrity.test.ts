@@ -47,7 +47,7 @@ const ACTIONS = {
   },
   toggleNetwork: (app, model) => app.setOnline((model.isOnline = !model.isOnline)),
   expireSession: app => app.server.validTokens.clear(),
-  signIn: (app, model) => model.isOnline && app.signIn(),
+  signIn: (app, model) => model.isOnline && !app.isSignedIn() && app.signIn(),
   loseResponse: (_app, model) => model.lostResponseCount++,
 } satisfies Record<string, (app: CaptureHarness, model: Model) => unknown>;
 
@@ -71,7 +71,7 @@ it('delivers the recorded audio byte for byte, less at most 2 s per crash', asyn
         await recordAudio(app, model, durationMs);
         await ACTIONS[action](app, model);
       }
-      await drainUploads(app);
+      await drainUploads(app, model);
 
       expectRecordingsOnServer(app, model.recordings);
     }
@@ -103,7 +103,7 @@ function createModel(app: CaptureHarness) {
 
 /** Starts a capture when none is active and a user is signed in, then delivers audio. */
 async function recordAudio(app: CaptureHarness, model: Model, durationMs: number) {
-  if (!model.active && app.getStore().getState().auth.session) {
+  if (!model.active && app.isSignedIn()) {
     model.active = { contextId: await app.start(), parts: [], hasCrashed: false };
     model.recordings.push(model.active);
     model.isPaused = false;
@@ -112,8 +112,9 @@ async function recordAudio(app: CaptureHarness, model: Model, durationMs: number
   if (!model.isPaused) model.active?.parts.push(audio);
 }
 
-async function drainUploads(app: CaptureHarness) {
+async function drainUploads(app: CaptureHarness, model: Model) {
   await app.stop();
+  model.isOnline = true;
   await app.setOnline(true);
   await app.signIn();
   await advanceTime(300_000);

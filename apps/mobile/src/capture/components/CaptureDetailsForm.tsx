@@ -41,7 +41,6 @@ export function CaptureDetailsForm({
         />
         <Chip
           label={privacy.label}
-          accessibilityLabel={`Privacy: ${privacy.label}`}
           icon={privacy.icon}
           onPress={() => saveChanges({ isPrivate: !details.isPrivate })}
         />
@@ -82,7 +81,7 @@ interface PrivacyDescription {
 function describePrivacy(isPrivate: boolean | null): PrivacyDescription {
   if (isPrivate === null) {
     const hint = 'Saved as you go. Let people know you’re recording.';
-    return { label: 'Auto', icon: 'shield-lock-outline', hint };
+    return { label: 'Privacy: Auto', icon: 'shield-lock-outline', hint };
   }
   if (isPrivate) {
     const hint = 'Kept out of team to-dos and your agent’s replies.';

@@ -3,7 +3,9 @@ import { BYTES_PER_SAMPLE, BYTES_PER_SECOND } from '../audioFormat';
 
 const LEVEL_COUNT = 44;
 const BYTES_PER_LEVEL = BYTES_PER_SECOND / 10;
-const FLOOR_DBFS = -50;
+const WINDOW_SAMPLES = 320;
+const FLOOR_DBFS = -65;
+const CEILING_DBFS = -10;
 const MAX_AMPLITUDE = 32_768;
 const SILENT_LEVELS: readonly number[] = new Array<number>(LEVEL_COUNT).fill(0);
 
@@ -42,12 +44,15 @@ export function createLevelHistory(): LevelHistory {
   };
 }
 
-/** Maps the frame's peak from `FLOOR_DBFS`..0 dBFS to 0..1. */
+/** Maps the RMS of the frame's first samples from `FLOOR_DBFS`..`CEILING_DBFS` to 0..1. */
 function measureLevel(frame: Uint8Array): number {
   const samples = new DataView(frame.buffer, frame.byteOffset, frame.length);
-  let peak = 0;
-  for (let offset = 0; offset + BYTES_PER_SAMPLE <= frame.length; offset += BYTES_PER_SAMPLE) {
-    peak = Math.max(peak, Math.abs(samples.getInt16(offset, true)));
+  const sampleCount = Math.min(WINDOW_SAMPLES, Math.floor(frame.length / BYTES_PER_SAMPLE));
+  let meanSquare = 0;
+  for (let index = 0; index < sampleCount; index++) {
+    const sample = samples.getInt16(index * BYTES_PER_SAMPLE, true) / MAX_AMPLITUDE;
+    meanSquare += sample ** 2 / sampleCount;
   }
-  return Math.max(0, 1 - (20 * Math.log10(peak / MAX_AMPLITUDE)) / FLOOR_DBFS);
+  const level = (10 * Math.log10(meanSquare) - FLOOR_DBFS) / (CEILING_DBFS - FLOOR_DBFS);
+  return Math.min(1, Math.max(0, level));
 }

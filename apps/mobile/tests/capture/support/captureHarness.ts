@@ -44,6 +44,7 @@ export async function launchApp() {
     getService: () => runtime.services.capture,
     getStore: () => runtime.store,
     getCapture: () => runtime.store.getState().capture,
+    isSignedIn: () => runtime.store.getState().auth.session !== null,
     getPendingUploads: () => selectPendingUploads(runtime.store.getState()),
 
     /** Resolves to the context id. */
