@@ -6,6 +6,7 @@ const transformedPackages = [
   '@react-navigation',
   '@reduxjs',
   '@shopify/flash-list',
+  'color[^/]*',
   'immer',
   'react-native[^/]*',
   'react-redux',
@@ -15,7 +16,7 @@ const transformedPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/tests'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  setupFilesAfterEnv: ['@shopify/flash-list/jestSetup', '<rootDir>/tests/support/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
   // The first render in a file loads React Native's modules, and transforms them on a cold cache.
   testTimeout: 60_000,

@@ -64,6 +64,5 @@ export { Touchable } from './Touchable';
 export { typography, type TextVariant } from './typography';
 export { useErrorToast } from './useErrorToast';
 export { useRefreshControl } from './useRefreshControl';
-export { useSheets } from './useSheets';
 export { useSubmission } from './useSubmission';
 export { Waveform } from './Waveform';

@@ -1,3 +1,4 @@
+export * from './actions';
 export { createFakes, type Fakes } from './fakes';
 export { createErrorResponse, type FakeRequest } from './fakeServer';
 export * from './fixtures';

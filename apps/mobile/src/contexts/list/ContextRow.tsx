@@ -16,6 +16,7 @@ import {
   Text,
   useToast,
 } from '../../design';
+import { getProcessingProgress } from '../processingProgress';
 import { StatusRow } from './StatusRow';
 
 interface ContextRowProps {
@@ -24,7 +25,7 @@ interface ContextRowProps {
 
 /** A context in any status. A press opens it. */
 export const ContextRow = memo(function ContextRow({ context }: ContextRowProps): ReactElement {
-  const { id: contextId, title, receivedChunkCount, processedChunkCount, chunkCount } = context;
+  const { id: contextId, title } = context;
   switch (context.status) {
     case 'recording':
     case 'uploading':
@@ -33,8 +34,7 @@ export const ContextRow = memo(function ContextRow({ context }: ContextRowProps)
         <StatusRow {...{ contextId, title }} statusText="Waiting for audio" statusColor="warning" />
       );
     case 'processing': {
-      // The summary is one further step after the last chunk.
-      const progress = processedChunkCount / ((chunkCount ?? receivedChunkCount) + 1);
+      const progress = getProcessingProgress(context);
       return <StatusRow {...{ contextId, title, progress }} statusText="Writing up…" />;
     }
     case 'failed':

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Context } from '../../api/api.generated';
+import { SegmentedControl, spacing, StackHeader, useToastClearance } from '../../design';
+import { useMarkContextRead } from '../../sharing/useMarkContextRead';
+import { PlayerBar } from '../playback/PlayerBar';
+import { usePlayback } from '../playback/usePlayback';
+import { SummaryTab } from '../summary/SummaryTab';
+import { TranscriptTab } from '../transcript/TranscriptTab';
+import { AskComposer } from './AskComposer';
+import { ContextMenu } from './ContextMenu';
+import { ShareMenu } from './ShareMenu';
+
+const TABS = [
+  { value: 'summary', label: 'Write-up' },
+  { value: 'transcript', label: 'Transcript' },
+] as const;
+
+const BOTTOM_BAR_HEIGHT = 60;
+
+type Tab = (typeof TABS)[number]['value'];
+
+interface ReadyContextViewProps {
+  context: Context;
+  /** Opens the transcript at this segment. */
+  segmentId?: string;
+}
+
+export function ReadyContextView({ context, segmentId }: ReadyContextViewProps): ReactElement {
+  const [tab, setTab] = useState<Tab>(segmentId ? 'transcript' : 'summary');
+  const [citedSegmentId, setCitedSegmentId] = useState(segmentId);
+  const playback = usePlayback(context);
+  useMarkContextRead(context);
+  useToastClearance(BOTTOM_BAR_HEIGHT);
+
+  function openTab(nextTab: Tab, nextSegmentId?: string): void {
+    playback?.pause();
+    setCitedSegmentId(nextSegmentId);
+    setTab(nextTab);
+  }
+
+  const actions = (
+    <>
+      <ShareMenu context={context} />
+      <ContextMenu context={context} />
+    </>
+  );
+
+  if (tab === 'summary') {
+    return (
+      <>
+        <StackHeader actions={actions} />
+        <SummaryTab
+          context={context}
+          playback={playback}
+          tabControl={<SegmentedControl options={TABS} value={tab} onChange={openTab} />}
+          onOpenSegment={id => openTab('transcript', id)}
+        />
+        {context.hasSpeech && <AskComposer contextId={context.id} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <StackHeader title={context.title} actions={actions} />
+      <SegmentedControl options={TABS} value={tab} onChange={openTab} style={styles.tabs} />
+      <TranscriptTab context={context} playback={playback} citedSegmentId={citedSegmentId} />
+      {playback && <PlayerBar playback={playback} durationMs={context.durationSec * 1000} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginBottom: spacing.xs, marginHorizontal: spacing.gutter },
+});

@@ -1,0 +1,110 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  createThemedStyles,
+  formatTimer,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../design';
+import type { Playback } from './playback';
+import { usePlaybackValue } from './usePlayback';
+
+const SPEEDS = [1, 1.25, 1.5, 2];
+/** `durationMs` is rounded to seconds, so a position this close to it counts as the end. */
+const END_TOLERANCE_MS = 1000;
+
+interface PlayerBarProps {
+  playback: Playback;
+  durationMs: number;
+}
+
+export function PlayerBar({ playback, durationMs }: PlayerBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { status, positionMs, speed } = usePlaybackValue(playback, state => state);
+  const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
+  const isPaused = status === 'paused';
+  const resumePositionMs = positionMs > durationMs - END_TOLERANCE_MS ? 0 : positionMs;
+
+  function endDrag(targetMs: number): void {
+    playback.seekTo(targetMs);
+    setDragPositionMs(null);
+  }
+
+  const renderTime = (timeMs: number): ReactElement => (
+    <Text
+      variant="detail"
+      color="textSecondary"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      style={styles.time}
+    >
+      {formatTimer(timeMs)}
+    </Text>
+  );
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        variant="filled"
+        icon={isPaused ? 'play' : 'pause'}
+        label={isPaused ? 'Play' : 'Pause'}
+        isLoading={status === 'loading'}
+        onPress={isPaused ? () => playback.playFrom(resumePositionMs) : playback.pause}
+      />
+      {renderTime(dragPositionMs ?? positionMs)}
+      <Slider
+        aria-label="Position"
+        tapToSeek
+        value={dragPositionMs ?? positionMs}
+        maximumValue={durationMs}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.primary}
+        thumbSize={12}
+        onSlidingStart={setDragPositionMs}
+        onValueChange={targetMs =>
+          setDragPositionMs(currentMs => (currentMs === null ? null : targetMs))
+        }
+        onSlidingComplete={endDrag}
+        style={styles.slider}
+      />
+      {renderTime(durationMs)}
+      <Touchable
+        aria-label={`Speed ${speed}×`}
+        onPress={() => playback.setSpeed(SPEEDS[SPEEDS.indexOf(speed) + 1] ?? 1)}
+        style={styles.speed}
+      >
+        <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {speed}×
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    boxShadow: shadows.floating,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginBottom: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    padding: 3,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE, marginHorizontal: spacing.xs },
+  speed: { alignItems: 'center' },
+}));

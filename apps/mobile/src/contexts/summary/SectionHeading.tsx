@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing, Text } from '../../design';
+
+interface SectionHeadingProps {
+  title: string;
+  /** An icon button at the end of the row. */
+  action?: ReactNode;
+}
+
+export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="section" style={styles.title}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+export function SectionPlaceholder({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="bodySmall" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginRight: -10,
+    marginTop: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  title: { flex: 1 },
+});

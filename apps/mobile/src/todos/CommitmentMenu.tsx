@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Point } from '../api/api.generated';
+import { MAX_POINT_LENGTH, useSavePoint } from '../contexts/contextEdits';
+import { RemovePointDialog } from '../contexts/editing/RemovePointDialog';
+import {
+  ActionSheet,
+  FormSheet,
+  IconButton,
+  spacing,
+  useErrorToast,
+  type SheetAction,
+} from '../design';
+import { useOverlays } from '../state/useOverlays';
+import { DueDateSheet } from './DueDateSheet';
+
+interface CommitmentMenuProps {
+  commitment: Pick<Point, 'id' | 'text' | 'dueDate'>;
+  isEditable: boolean;
+  onOpenSource: () => void;
+  onChangeOwner?: () => void;
+}
+
+/** The button at the end of a commitment's or to-do's row, with the sheets that it opens. */
+export function CommitmentMenu({
+  commitment,
+  isEditable,
+  onOpenSource,
+  onChangeOwner,
+}: CommitmentMenuProps): ReactElement {
+  const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'text' | 'dueDate' | 'remove'>();
+  const savePoint = useSavePoint();
+  const showError = useErrorToast();
+
+  const actions: SheetAction[] = [
+    { label: 'Show the source line', icon: 'format-quote-close', onPress: onOpenSource },
+  ];
+  if (isEditable && onChangeOwner) {
+    actions.push({
+      label: 'Change the owner',
+      icon: 'account-switch-outline',
+      onPress: onChangeOwner,
+    });
+  }
+  if (isEditable) {
+    actions.push(
+      { label: 'Set a due date', icon: 'calendar-outline', onPress: () => openOverlay('dueDate') },
+      { label: 'Edit', icon: 'pencil-outline', onPress: () => openOverlay('text') },
+      {
+        label: 'Remove',
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: () => openOverlay('remove'),
+      }
+    );
+  }
+
+  return (
+    <View style={styles.button}>
+      <IconButton
+        icon="dots-vertical"
+        iconSize={20}
+        color="textSecondary"
+        label={`Options for ${commitment.text}`}
+        onPress={() => openOverlay('menu')}
+      />
+      <ActionSheet {...getOverlayProps('menu')} title={commitment.text} actions={actions} />
+      <DueDateSheet
+        {...getOverlayProps('dueDate')}
+        dueDate={commitment.dueDate}
+        onSelect={dueDate => void savePoint(commitment.id, { dueDate }).catch(showError)}
+      />
+      <FormSheet
+        {...getOverlayProps('text')}
+        title="Edit"
+        label="What needs doing"
+        initialValue={commitment.text}
+        maxLength={MAX_POINT_LENGTH}
+        submitLabel="Save"
+        onSubmit={text => savePoint(commitment.id, { text })}
+      />
+      <RemovePointDialog {...getOverlayProps('remove')} point={commitment} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: -spacing.md },
+});

@@ -1,0 +1,52 @@
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+
+import { BottomSheet, Chip, spacing } from '../design';
+import type { OverlayProps } from '../state/useOverlays';
+import { useTodayMs } from '../state/useTodayMs';
+
+registerTranslation('en', en);
+
+interface DueDateSheetProps extends OverlayProps {
+  dueDate: string | null;
+  onSelect: (dueDate: string | null) => void;
+}
+
+export function DueDateSheet({
+  dueDate,
+  onSelect,
+  ...sheetProps
+}: DueDateSheetProps): ReactElement {
+  const today = DateTime.fromMillis(useTodayMs());
+
+  function selectDate(date: DateTime | null): void {
+    sheetProps.onClose();
+    onSelect(date && date.toISODate());
+  }
+
+  return (
+    <BottomSheet {...sheetProps} title="Due date">
+      <View style={styles.shortcuts}>
+        <Chip label="Today" onPress={() => selectDate(today)} />
+        <Chip label="Tomorrow" onPress={() => selectDate(today.plus({ days: 1 }))} />
+        <Chip label="No date" onPress={() => selectDate(null)} />
+      </View>
+      <View style={styles.calendar}>
+        <Calendar
+          locale="en"
+          mode="single"
+          startWeekOnMonday
+          date={dueDate ? DateTime.fromISO(dueDate).toJSDate() : undefined}
+          onChange={({ date }) => selectDate(date ? DateTime.fromJSDate(date) : null)}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  calendar: { height: 400 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { useListTeamTodoMembersQuery } from '../api/api.generated';
+import { EmptyState, PanelList, QueryView } from '../design';
+import { CaptureButton } from '../home/CaptureButton';
+import { MemberTodos } from './MemberTodos';
+
+interface TeamTodoListProps {
+  workspaceId: string;
+}
+
+export function TeamTodoList({ workspaceId }: TeamTodoListProps): ReactElement {
+  const query = useListTeamTodoMembersQuery({ workspaceId });
+  return (
+    <QueryView
+      query={query}
+      isEmpty={({ items }) => items.every(member => member.openTodoCount === 0)}
+      emptyState={
+        <EmptyState
+          illustration="people"
+          title="Nothing promised yet"
+          message="Everyone’s open to-dos show here, except those from private conversations."
+          action={<CaptureButton />}
+        />
+      }
+    >
+      {({ items }) => (
+        <PanelList
+          sections={items.map(member => ({ key: member.id, data: [member] }))}
+          getKey={member => member.id}
+          renderRow={member => <MemberTodos workspaceId={workspaceId} member={member} />}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryView>
+  );
+}

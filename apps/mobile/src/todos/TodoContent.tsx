@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Todo } from '../api/api.generated';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  conversationTypeStyles,
+  formatDay,
+  getDayOffset,
+  Icon,
+  spacing,
+  Text,
+} from '../design';
+import { useTodayMs } from '../state/useTodayMs';
+
+interface TodoContentProps {
+  text: string;
+  dueDate: string | null;
+  /** Null when the viewer cannot read the context. */
+  source: Pick<Todo, 'contextTitle' | 'contextType'> | null;
+  isDone?: boolean;
+}
+
+export function TodoContent({
+  text,
+  dueDate,
+  source,
+  isDone = false,
+}: TodoContentProps): ReactElement {
+  const todayMs = useTodayMs();
+  const isOverdue = !isDone && dueDate !== null && getDayOffset(dueDate, todayMs) < 0;
+  return (
+    <View style={[styles.line, styles.content]}>
+      <View style={styles.texts}>
+        <Text
+          variant="rowTitle"
+          color={isDone ? 'textSecondary' : 'text'}
+          style={isDone && styles.done}
+        >
+          {text}
+        </Text>
+        {source && (
+          <View style={styles.line}>
+            <Icon
+              name={conversationTypeStyles[source.contextType].icon}
+              size={15}
+              color="textSecondary"
+            />
+            <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.texts}>
+              {source.contextTitle}
+            </Text>
+          </View>
+        )}
+      </View>
+      {dueDate !== null && (
+        <Text
+          variant="detail"
+          color={isOverdue ? 'error' : 'textSecondary'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {formatDay(dueDate, todayMs)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  content: { paddingVertical: spacing.md },
+  texts: { flex: 1, gap: 3 },
+  done: { textDecorationLine: 'line-through' },
+});

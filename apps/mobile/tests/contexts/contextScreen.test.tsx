@@ -1,0 +1,132 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getCurrentRoute, otherUser, pressButton } from '../support';
+import { CONTEXT_ID, openContext } from './contextFixtures';
+
+describe('a ready context', () => {
+  it('shows only the sections that have points', async () => {
+    await openContext();
+
+    expect(await screen.findByText('Objections')).toBeOnTheScreen();
+    expect(screen.queryByText('Needs')).toBeNull();
+  });
+
+  it("shows a commitment's owner and due date", async () => {
+    await openContext();
+
+    expect(await screen.findByText('You · Due Friday')).toBeOnTheScreen();
+  });
+
+  it('adds a to-do with the segment that matches its text', async () => {
+    const { getBodies } = await openContext();
+    await pressButton('Add a to-do');
+    fireEvent.changeText(await screen.findByLabelText('Text'), 'Check the quote');
+    await screen.findByText('Where was this said?');
+
+    await pressButton('Add');
+
+    await waitFor(() =>
+      expect(getBodies('POST /contexts/:id/points')).toEqual([
+        { kind: 'commitment', text: 'Check the quote', sourceSegmentId: 'segment-1' },
+      ])
+    );
+  });
+
+  it('changes the type', async () => {
+    const { context } = await openContext();
+    await pressButton('More');
+    await pressButton('Change type');
+
+    await pressButton('Interview');
+
+    await waitFor(() => expect(context.type).toBe('interview'));
+  });
+
+  it('removes a topic tag', async () => {
+    const { context } = await openContext({ topicTags: ['Acme', 'Pricing'] });
+
+    await pressButton('Remove topic Acme');
+
+    await waitFor(() => expect(context.topicTags).toEqual(['Pricing']));
+  });
+
+  it('returns to Home after a confirmed deletion', async () => {
+    const { fakes } = await openContext();
+    fakes.server.setResponse('DELETE /contexts/:id');
+    await pressButton('More');
+    await pressButton('Delete');
+
+    await pressButton('Delete conversation');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+  });
+
+  it('opens Ask with the context as its scope', async () => {
+    await openContext();
+    fireEvent.changeText(await screen.findByLabelText('Ask about this'), 'What is the fee?');
+
+    await pressButton('Ask');
+
+    expect(getCurrentRoute()?.params).toMatchObject({ scope: 'context', scopeId: CONTEXT_ID });
+  });
+
+  it('offers to remember the voice after "That’s me"', async () => {
+    const { fakes, context } = await openContext({ needsSpeakerConfirmation: true });
+    fakes.server.setResponse('GET /me/voice-profile', { isSaved: false });
+    fakes.server.setResponse('PUT /contexts/:id/own-speaker', () => {
+      context.needsSpeakerConfirmation = false;
+    });
+
+    await pressButton('That’s me: Speaker 1');
+
+    expect(await screen.findByRole('button', { name: 'Remember my voice' })).toBeOnTheScreen();
+  });
+});
+
+describe('a received context', () => {
+  const receivedFields = { ownerId: otherUser.id, owner: otherUser, note: null, hasAudio: false };
+
+  it('names who shared it', async () => {
+    await openContext(receivedFields);
+
+    expect(await screen.findByText('Shared by Theo Lind · Read-only')).toBeOnTheScreen();
+  });
+
+  it('has no editing controls', async () => {
+    await openContext(receivedFields);
+    await screen.findByText('Objections');
+
+    expect(screen.queryAllByRole('button', { name: /More|Add a|Acme renewal/ })).toEqual([]);
+  });
+});
+
+describe('an unfinished context', () => {
+  it('shows the summary once the server reports it ready', async () => {
+    const { fakes, context } = await openContext({ status: 'processing' });
+    await screen.findByText('Writing up…');
+
+    context.status = 'ready';
+    act(() => fakes.socket.receiveEvent('cache:invalidate', { tags: ['Contexts'] }));
+
+    expect(await screen.findByText('Objections')).toBeOnTheScreen();
+  });
+
+  it('offers Retry after a failure', async () => {
+    const { getBodies } = await openContext({
+      status: 'failed',
+      failureReason: 'transcription_failed',
+    });
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(getBodies('POST /contexts/:id/retry')).toHaveLength(1));
+  });
+
+  it('offers a partial finish when the server allows it', async () => {
+    const { getBodies } = await openContext({ status: 'recording', canFinishPartially: true });
+
+    await pressButton('Finish with what arrived');
+
+    await waitFor(() => expect(getBodies('POST /contexts/:id/finish-partially')).toHaveLength(1));
+  });
+});
