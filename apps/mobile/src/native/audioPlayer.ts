@@ -1,6 +1,9 @@
 export interface AudioTrack {
   durationMs: number;
-  /** `onEnd` runs when playback reaches the end (true) or fails (false). */
+  /**
+   * `onEnd` receives true when playback reaches the end or is stopped by a call, a capture or the
+   * removal of headphones. It receives false when playback fails or the microphone is open.
+   */
   play(onEnd: (isSuccess: boolean) => void): void;
   pause(): void;
   seekTo(positionMs: number): void;

@@ -10,7 +10,10 @@ export interface CaptureIndicatorState {
 
 export type CaptureCommand = 'pause' | 'resume' | 'stop';
 
-/** The lock-screen timer: a foreground service on Android, a Live Activity on iOS. */
+/**
+ * The lock-screen timer: a foreground service on Android, a Live Activity on iOS.
+ * Calls to `show` and `hide` must not overlap.
+ */
 export interface CaptureIndicator {
   /** Starts or updates the indicator. The first call must happen in the foreground. */
   show(state: CaptureIndicatorState): Promise<void>;

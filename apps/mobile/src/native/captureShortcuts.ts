@@ -7,7 +7,7 @@ import type { Unsubscribe } from './subscription';
 export type CaptureRequestSource = 'system' | 'link';
 
 export interface CaptureShortcuts {
-  /** Also delivers the request that launched the app, once. */
+  /** Calls `listener` in the foreground only. Also delivers the request that launched the app. */
   onCaptureRequest(listener: (source: CaptureRequestSource) => void): Unsubscribe;
   setStartNotificationEnabled(isEnabled: boolean): Promise<void>;
 }
