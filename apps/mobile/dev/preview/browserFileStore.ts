@@ -12,6 +12,8 @@ export const browserFileStore: FileStore = {
     const directory = await openDirectory(path.split('/')).catch(ignoreNotFound);
     const entries: FileEntry[] = [];
     for await (const handle of directory?.values() ?? []) {
+      // Chromium leaves a swap file behind when the page closes during a write.
+      if (handle.name.endsWith('.crswap')) continue;
       const sizeBytes = handle instanceof FileSystemFileHandle ? (await handle.getFile()).size : 0;
       entries.push({ name: handle.name, sizeBytes });
     }

@@ -2,8 +2,13 @@ import fc from 'fast-check';
 
 import { BYTES_PER_SECOND, MIN_CAPTURE_BYTES } from '../../src/capture/audioFormat';
 import { stopApp } from '../support';
-import { digestAudio } from './support/audio';
-import { advanceTime, launchApp, type CaptureHarness } from './support/captureHarness';
+import { createAudio, digestAudio } from './support/audio';
+import {
+  advanceTime,
+  launchApp,
+  waitForTimeout,
+  type CaptureHarness,
+} from './support/captureHarness';
 import { Buffer } from './support/nodeModules';
 
 const SEED = 20270113;
@@ -88,12 +93,11 @@ function createModel(app: CaptureHarness) {
     isOnline: true,
     lostResponseCount: 0,
   };
-  const waitForLatency = () => new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
 
   app.server.intercept = async (_requestName, respond) => {
-    await waitForLatency();
+    await waitForTimeout(LATENCY_MS);
     const response = respond();
-    await waitForLatency();
+    await waitForTimeout(LATENCY_MS);
     if (model.lostResponseCount === 0 && model.isOnline) return response;
     model.lostResponseCount = Math.max(0, model.lostResponseCount - 1);
     throw new TypeError('Network request failed');
@@ -108,7 +112,7 @@ async function recordAudio(app: CaptureHarness, model: Model, durationMs: number
     model.recordings.push(model.active);
     model.isPaused = false;
   }
-  const audio = await app.record(durationMs / 1000);
+  const audio = await app.emitAudio(createAudio(durationMs / 1000), { frameDurationSec: 7.25 });
   if (!model.isPaused) model.active?.parts.push(audio);
 }
 

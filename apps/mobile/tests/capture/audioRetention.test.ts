@@ -1,7 +1,12 @@
 import { signedOut } from '../../src/auth/authSlice';
 import { currentUser, otherUser, personalWorkspace, teamWorkspace } from '../support';
 import { digestAudio } from './support/audio';
-import { advanceTime, launchApp, type CaptureHarness } from './support/captureHarness';
+import {
+  advanceTime,
+  launchApp,
+  waitForTimeout,
+  type CaptureHarness,
+} from './support/captureHarness';
 
 let app: CaptureHarness;
 
@@ -135,7 +140,7 @@ describe('discard', () => {
 
   it('deletes a context whose create was in flight', async () => {
     app.server.intercept = async (_requestName, respond) => {
-      await new Promise<void>(resolve => setTimeout(resolve, 2000));
+      await waitForTimeout(2000);
       return respond();
     };
     const { contextId } = await app.capture(10);

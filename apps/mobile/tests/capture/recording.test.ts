@@ -1,7 +1,12 @@
 import { BYTES_PER_SECOND } from '../../src/capture/audioFormat';
 import { getChunkPath } from '../../src/capture/chunkFiles';
 import { createAudio, createSilence, digestAudio } from './support/audio';
-import { advanceTime, launchApp, type CaptureHarness } from './support/captureHarness';
+import {
+  advanceTime,
+  launchApp,
+  waitForTimeout,
+  type CaptureHarness,
+} from './support/captureHarness';
 
 let app: CaptureHarness;
 let contextId: string;
@@ -77,11 +82,7 @@ describe('stop', () => {
 
   it('sends finish once, after a delayed last write, when Stop is pressed twice', async () => {
     const firstMinute = await app.record(60);
-    const { appendBytes } = app.fakes.fileStore;
-    app.fakes.fileStore.appendBytes = async (path, bytes) => {
-      await new Promise<void>(resolve => setTimeout(resolve, 2000));
-      await appendBytes(path, bytes);
-    };
+    delayWrites(2000);
     const lastSecond = await app.record(1);
 
     await app.stop();
@@ -221,6 +222,14 @@ describe('crash', () => {
     expectServerAudio(audio.subarray(0, 90 * BYTES_PER_SECOND));
   });
 
+  it('builds no backlog on a disk that takes 2 s per write', async () => {
+    delayWrites(2000);
+
+    await app.record(50);
+
+    expect(getChunkDurationsSec()[0]).toBeGreaterThanOrEqual(45);
+  });
+
   it('pads a sample that the crash cut in half', async () => {
     const audio = await app.record(10);
     await app.fakes.fileStore.appendBytes(getChunkPath(contextId, 0), Uint8Array.of(7));
@@ -230,6 +239,14 @@ describe('crash', () => {
     expectServerAudio(audio, Uint8Array.of(7, 0));
   });
 });
+
+function delayWrites(delayMs: number) {
+  const { appendBytes } = app.fakes.fileStore;
+  app.fakes.fileStore.appendBytes = async (path, bytes) => {
+    await waitForTimeout(delayMs);
+    await appendBytes(path, bytes);
+  };
+}
 
 function emitFrameOnStop(frame: Uint8Array) {
   const { recorder } = app.fakes;

@@ -16,33 +16,38 @@ export interface ChunkWriter {
   close(): Promise<void>;
 }
 
-/** Appends audio in blocks of one second, so a block never crosses a chunk boundary. */
+/** Cuts audio into blocks of one second, which never cross a chunk boundary, and appends them. */
 export function createChunkWriter(options: ChunkWriterOptions): ChunkWriter {
   const buffer = new Uint8Array(BYTES_PER_SECOND);
+  const pendingBlocks: Uint8Array[] = [];
   let bufferedByteCount = 0;
   let writtenByteCount = 0;
   let hasFailed = false;
   let lastAppend = Promise.resolve();
 
-  async function appendBlock(block: Uint8Array): Promise<void> {
+  /** Takes every pending block that fits in the current chunk, so a slow disk catches up. */
+  async function appendPendingBlocks(): Promise<void> {
+    const freeBlockCount = (CHUNK_BYTES - (writtenByteCount % CHUNK_BYTES)) / BYTES_PER_SECOND;
+    const bytes = concatenateBlocks(pendingBlocks.splice(0, freeBlockCount));
     // Appending after a failed write would leave a gap and misalign the chunk boundaries.
-    if (hasFailed) return;
+    if (hasFailed || bytes.length === 0) return;
+
     const path = getChunkPath(options.contextId, Math.floor(writtenByteCount / CHUNK_BYTES));
     try {
-      await options.fileStore.appendBytes(path, block);
+      await options.fileStore.appendBytes(path, bytes);
     } catch (error) {
       hasFailed = true;
       options.onError(error);
       return;
     }
-    writtenByteCount += block.length;
+    writtenByteCount += bytes.length;
     if (writtenByteCount % CHUNK_BYTES === 0) options.onChunkComplete(writtenByteCount);
   }
 
   function flushBuffer(): void {
-    const block = buffer.slice(0, bufferedByteCount);
+    pendingBlocks.push(buffer.slice(0, bufferedByteCount));
     bufferedByteCount = 0;
-    lastAppend = lastAppend.then(() => appendBlock(block));
+    lastAppend = lastAppend.then(appendPendingBlocks);
   }
 
   return {
@@ -60,4 +65,10 @@ export function createChunkWriter(options: ChunkWriterOptions): ChunkWriter {
       return lastAppend;
     },
   };
+}
+
+function concatenateBlocks(blocks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(blocks.reduce((sum, block) => sum + block.length, 0));
+  blocks.forEach((block, index) => bytes.set(block, index * BYTES_PER_SECOND));
+  return bytes;
 }

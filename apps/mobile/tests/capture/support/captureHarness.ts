@@ -8,7 +8,7 @@ import { createAudio } from './audio';
 import { createFakeUploadServer } from './fakeUploadServer';
 
 /** Not a divisor of one second, so frames cross block and chunk boundaries. */
-const FRAME_BYTES = 0.7 * BYTES_PER_SECOND;
+const FRAME_DURATION_SEC = 0.75;
 
 export type CaptureHarness = Awaited<ReturnType<typeof launchApp>>;
 
@@ -54,9 +54,13 @@ export async function launchApp() {
       return app.getCapture().contextId ?? '';
     },
     /** Delivers `audio` in frames, in real time on the fake timers unless they are frozen. */
-    async emitAudio(audio: Uint8Array, { areTimersFrozen = false } = {}) {
-      for (let offset = 0; offset < audio.length; offset += FRAME_BYTES) {
-        const frame = audio.subarray(offset, offset + FRAME_BYTES);
+    async emitAudio(
+      audio: Uint8Array,
+      { areTimersFrozen = false, frameDurationSec = FRAME_DURATION_SEC } = {}
+    ) {
+      const frameByteCount = frameDurationSec * BYTES_PER_SECOND;
+      for (let offset = 0; offset < audio.length; offset += frameByteCount) {
+        const frame = audio.subarray(offset, offset + frameByteCount);
         fakes.recorder.emitFrame(frame);
         await advanceTime(areTimersFrozen ? 0 : getDurationMs(frame.length));
       }
@@ -98,6 +102,10 @@ export async function launchApp() {
 /** Advances the fake timers, and lets pending promises settle. */
 export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+export function waitForTimeout(delayMs: number) {
+  return new Promise<void>(resolve => setTimeout(resolve, delayMs));
 }
 
 /** After `kill`, no write or request of this process takes effect or settles. */
