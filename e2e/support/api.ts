@@ -25,6 +25,7 @@ export async function createUser(
     id: user.id as string,
     handle,
     displayName,
+    sessionToken: sessionToken as string,
     personalWorkspaceId: personalWorkspace.id as string,
     api,
   };

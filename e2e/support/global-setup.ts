@@ -11,12 +11,11 @@ import {
   assertServerPackagesInstalled,
   MOBILE_DIRECTORY,
   readServerEnvironment,
-  SERVER_DIRECTORY,
 } from '../../scripts/server-environment';
 import { startNodeServer } from './processes';
+import { startServer } from './server';
 
 const DEFAULT_DATABASE_URL = 'postgres://saidso:saidso@127.0.0.1:5432/saidso';
-const AUTO_REPLY_DELAY_MS = 3000;
 const PREVIEW_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dev/preview');
 const VITE_PATH = path.resolve(__dirname, '../../node_modules/.bin/vite');
 
@@ -37,7 +36,7 @@ export default async function startTestEnvironment(): Promise<Cleanup> {
   }
 
   try {
-    cleanups.unshift(await startServer(databaseName, path.join(directory, 'audio')));
+    cleanups.unshift(await startSharedServer(databaseName, path.join(directory, 'audio')));
     cleanups.unshift(await startPreview(path.join(directory, 'preview')));
   } catch (error) {
     await runCleanups();
@@ -46,22 +45,12 @@ export default async function startTestEnvironment(): Promise<Cleanup> {
   return runCleanups;
 }
 
-async function startServer(databaseName: string, audioDirectory: string): Promise<Cleanup> {
+async function startSharedServer(databaseName: string, audioDirectory: string): Promise<Cleanup> {
   const port = await probePort(0);
   process.env.E2E_SERVER_URL = `http://127.0.0.1:${port}`;
-  return startNodeServer({
-    args: ['--import', 'tsx', 'dev/main.ts'],
-    cwd: SERVER_DIRECTORY,
-    env: {
-      HOST: '127.0.0.1',
-      PORT: String(port),
-      DATABASE_URL: getDatabaseUrl(databaseName),
-      AUDIO_DIRECTORY: audioDirectory,
-      AUTO_REPLY_DELAY_MS: String(AUTO_REPLY_DELAY_MS),
-      LOG_LEVEL: 'error',
-    },
-    readinessUrl: `${process.env.E2E_SERVER_URL}/health`,
-  });
+  process.env.E2E_DATABASE_URL = getDatabaseUrl(databaseName);
+  process.env.E2E_AUDIO_DIRECTORY = audioDirectory;
+  return startServer(port);
 }
 
 async function startPreview(outputDirectory: string): Promise<Cleanup> {

@@ -6,8 +6,12 @@ import { DesignProvider } from '../src/design';
 import type { IdentityProvider } from '../src/native/identityProvider';
 import { AccountPicker, type AccountPickerHandle } from './accounts/AccountPicker';
 import { createIdentityToken, listTestAccounts } from './accounts/testAccounts';
+import { createFakePushGateway } from './fakePushGateway';
 
-/** The app with a picker of test accounts in place of the identity provider's page. */
+/**
+ * The app with a picker of test accounts in place of the identity provider's page, and a global
+ * `emitPushMessage(message)` for the debugger's console.
+ */
 export function createDevApp(
   dependencies: Omit<AppDependencies, 'identityProvider'>
 ): ComponentType {
@@ -21,7 +25,9 @@ export function createDevApp(
       return account ? createIdentityToken(serverUrl, account) : null;
     },
   };
-  const App = createApp({ ...dependencies, identityProvider });
+  const pushGateway = createFakePushGateway(dependencies.pushGateway);
+  Object.assign(globalThis, { emitPushMessage: pushGateway.emitMessage });
+  const App = createApp({ ...dependencies, identityProvider, pushGateway });
 
   return function DevApp() {
     return (

@@ -17,6 +17,7 @@ import type { Permissions } from './native/permissions';
 import type { Recorder } from './native/recorder';
 import type { SessionKeychain } from './native/sessionKeychain';
 import type { ShareSheet } from './native/shareSheet';
+import { createSocketPushGateway, type PushGateway } from './notifications/pushGateway';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -29,6 +30,7 @@ export interface CoreDependencies {
   serverUrl: string;
   fetch: (request: Request) => Promise<Response>;
   socket: SocketClient;
+  pushGateway: PushGateway;
   clock: Clock;
   generateId: () => string;
   /** Receives failures of background work that no screen can show. */
@@ -57,10 +59,12 @@ export interface DeviceDependencies {
 export type AppDependencies = CoreDependencies & DeviceDependencies;
 
 export function createCoreDependencies(serverUrl: string): CoreDependencies {
+  const socket = createSocketClient(serverUrl);
   return {
     serverUrl,
     fetch: request => fetch(request),
-    socket: createSocketClient(serverUrl),
+    socket,
+    pushGateway: createSocketPushGateway(socket),
     clock: { getTimeMs: () => Date.now() },
     generateId: () => generateUuid(),
     reportError: error => console.error(error),

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../../src/native/subscription';
 import { browserAudioPlayer } from './browserAudioPlayer';
 import { browserFileStore } from './browserFileStore';
 import { browserFileUploader } from './browserFileUploader';
+import { createBrowserNotifier } from './browserNotifier';
 import { createBrowserRecorder, requestBrowserMicrophone } from './browserRecorder';
 
 const SESSION_TOKEN_KEY = 'preview.sessionToken';
@@ -12,7 +13,7 @@ const SESSION_TOKEN_KEY = 'preview.sessionToken';
 const resolveImmediately = (): Promise<void> => Promise.resolve();
 const ignoreListener = (): Unsubscribe => () => undefined;
 
-/** The device interfaces in a browser. The lock screen, shortcuts and notifications do nothing. */
+/** The device interfaces in a browser. The lock screen and shortcuts do nothing. */
 export const browserAdapters: Omit<DeviceDependencies, 'identityProvider'> = {
   appLifecycle: {
     isForeground: () => !document.hidden,
@@ -45,11 +46,7 @@ export const browserAdapters: Omit<DeviceDependencies, 'identityProvider'> = {
       return addListener(window, ['online', 'offline'], () => listener(navigator.onLine));
     },
   },
-  notifier: {
-    showNotification: resolveImmediately,
-    clearNotifications: resolveImmediately,
-    onPress: ignoreListener,
-  },
+  notifier: createBrowserNotifier(),
   permissions: {
     requestMicrophone: requestBrowserMicrophone,
     requestNotifications: () => Promise.resolve('granted'),

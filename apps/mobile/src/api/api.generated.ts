@@ -721,7 +721,7 @@ export type LeaveWorkspaceApiResponse = unknown;
 export type LeaveWorkspaceApiArg = {
   id: string;
 };
-export type InviteMemberApiResponse = /** status 200 Success */ PersonOutput;
+export type InviteMemberApiResponse = /** status 200 Success */ Person;
 export type InviteMemberApiArg = {
   id: string;
   body: {
@@ -729,7 +729,7 @@ export type InviteMemberApiArg = {
   };
 };
 export type ListInviteesApiResponse = /** status 200 Success */ {
-  items: PersonOutput[];
+  items: Person[];
   nextCursor: string | null;
 };
 export type ListInviteesApiArg = {
@@ -1124,7 +1124,7 @@ export type RenameChatApiArg = {
   };
 };
 export type ListMessagesApiResponse = /** status 200 Success */ {
-  items: MessageOutput[];
+  items: Message[];
   nextCursor: string | null;
 };
 export type ListMessagesApiArg = {
@@ -1136,6 +1136,31 @@ export type RateMessageApiResponse = unknown;
 export type RateMessageApiArg = {
   id: string;
   ratingChange: RatingChange;
+};
+export type Mention = {
+  userId: string;
+  /** True when it names the member's agent */
+  isAgent: boolean;
+  /** The part of `body` that is the mention */
+  text: string;
+};
+export type ClientEvents = {
+  'message:send': {
+    chatId: string;
+    clientId: string;
+    body: string;
+    mentions?: Mention[];
+    /** Confirms that mentioned members who are not in the chat join it */
+    addsMentionedMembers?: boolean;
+    timeZone?: string;
+  };
+  'chat:read': {
+    chatId: string;
+    sequence: number;
+  };
+  typing: {
+    chatId: string;
+  };
 };
 export type NewContext = {
   id: string;
@@ -1252,7 +1277,7 @@ export type Person = {
   displayName: string;
   avatarColor: AvatarColor;
 };
-export type Mention = {
+export type StoredMention = {
   userId: string;
   /** True when it names the member's agent */
   isAgent: boolean;
@@ -1289,7 +1314,7 @@ export type Message = {
   isAgent: boolean;
   agentOfUserId: string | null;
   body: string;
-  mentions: Mention[];
+  mentions: StoredMention[];
   createdAt: string;
   answerStatus: AnswerStatus | null;
   /** The key phrases of the text, in order */
@@ -1297,6 +1322,33 @@ export type Message = {
   citations: Citation[];
   rating: Rating;
 };
+export type ServerEvents = {
+  'cache:invalidate': CacheInvalidation;
+  'notification:new': PushMessage;
+  'message:new': Message;
+  'agent:reply': Message;
+  'chat:read': {
+    chatId: string;
+    sequence: number;
+  };
+  typing: {
+    chatId: string;
+    userId: string;
+  };
+};
+export type Acknowledgement =
+  | {
+      status: 'ok';
+      message?: Message;
+    }
+  | {
+      /** A failed event can be retried; a rejected one would fail again */
+      status: 'rejected' | 'failed';
+      error: {
+        code: string;
+        message: string;
+      };
+    };
 export type ErrorResponse = {
   error: {
     code: string;
@@ -1330,16 +1382,10 @@ export type Member = {
   role: 'owner' | 'member';
   agentAutoReply: boolean;
 };
-export type PersonOutput = {
-  id: string;
-  handle: string;
-  displayName: string;
-  avatarColor: AvatarColor;
-};
 export type Invitation = {
   workspaceId: string;
   workspaceName: string;
-  owner: PersonOutput;
+  owner: Person;
 };
 export type Invite = {
   id: string;
@@ -1400,7 +1446,7 @@ export type Context = {
   chunkCount: number | null;
   receivedChunkCount: number;
   processedChunkCount: number;
-  owner: PersonOutput;
+  owner: Person;
   spaceName: string | null;
   source: 'capture' | 'audio_import' | 'transcript_import';
   /** Null for everyone but the owner */
@@ -1505,25 +1551,25 @@ export type TopicShare = {
   workspaceId: string;
   topic: string;
   active: boolean;
-  recipient: PersonOutput;
+  recipient: Person;
   createdAt: string;
 };
 export type Approval = {
   id: string;
   topic: string;
-  recipient: PersonOutput;
+  recipient: Person;
   context: ContextListItem;
   createdAt: string;
 };
 export type ContextShare = {
   id: string;
   state: 'pending' | 'approved';
-  recipient: PersonOutput;
+  recipient: Person;
 };
 export type InboxItem = {
   id: string;
   topic: string | null;
-  sender: PersonOutput;
+  sender: Person;
   context: ContextListItem;
   sharedAt: string;
   isRead: boolean;
@@ -1531,24 +1577,6 @@ export type InboxItem = {
 export type SharingCounts = {
   pendingCount: number;
   unreadCount: number;
-};
-export type TextRangeOutput = {
-  start: number;
-  end: number;
-};
-export type CitationOutput = {
-  contextId: string;
-  segmentId: string;
-  /** The current text of the segment */
-  quote: string;
-  speakerName: string;
-  isViewerSpeaking: boolean;
-  startMs: number;
-  contextTitle: string;
-  contextType: ConversationType;
-  contextStartedAt: string;
-  /** False when the viewer cannot read the context */
-  canOpen: boolean;
 };
 export type AskTurn = {
   id: string;
@@ -1560,8 +1588,8 @@ export type AskTurn = {
   answer: string;
   answerStatus: AnswerStatus;
   /** The key phrases of the text, in order */
-  emphasis: TextRangeOutput[];
-  citations: CitationOutput[];
+  emphasis: TextRange[];
+  citations: Citation[];
   rating: Rating;
   /** Follow-up questions that have answers */
   suggestions: string[];
@@ -1578,7 +1606,7 @@ export type SearchMatch = {
   contextTitle: string;
   contextType: ConversationType;
   contextStartedAt: string;
-  highlights: TextRangeOutput[];
+  highlights: TextRange[];
 };
 export type TitleMatch = {
   contextId: string;
@@ -1595,32 +1623,6 @@ export type ChatParticipant = {
   isActive: boolean;
   agentAutoReply: boolean;
 };
-export type StoredMention = {
-  userId: string;
-  /** True when it names the member's agent */
-  isAgent: boolean;
-  /** The part of `body` that is the mention */
-  text: string;
-};
-export type MessageOutput = {
-  id: string;
-  chatId: string;
-  sequence: number;
-  clientId: string;
-  /** Null after the account's deletion */
-  authorId: string | null;
-  author: PersonOutput | null;
-  isAgent: boolean;
-  agentOfUserId: string | null;
-  body: string;
-  mentions: StoredMention[];
-  createdAt: string;
-  answerStatus: AnswerStatus | null;
-  /** The key phrases of the text, in order */
-  emphasis: TextRangeOutput[];
-  citations: CitationOutput[];
-  rating: Rating;
-};
 export type Chat = {
   id: string;
   workspaceId: string;
@@ -1628,73 +1630,11 @@ export type Chat = {
   isGroup: boolean;
   participantIds: string[];
   participants: ChatParticipant[];
-  lastMessage: MessageOutput | null;
+  lastMessage: Message | null;
   lastActivityAt: string;
   lastReadSequence: number;
   unreadCount: number;
 };
-export type CacheInvalidationOutput = {
-  tags: CacheTag[];
-};
-export type PushMessageOutput = {
-  kind:
-    | 'context_ready'
-    | 'approval_requested'
-    | 'share_received'
-    | 'invitation'
-    | 'message'
-    | 'agent_replied';
-  workspaceId: string;
-  title: string;
-  body: string;
-  contextId?: string;
-  chatId?: string;
-};
-export type ServerEvents = {
-  'cache:invalidate': CacheInvalidationOutput;
-  'notification:new': PushMessageOutput;
-  'message:new': MessageOutput;
-  'agent:reply': MessageOutput;
-  'chat:read': {
-    chatId: string;
-    sequence: number;
-  };
-  typing: {
-    chatId: string;
-    userId: string;
-  };
-};
-export type ClientEvents = {
-  'message:send': {
-    chatId: string;
-    clientId: string;
-    body: string;
-    mentions?: StoredMention[];
-    /** Confirms that mentioned members who are not in the chat join it */
-    addsMentionedMembers?: boolean;
-    timeZone?: string;
-  };
-  'chat:read': {
-    chatId: string;
-    sequence: number;
-  };
-  typing: {
-    chatId: string;
-  };
-};
-export type Acknowledgement =
-  | {
-      status: 'ok';
-      message?: MessageOutput;
-    }
-  | {
-      /** A failed event can be retried; a rejected one would fail again */
-      status: 'rejected' | 'failed';
-      error: {
-        code: string;
-        message: string;
-      };
-    };
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,

@@ -2,6 +2,7 @@ import { getErrorCode, getErrorStatus, isConnectionError } from './errors';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   already_member: 'Already a member of this workspace.',
+  chat_not_found: 'This chat is no longer available.',
   context_deleted: 'This conversation was deleted.',
   context_not_found: 'This conversation is no longer available.',
   handle_not_found: 'Nobody has that handle. Check it, or give them an invite code.',

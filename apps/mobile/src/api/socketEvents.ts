@@ -1,7 +1,7 @@
-import type { ServerEvents } from './api.generated';
+import type { ClientEvents, ServerEvents } from './api.generated';
 
 /** The payload of each event that the server emits. */
 export type ServerEventPayloads = ServerEvents;
 
 /** The payload of each event that the app emits. */
-export type ClientEventPayloads = Record<string, unknown>;
+export type ClientEventPayloads = ClientEvents;

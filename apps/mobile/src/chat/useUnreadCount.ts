@@ -1,4 +1,8 @@
+import { useCountUnreadMessagesQuery } from '../api/api.generated';
+import { useCurrentWorkspace } from '../auth/signedInScope';
+
 /** The number on the Conversations tab. */
 export function useUnreadCount(): number {
-  return 0;
+  const { id: workspaceId } = useCurrentWorkspace();
+  return useCountUnreadMessagesQuery({ workspaceId }).currentData?.unreadCount ?? 0;
 }

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
-  Home: undefined;
+  Home: { sheet?: 'workspaces' } | undefined;
   Spaces: undefined;
   Todos: undefined;
   Conversations: undefined;

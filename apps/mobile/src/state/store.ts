@@ -12,6 +12,7 @@ import { authReducer } from '../auth/authSlice';
 import { capturePreferencesReducer } from '../capture/capturePreferences';
 import { captureReducer } from '../capture/captureSlice';
 import { manifestsReducer } from '../capture/manifestsSlice';
+import { outboxReducer } from '../chat/outbox/outboxSlice';
 import type { AppDependencies } from '../dependencies';
 import { connectivityReducer } from './connectivitySlice';
 import { workspaceReducer } from './workspaceSlice';
@@ -24,6 +25,7 @@ const rootReducer = combineReducers({
   capturePreferences: capturePreferencesReducer,
   connectivity: connectivityReducer,
   manifests: manifestsReducer,
+  outbox: outboxReducer,
   workspace: workspaceReducer,
 });
 

@@ -1,4 +1,6 @@
+import { createFakePushGateway } from '../../dev/fakePushGateway';
 import { SESSION_USER_KEY } from '../../src/auth/sessionService';
+import { createSocketPushGateway } from '../../src/notifications/pushGateway';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
 import { createFakeSocket } from './fakeSocket';
@@ -28,6 +30,8 @@ export function createFakes({ isSignedIn = true } = {}) {
   server.setResponse('GET /workspaces', createPage([personalWorkspace, teamWorkspace]));
   server.setResponse('GET /contexts', createPage([]));
   server.setResponse('GET /spaces', createPage([]));
+  server.setResponse('GET /chats', createPage([]));
+  server.setResponse('GET /chats/unread-count', { unreadCount: 0 });
 
   if (isSignedIn) {
     void device.sessionKeychain.writeToken(SESSION_TOKEN);
@@ -38,6 +42,7 @@ export function createFakes({ isSignedIn = true } = {}) {
     ...device,
     server,
     socket,
+    pushGateway: createFakePushGateway(createSocketPushGateway(socket)),
     serverUrl: 'https://saidso.test',
     fetch: server.fetch,
     clock: { getTimeMs: jest.fn(() => Date.parse(NOW)) },

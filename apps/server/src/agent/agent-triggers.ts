@@ -1,3 +1,4 @@
+import { isSmallTalk } from '../ask/questions/utterances.js';
 import type { Participant } from '../authorization/chat-access.js';
 import type { Message } from '../database/entities/index.js';
 import type { Transaction } from '../database/transaction.js';
@@ -5,7 +6,6 @@ import type { Dependencies } from '../dependencies.js';
 import { startTimer } from './agent-timer.js';
 import { agentMentionQueue } from './agent.queues.js';
 import { getQuestionText } from './question-text.js';
-import { isSmallTalk } from './small-talk.js';
 
 /** Only typed messages are inspected for triggers, so an agent never triggers an agent. */
 type TypedMessage = Pick<Message, 'authorId' | 'body' | 'mentions'>;
@@ -28,9 +28,7 @@ export function listAgentTriggers(
     const isDirect = participants.length === 2 && !message.mentions.some(({ isAgent }) => isAgent);
     const isAddressed = member.id !== message.authorId && (isDirect || mentions.length > 0);
     const startsTimer =
-      isAddressed &&
-      member.agentAutoReply &&
-      !isSmallTalk(getQuestionText(message, member.id), [member.displayName]);
+      isAddressed && member.agentAutoReply && !isSmallTalk(getQuestionText(message, member.id));
     return startsTimer ? [{ kind: 'timer', memberId: member.id }] : [];
   });
 }

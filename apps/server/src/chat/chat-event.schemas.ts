@@ -30,18 +30,20 @@ export type ReadState = z.output<typeof readStateSchema>;
 
 export const typingSchema = z.object({ chatId: idSchema });
 
-const acknowledgementSchema = z.discriminatedUnion('status', [
-  z.object({
-    status: z.literal('ok'),
-    message: messageSchema.optional(),
-  }),
-  z.object({
-    status: z
-      .enum(['rejected', 'failed'])
-      .meta({ description: 'A failed event can be retried; a rejected one would fail again' }),
-    ...errorResponseSchema.shape,
-  }),
-]);
+export const acknowledgementSchema = z
+  .discriminatedUnion('status', [
+    z.object({
+      status: z.literal('ok'),
+      message: messageSchema.optional(),
+    }),
+    z.object({
+      status: z
+        .enum(['rejected', 'failed'])
+        .meta({ description: 'A failed event can be retried; a rejected one would fail again' }),
+      ...errorResponseSchema.shape,
+    }),
+  ])
+  .meta({ id: 'Acknowledgement' });
 
 export type Acknowledgement = z.output<typeof acknowledgementSchema>;
 
@@ -53,12 +55,7 @@ export const chatServerEventSchemas = {
   typing: typingSchema.extend({ userId: idSchema }),
 };
 
-/** Further socket payloads, by OpenAPI component name. */
-export const chatSocketSchemas = {
-  ClientEvents: z.object({
-    'message:send': sendMessageSchema,
-    'chat:read': readStateSchema,
-    typing: typingSchema,
-  }),
-  Acknowledgement: acknowledgementSchema,
-};
+/** The payload of each event that the app emits, by event name. */
+export const clientEventsSchema = z
+  .object({ 'message:send': sendMessageSchema, 'chat:read': readStateSchema, typing: typingSchema })
+  .meta({ id: 'ClientEvents' });

@@ -1,6 +1,7 @@
 import type { EntityManager } from 'typeorm';
 
 import type { Person } from '../auth/auth.schemas.js';
+import { buildPersonJson } from '../auth/person-sql.js';
 import { resolveAnswers } from '../citations/answer-view.js';
 import type { Message } from '../database/entities/index.js';
 import type { MessageView } from './message.schemas.js';
@@ -14,9 +15,7 @@ export const MESSAGE_COLUMNS = `
   message.id, message.chat_id AS "chatId", message.sequence, message.client_id AS "clientId",
   message.author_id AS "authorId", message.is_agent AS "isAgent", message.body, message.mentions,
   message.answer_id AS "answerId", message.created_at AS "createdAt",
-  (SELECT json_build_object(
-     'id', id, 'handle', handle, 'displayName', display_name, 'avatarColor', avatar_color
-   ) FROM users WHERE id = message.author_id) AS author`;
+  (SELECT ${buildPersonJson('person')} FROM users person WHERE id = message.author_id) AS author`;
 
 /** Resolves the text and citations of agent messages for the viewer, in one query. */
 export async function resolveMessages(

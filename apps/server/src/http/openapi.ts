@@ -1,17 +1,32 @@
 import {
   createDocument,
   type ZodOpenApiOperationObject,
+  type ZodOpenApiPathItemObject,
   type ZodOpenApiPathsObject,
   type ZodOpenApiRequestBodyObject,
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
 
-import { socketSchemas } from '../realtime/event.schemas.js';
+import { acknowledgementSchema, clientEventsSchema } from '../chat/chat-event.schemas.js';
+import { serverEventsSchema } from '../realtime/event.schemas.js';
 import { errorResponseSchema } from './common.schemas.js';
 import type { Route } from './route.js';
 import { routes } from './routes.js';
 
 const BINARY_CONTENT = { schema: { type: 'string', format: 'binary' } } as const;
+
+/** Not an HTTP path. It publishes the Socket.IO payloads, each as an input or an output only. */
+const SOCKET_EVENTS: ZodOpenApiPathItemObject = {
+  get: {
+    summary: 'The Socket.IO events that the server emits, by name',
+    responses: describeSuccess({ response: serverEventsSchema }),
+  },
+  post: {
+    summary: 'The Socket.IO events that the app emits, by name, and their acknowledgement',
+    requestBody: describeRequestBody({ body: clientEventsSchema }),
+    responses: describeSuccess({ response: acknowledgementSchema }),
+  },
+};
 
 export function createOpenApiDocument(): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
@@ -24,7 +39,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
     info: { title: 'Saidso API', version: '0.1.0' },
     paths,
     components: {
-      schemas: socketSchemas,
+      pathItems: { SocketEvents: SOCKET_EVENTS },
       securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
     },
   });
@@ -50,14 +65,14 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
-function describeRequestBody(route: Route): ZodOpenApiRequestBodyObject | undefined {
+function describeRequestBody(route: Partial<Route>): ZodOpenApiRequestBodyObject | undefined {
   if (route.hasBinaryBody) {
     return { required: true, content: { 'application/octet-stream': BINARY_CONTENT } };
   }
   return route.body && { required: true, content: { 'application/json': { schema: route.body } } };
 }
 
-function describeSuccess({ response, responseTypes }: Route): ZodOpenApiResponsesObject {
+function describeSuccess({ response, responseTypes }: Partial<Route>): ZodOpenApiResponsesObject {
   if (response) {
     return {
       200: { description: 'Success', content: { 'application/json': { schema: response } } },

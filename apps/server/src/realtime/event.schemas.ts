@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { chatServerEventSchemas, chatSocketSchemas } from '../chat/chat-event.schemas.js';
+import { chatServerEventSchemas } from '../chat/chat-event.schemas.js';
 import { cacheTagSchema, idSchema } from '../http/common.schemas.js';
 
 const notificationSchema = z
@@ -26,13 +26,12 @@ const cacheInvalidationSchema = z
   .meta({ id: 'CacheInvalidation' });
 
 /** The payload of each event that the server emits, by event name. */
-const serverEventsSchema = z.object({
-  'cache:invalidate': cacheInvalidationSchema,
-  'notification:new': notificationSchema,
-  ...chatServerEventSchemas,
-});
+export const serverEventsSchema = z
+  .object({
+    'cache:invalidate': cacheInvalidationSchema,
+    'notification:new': notificationSchema,
+    ...chatServerEventSchemas,
+  })
+  .meta({ id: 'ServerEvents' });
 
 export type ServerEvents = z.output<typeof serverEventsSchema>;
-
-/** Socket payloads, published as OpenAPI components. */
-export const socketSchemas = { ServerEvents: serverEventsSchema, ...chatSocketSchemas };
