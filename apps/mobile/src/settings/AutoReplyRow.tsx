@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { api, useListMembersQuery, useUpdateMembershipMutation } from '../api/api.generated';
-import { describeError } from '../api/errorMessages';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
-import { IconTile, SwitchRow, useToast } from '../design';
+import { IconTile, SwitchRow, useErrorToast } from '../design';
 import { useAppDispatch } from '../state/hooks';
 import { SETTINGS_ICON_SIZE } from './SettingsRow';
 
 export function AutoReplyRow(): ReactElement {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { id } = useCurrentWorkspace();
   const user = useCurrentUser();
   const members = useListMembersQuery({ id }).currentData?.items;
@@ -27,7 +26,7 @@ export function AutoReplyRow(): ReactElement {
       .unwrap()
       .catch((error: unknown) => {
         optimisticUpdate.undo();
-        showToast({ message: describeError(error) });
+        showError(error);
       });
   }
 

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useDeleteAccountMutation, useListWorkspacesQuery } from '../api/api.generated';
 import { signedOut } from '../auth/authSlice';
 import { useCurrentUser } from '../auth/signedInScope';
-import { useCaptureService } from '../capture/hooks';
 import { ConfirmDialog, useToast } from '../design';
-import { useAppDispatch, useDependencies } from '../state/hooks';
+import { useAppDispatch, useDependencies, useServices } from '../state/hooks';
 import { useOverlays } from '../state/useOverlays';
 import { workspaceSelected } from '../state/workspaceSlice';
 import { SettingsRow } from './SettingsRow';
@@ -17,7 +16,7 @@ export function DeleteAccountRow(): ReactElement {
   const showToast = useToast();
   const user = useCurrentUser();
   const { reportError } = useDependencies();
-  const { eraseUserAudio } = useCaptureService();
+  const { capture, outbox } = useServices();
   const [deleteAccount] = useDeleteAccountMutation();
   const { openOverlay, getOverlayProps } = useOverlays<'blocked' | 'confirm'>();
   const ownedTeam = useListWorkspacesQuery().currentData?.items.find(
@@ -31,7 +30,8 @@ export function DeleteAccountRow(): ReactElement {
 
   async function eraseAccount(): Promise<void> {
     await deleteAccount().unwrap();
-    await eraseUserAudio(user.id).catch(reportError);
+    await capture.eraseUserAudio(user.id).catch(reportError);
+    await outbox.eraseUserData(user.id).catch(reportError);
     dispatch(signedOut());
     showToast({ message: 'Your account was deleted' });
   }

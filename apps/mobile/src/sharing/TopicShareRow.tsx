@@ -5,8 +5,15 @@ import {
   useUpdateTopicShareMutation,
   type TopicShare,
 } from '../api/api.generated';
-import { describeError } from '../api/errorMessages';
-import { ActionSheet, Badge, ConfirmDialog, Icon, IconTile, ListRow, useToast } from '../design';
+import {
+  ActionSheet,
+  Badge,
+  ConfirmDialog,
+  Icon,
+  IconTile,
+  ListRow,
+  useErrorToast,
+} from '../design';
 import { useOverlays } from '../state/useOverlays';
 
 interface TopicShareRowProps {
@@ -16,7 +23,7 @@ interface TopicShareRowProps {
 export function TopicShareRow({
   topicShare: { id, topic, recipient, active },
 }: TopicShareRowProps): ReactElement {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'delete'>();
   const [updateTopicShare] = useUpdateTopicShareMutation();
   const [deleteTopicShare] = useDeleteTopicShareMutation();
@@ -25,7 +32,7 @@ export function TopicShareRow({
   function toggleActive(): void {
     updateTopicShare({ id, body: { active: !active } })
       .unwrap()
-      .catch((error: unknown) => showToast({ message: describeError(error) }));
+      .catch(showError);
   }
 
   return (

@@ -1,4 +1,10 @@
-import type { ReactElement } from 'react';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useListInvitationsQuery } from '../api/api.generated';
@@ -12,6 +18,7 @@ import {
   Text,
   Touchable,
 } from '../design';
+import type { TabParamList } from '../navigation/routes';
 import { useOverlays } from '../state/useOverlays';
 import { AddWorkspaceSheets, type AddWorkspaceForm } from './AddWorkspaceSheets';
 import { useRemovalNotice } from './useRemovalNotice';
@@ -19,12 +26,20 @@ import { WorkspaceAvatar } from './WorkspaceAvatar';
 import { WorkspaceSheet } from './WorkspaceSheet';
 
 export function WorkspaceSwitcher(): ReactElement {
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Home'>>();
+  const requestedSheet = useRoute<RouteProp<TabParamList, 'Home'>>().params?.sheet;
   const workspace = useCurrentWorkspace();
   const invitations = useListInvitationsQuery().currentData?.items ?? [];
   const { openOverlay, getOverlayProps } = useOverlays<'list' | AddWorkspaceForm>();
   const invitationHint =
     invitations.length > 0 ? `, ${formatCount(invitations.length, 'invitation')}` : '';
   useRemovalNotice();
+
+  useEffect(() => {
+    if (requestedSheet !== 'workspaces') return;
+    openOverlay('list');
+    navigation.setParams({ sheet: undefined });
+  }, [navigation, openOverlay, requestedSheet]);
 
   return (
     <>

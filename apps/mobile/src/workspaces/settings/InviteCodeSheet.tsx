@@ -7,7 +7,9 @@ import {
   Button,
   COMPACT_FONT_SCALE_LIMIT,
   createThemedStyles,
-  formatDay,
+  formatCount,
+  getDayOffset,
+  getLocalDate,
   InlineError,
   radii,
   spacing,
@@ -42,7 +44,8 @@ export function InviteCodeSheet({
 }
 
 export function describeExpiry({ expiresAt }: Invite, todayMs: number): string {
-  return `Valid until ${formatDay(expiresAt, todayMs)}`;
+  const dayCount = getDayOffset(getLocalDate(expiresAt), todayMs);
+  return dayCount > 0 ? `Expires in ${formatCount(dayCount, 'day')}` : 'Expires today';
 }
 
 function InviteCode({

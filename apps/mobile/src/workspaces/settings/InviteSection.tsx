@@ -8,8 +8,7 @@ import {
   type Invite,
   type Workspace,
 } from '../../api/api.generated';
-import { describeError } from '../../api/errorMessages';
-import { FormSheet, Panel, SectionLabel, Spinner, useToast } from '../../design';
+import { FormSheet, Panel, SectionLabel, Spinner, useErrorToast, useToast } from '../../design';
 import { handleField, parseHandle } from '../../settings/handle';
 import { SettingsRow } from '../../settings/SettingsRow';
 import { useTodayMs } from '../../state/useTodayMs';
@@ -22,6 +21,7 @@ interface InviteSectionProps {
 
 export function InviteSection({ workspace: { id, name } }: InviteSectionProps): ReactElement {
   const showToast = useToast();
+  const showError = useErrorToast();
   const todayMs = useTodayMs();
   const invitees = useListInviteesQuery({ id }).currentData?.items ?? [];
   const invites = useListInvitesQuery({ id }).currentData?.items ?? [];
@@ -37,9 +37,7 @@ export function InviteSection({ workspace: { id, name } }: InviteSectionProps): 
 
   function createAndOpenInvite(): void {
     if (isCreatingInvite) return;
-    createInvite({ id })
-      .unwrap()
-      .then(setOpenInvite, (error: unknown) => showToast({ message: describeError(error) }));
+    createInvite({ id }).unwrap().then(setOpenInvite, showError);
   }
 
   return (
