@@ -32,6 +32,14 @@ const READABLE_SECRETS: Partial<Record<Caller, string[]>> = {
   recipient: [SECRETS.shared],
 };
 
+/** Used by the requests that change nothing: reads, and writes that are refused. */
+let sharedScenario: Scenario;
+let foreignScenario: Scenario;
+
+beforeAll(async () => {
+  [sharedScenario, foreignScenario] = await Promise.all([createScenario(), createScenario()]);
+});
+
 function getCase(operationId: string) {
   const accessCase = cases[operationId];
   if (!accessCase) {
@@ -59,7 +67,7 @@ it('has one case for each operation in openapi.json', () => {
 
 it.for(operations)('$operationId serves only its allowed callers', async operation => {
   const accessCase = getCase(operation.operationId);
-  const scenario = await createScenario();
+  const scenario = operation.method === 'get' ? sharedScenario : await createScenario();
   const request = (await accessCase.buildRequest?.(scenario)) ?? {};
 
   for (const caller of CALLERS) {
@@ -77,21 +85,15 @@ describe('ids in a body', () => {
   const bodyIds = operations.flatMap(operation =>
     operation.bodyIdNames.map(idName => ({ ...operation, idName }))
   );
-  let foreignScenario: Scenario;
-
-  beforeAll(async () => {
-    foreignScenario = await createScenario();
-  });
 
   it.for(bodyIds)("$operationId does not accept another team's $idName", async operation => {
     const { buildRequest, getForeignIds, droppedIdNames } = getCase(operation.operationId);
-    const scenario = await createScenario();
-    const request = await buildRequest?.(scenario);
+    const request = await buildRequest?.(sharedScenario);
     const foreignId = getForeignIds?.(foreignScenario)[operation.idName];
     expect(foreignId, 'the value from getForeignIds').toBeDefined();
 
     const body = { ...request?.body, [operation.idName]: foreignId };
-    const response = await sendRequest(scenario.owner.api, operation, { ...request, body });
+    const response = await sendRequest(sharedScenario.owner.api, operation, { ...request, body });
 
     if (droppedIdNames?.includes(operation.idName)) {
       expect(response.body[operation.idName]).toBeNull();
