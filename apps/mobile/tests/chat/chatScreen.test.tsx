@@ -174,7 +174,7 @@ describe('after a removal', () => {
 
     act(() => fakes.socket.receiveEvent('cache:invalidate', { tags: ['Chats'] }));
 
-    expect(await screen.findByText('This chat is no longer available.')).toBeOnTheScreen();
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
     expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
   });
 

@@ -2,7 +2,15 @@ import { act } from '@testing-library/react-native';
 
 import type { Chat, Message, Person } from '../../src/api/api.generated';
 import type { OutgoingMessage } from '../../src/chat/outbox/outboxSlice';
-import { createFakes, createPage, currentUser, NOW, otherUser, teamWorkspace } from '../support';
+import {
+  createFakes,
+  createPage,
+  currentUser,
+  NOW,
+  otherUser,
+  personalWorkspace,
+  teamWorkspace,
+} from '../support';
 
 export const CHAT_ID = 'chat-1';
 
@@ -76,6 +84,10 @@ export function createChatFakes({ messageCount = 0 } = {}) {
 
   storeMessages(messageCount);
   fakes.socket.emitWithAck.mockImplementation(acceptMessage);
+  fakes.server.setResponse(
+    'GET /workspaces',
+    createPage([personalWorkspace, { ...teamWorkspace, memberCount: 3 }])
+  );
   fakes.server.setResponse('GET /chats', createPage([createChat()]));
   fakes.server.setResponse(`GET /chats/${CHAT_ID}`, createChat());
   fakes.server.setResponse(

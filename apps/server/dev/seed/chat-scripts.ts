@@ -30,7 +30,7 @@ export const CHAT_SCRIPTS: ChatScript[] = [
       [MINUTES_PER_DAY + 22, 'theo', 'If single sign-on comes up, it’s on track for March.'],
       [18, 'maya', 'Just off the call. They’re in if we waive the fee on a two-year term.'],
       [7, 'priya', 'Great news! I’ll move the security review up the roadmap.'],
-      [5, 'jonas', 'Drafting the order form now 🎉'],
+      [5, 'jonas', 'Drafting the order form now.'],
     ],
   },
   {

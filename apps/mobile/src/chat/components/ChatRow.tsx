@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import type { Chat } from '../../api/api.generated';
 import { useCurrentUser } from '../../auth/signedInScope';
@@ -10,13 +11,12 @@ import {
   formatDay,
   formatTime,
   Icon,
-  ListRow,
+  ROW_PADDING,
   spacing,
   Text,
 } from '../../design';
 import { getChatTitle } from '../chatNames';
 import { getChatPreview } from '../chatPreview';
-import type { OutboxEntry } from '../outbox/outboxSlice';
 import { useOutboxEntries } from '../outbox/useOutboxEntries';
 import { ChatAvatar } from './ChatAvatar';
 
@@ -28,73 +28,56 @@ interface ChatRowProps {
 export const ChatRow = memo(function ChatRow({ chat, todayMs }: ChatRowProps): ReactElement {
   const navigation = useNavigation();
   const { id: userId } = useCurrentUser();
-  const entries = useOutboxEntries(chat.id);
-  const unsentEntry = entries.find(entry => entry.rejectionCode !== null) ?? entries.at(-1);
-  const { lastActivityAt, unreadCount } = chat;
-  const isUnread = unreadCount > 0;
+  const { id: chatId, lastActivityAt, unreadCount } = chat;
+  const title = getChatTitle(chat, userId);
+  const preview = getChatPreview(chat, userId, useOutboxEntries(chatId));
   const isToday = Date.parse(lastActivityAt) >= todayMs;
   const time = isToday ? formatTime(lastActivityAt) : formatDay(lastActivityAt, todayMs);
-  const title = getChatTitle(chat, userId);
-  const preview = getChatPreview(chat, userId);
+  const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
 
   return (
-    <ListRow
-      title={title}
-      titleLineCount={1}
-      aria-label={isUnread ? `${title}, ${unreadCount} unread, ${preview}, ${time}` : undefined}
-      leading={<ChatAvatar chat={chat} size={44} />}
-      detail={
-        unsentEntry ? (
-          <UnsentPreview entry={unsentEntry} />
-        ) : (
-          <Text
-            variant="label"
-            weight="regular"
-            color={isUnread ? 'text' : 'textSecondary'}
-            numberOfLines={1}
-          >
-            {preview}
-          </Text>
-        )
-      }
-      trailing={
-        <View style={styles.trailing}>
-          <Text
-            variant="detail"
-            color={isUnread ? 'primary' : 'textSecondary'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          >
-            {time}
-          </Text>
-          <CountBadge count={unreadCount} />
+    <TouchableRipple
+      role="button"
+      aria-label={`${title}${unreadLabel}, ${preview.text}, ${time}`}
+      onPress={() => navigation.navigate('Chat', { chatId })}
+    >
+      <View style={styles.row}>
+        <ChatAvatar chat={chat} size={44} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text variant="rowTitle" numberOfLines={1} style={styles.text}>
+              {title}
+            </Text>
+            <Text
+              variant="detail"
+              color={unreadCount > 0 ? 'primary' : 'textSecondary'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
+              {time}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            {preview.icon && <Icon name={preview.icon} size={14} color={preview.color} />}
+            <Text
+              variant="label"
+              weight="regular"
+              color={preview.color}
+              numberOfLines={1}
+              style={styles.text}
+            >
+              {preview.text}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </View>
         </View>
-      }
-      onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
-    />
+      </View>
+    </TouchableRipple>
   );
 });
 
-function UnsentPreview({ entry }: { entry: OutboxEntry }): ReactElement {
-  const isRejected = entry.rejectionCode !== null;
-  const color = isRejected ? 'error' : 'textSecondary';
-  return (
-    <View style={styles.unsent}>
-      <Icon name={isRejected ? 'alert-circle-outline' : 'clock-outline'} size={14} color={color} />
-      <Text
-        variant="label"
-        weight="regular"
-        color={color}
-        numberOfLines={1}
-        style={styles.unsentText}
-      >
-        {`${isRejected ? 'Not sent' : 'You'}: ${entry.message.body}`}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', alignSelf: 'flex-start', gap: spacing.xs, paddingTop: 2 },
-  unsent: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  unsentText: { flex: 1 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: ROW_PADDING },
+  lines: { flex: 1, gap: 2 },
+  line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  text: { flex: 1 },
 });
