@@ -1,5 +1,7 @@
+import path from 'node:path';
+
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
 
@@ -7,8 +9,16 @@ const port = Number(process.env.PREVIEW_PORT ?? 5173);
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** Outside its root, Vite watches single files, and loses a file that Git replaces. */
+const watchSourceDirectory: Plugin = {
+  name: 'watch-source-directory',
+  configureServer(server) {
+    server.watcher.add(path.resolve(server.config.root, '../../src'));
+  },
+};
+
 export default defineConfig(({ mode }) => ({
-  plugins: [react()],
+  plugins: [react(), watchSourceDirectory],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
