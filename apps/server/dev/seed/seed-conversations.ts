@@ -31,7 +31,7 @@ export async function seedConversations(
 ): Promise<void> {
   const { manager } = dependencies.dataSource;
   const summarizer = createBuiltInSummarizer();
-  for (const conversation of await readConversations()) {
+  for (const conversation of await readSeedConversations()) {
     const ownerId = team.users[conversation.ownerHandle].id;
     const { id: workspaceId } =
       conversation.workspace === 'team'
@@ -55,7 +55,7 @@ export async function seedConversations(
   }
 }
 
-async function readConversations(): Promise<Conversation[]> {
+export async function readSeedConversations(): Promise<Conversation[]> {
   const fileNames = await readdir(CONVERSATIONS_DIRECTORY);
   return Promise.all(
     fileNames.map(async fileName => {
@@ -66,7 +66,7 @@ async function readConversations(): Promise<Conversation[]> {
 }
 
 /** A conversation of today starts no later than 20 minutes ago. */
-function getStartTime({ daysAgo, localTime }: Conversation): DateTime {
+export function getStartTime({ daysAgo, localTime }: Conversation): DateTime {
   const scheduledTime = DateTime.fromISO(localTime).minus({ days: daysAgo });
   return DateTime.min(scheduledTime, DateTime.now().minus({ minutes: 20 }));
 }

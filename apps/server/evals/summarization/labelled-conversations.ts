@@ -19,6 +19,9 @@ const conversationSchema = z.object({
     summarySegmentIndexes: z.array(z.int()).optional(),
     points: z.array(itemSchema.extend({ section: z.enum(SUMMARY_SECTIONS) })).optional(),
     decisions: z.array(itemSchema).optional(),
+    questions: z
+      .array(itemSchema.extend({ question: z.string(), answer: z.string().nullable() }))
+      .optional(),
     commitments: z.array(itemSchema.extend({ owner: z.string().optional() })).optional(),
   }),
 });

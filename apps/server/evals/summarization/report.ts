@@ -46,7 +46,7 @@ export function printTable(heading: string, rows: ReportRow[]): void {
   }
 }
 
-function formatShare(outcomes: boolean[]): string {
+export function formatShare(outcomes: boolean[]): string {
   const count = outcomes.filter(Boolean).length;
   return `${((100 * count) / outcomes.length).toFixed(0)}% (${count} of ${outcomes.length})`;
 }

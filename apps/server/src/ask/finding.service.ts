@@ -4,11 +4,13 @@ import type { EntityManager } from 'typeorm';
 import { resolveAnswersWithFollowUps } from '../citations/answer-view.js';
 import type { RetrievalScope } from '../retrieval/retrieval-scope.js';
 import { retrieveEvidence, retrieveNeighbours } from '../retrieval/retrieval.service.js';
+import { listStems } from '../retrieval/text/stems.js';
 import { readFollowUp } from './questions/follow-ups.js';
 import { parseQuestion } from './questions/parse-question.js';
 import type { Query } from './questions/query.types.js';
 import { isSmallTalk } from './questions/utterances.js';
-import { POINT_FILTERS } from './selection/intents.js';
+import { CONTEXT_THRESHOLDS, WORKSPACE_THRESHOLDS } from './selection/evidence-check.js';
+import { CUE_WORDS, POINT_FILTERS } from './selection/intents.js';
 import { selectDetails } from './selection/select-details.js';
 import { selectFindings } from './selection/select-findings.js';
 import type { Finding } from './selection/selection.types.js';
@@ -77,26 +79,36 @@ async function findFollowUpSources(
   const contextIds = citations
     .map(citation => citation.contextId)
     .filter(contextId => request.contextIds?.includes(contextId) ?? true);
-  const findings = await findForQuery(manager, { ...request, contextIds }, query);
+  const findings = await findForQuery(manager, request, query, contextIds);
   return findings.length > 0 ? { query, findings } : null;
 }
 
 async function findForQuery(
   manager: EntityManager,
   scope: RetrievalScope,
-  query: Query
+  query: Query,
+  contextIds = scope.contextIds
 ): Promise<Finding[]> {
   const { access } = scope;
   const { intent, startedRange, dueRange } = query;
+  const isOneContext = scope.contextIds?.length === 1;
   // Within one context, "the standup" means that context, whatever its type.
-  const contextType = scope.contextIds ? undefined : (query.contextType ?? undefined);
+  const contextType = isOneContext ? undefined : (query.contextType ?? undefined);
   const pointFilter = POINT_FILTERS[intent];
   const ownerId = intent === 'commitments' ? getSubjectUserId(query.subject, access) : null;
   const evidence = await retrieveEvidence(
     manager,
-    { ...scope, startedRange, contextType },
+    { ...scope, contextIds, startedRange, contextType },
     query.terms.map(term => term.stem),
-    pointFilter && { ...pointFilter, ownerId, dueRange }
+    pointFilter && {
+      ...pointFilter,
+      ownerId,
+      dueRange,
+      cueStems: listStems(CUE_WORDS[intent] ?? ''),
+    }
   );
-  return selectFindings({ ...evidence, query, access });
+  return selectFindings(
+    { ...evidence, query, access },
+    isOneContext ? CONTEXT_THRESHOLDS : WORKSPACE_THRESHOLDS
+  );
 }

@@ -7,6 +7,8 @@ import { runQuery } from './run-query.js';
 import { formatQuery } from './text-search-syntax.js';
 
 export interface PointRequest extends PointFilter {
+  /** Stems that mark such a point in speech, for the segments that did not become one. */
+  cueStems?: string[];
   /** The member who owns the commitment. */
   ownerId?: string | null;
   dueRange?: { start: string; end: string } | null;

@@ -18,7 +18,8 @@ export async function retrieveEvidence(
   stems: string[],
   pointRequest: PointRequest | null
 ): Promise<Evidence> {
-  const expandedStems = [...new Set([...stems, ...stems.flatMap(listSynonyms)])];
+  const cueStems = pointRequest?.cueStems ?? [];
+  const expandedStems = [...new Set([...stems, ...stems.flatMap(listSynonyms), ...cueStems])];
   const statistics = await readScopeStatistics(manager, scope, expandedStems);
   const ranges = await rankPassages(manager, scope, stems, statistics);
   const contextIds = pointRequest

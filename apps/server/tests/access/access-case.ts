@@ -33,7 +33,7 @@ export interface AccessCase {
   /** Runs once, and every caller sends the result. Method and path come from `openapi.json`. */
   buildRequest?: (scenario: Scenario) => AccessRequest | Promise<AccessRequest>;
   /** Another team's value for each id in the body. Each is sent alone, and must get 404. */
-  getForeignIds?: (foreign: Scenario) => Record<string, unknown>;
+  getForeignIds?: (foreign: Scenario) => Record<string, unknown> | Promise<Record<string, unknown>>;
   /** Ids in the body whose foreign value is dropped, where the others are refused. */
   droppedIdNames?: string[];
 }

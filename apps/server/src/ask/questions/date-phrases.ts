@@ -22,7 +22,7 @@ const DATE_FORMS = [
   String.raw`2\d{3}-\d{2}-\d{2}`,
 ].join('|');
 
-export const DATE_PHRASE = new RegExp(String.raw`\b(?:${DATE_FORMS})\b`, 'i');
+export const DATE_PHRASE = new RegExp(String.raw`\b(?:${DATE_FORMS})(?:'s)?\b`, 'i');
 
 /** Resolves a match of `DATE_PHRASE` in the time zone of `now`. */
 export function resolveDatePhrase(
@@ -30,7 +30,7 @@ export function resolveDatePhrase(
   now: DateTime,
   direction: Direction
 ): DateRange | null {
-  const phrase = text.toLowerCase();
+  const phrase = text.toLowerCase().replace(/'s$/, '');
   const weekday = WEEKDAYS.findIndex(name => phrase.endsWith(name)) + 1;
   if (weekday > 0) {
     return toRange(resolveWeekday(phrase, weekday, now, direction), 'day');

@@ -17,6 +17,11 @@ type DateFilter = Pick<Query, 'startedRange' | 'dueRange'>;
 
 const NO_FILTERS = { startedRange: null, dueRange: null, contextType: null, isLatestOnly: false };
 const TOPIC_PREPOSITION = /\b(?:about|for|by|until|before|after|to) (?:the )?$/i;
+const LOCATION_PREPOSITION = /\b(?:in|at|on|during|from|of) (?:\S+ ){0,3}$/i;
+const GENERAL_QUESTION =
+  /^what .*\b(?:talk(?:ed)? about|discuss(?:ed)?(?! about))(?:\W*$| (?:with|in|at|on|during|last|this|today|yesterday)\b)/i;
+/** A fragment such as "And yesterday?" takes its tense from the previous question. */
+const PAST_TENSE = /\b(?:did|was|were|had|has|have|said)\b|^\W*(?:and|what about|how about)\b/i;
 const DEADLINE_PREPOSITION = /\b(?:due|due on|by|for|to do) $/i;
 
 /**
@@ -53,17 +58,13 @@ function isListQuestion(intent: Intent, answerType: AnswerType): boolean {
 }
 
 function extractFilters(query: Query, question: string, topicText: string, now: DateTime): Query {
-  const dateFilter = findDateFilter(question, query.intent, now);
-  const [contextType = null, typePattern] = findCue(CONTEXT_TYPE_CUES, question) ?? [];
+  const isAboutPast = query.isOpenEnded || query.intent !== 'lookup' || PAST_TENSE.test(question);
+  const dateFilter = isAboutPast ? findDateFilter(question, query.intent, now) : null;
+  const [contextType = null, typePattern] = findContextTypeCue(question, query) ?? [];
   const patterns = [LATEST_CONVERSATION, typePattern, dateFilter ? DATE_PHRASE : undefined];
   const terms = listQueryTerms(question, blankOutAll(topicText, [...patterns, /\bsince\b/i]));
   const hasTopic = terms.some(term => term.role === 'topic' || term.role === 'focus');
-  const asksForSummary =
-    query.isOpenEnded &&
-    !hasTopic &&
-    !/\b(?:about|of|on) (?!with\b|in\b|at\b)\w/i.test(
-      blankOutAll(question, [dateFilter ? DATE_PHRASE : undefined])
-    );
+  const asksForSummary = query.isOpenEnded && !hasTopic && GENERAL_QUESTION.test(question);
   return {
     ...query,
     ...dateFilter,
@@ -72,6 +73,16 @@ function extractFilters(query: Query, question: string, topicText: string, now: 
     contextType,
     isLatestOnly: LATEST_CONVERSATION.test(question),
   };
+}
+
+/** In "When is the board meeting?", the meeting is the topic and no filter. */
+function findContextTypeCue(
+  question: string,
+  query: Query
+): (typeof CONTEXT_TYPE_CUES)[number] | undefined {
+  const cue = findCue(CONTEXT_TYPE_CUES, question);
+  const textBefore = cue ? question.slice(0, question.search(cue[1])) : '';
+  return query.intent === 'summary' || LOCATION_PREPOSITION.test(textBefore) ? cue : undefined;
 }
 
 function findDateFilter(question: string, intent: Intent, now: DateTime): DateFilter | null {
@@ -93,7 +104,7 @@ function findDateFilter(question: string, intent: Intent, now: DateTime): DateFi
   }
   // Work is reported at a later standup than the day on which it was done.
   const isOpenRange = intent === 'progress' || /\bsince $/i.test(textBefore);
-  const end = isOpenRange ? now.endOf('day').toJSDate().toISOString() : range.end;
+  const end = (isOpenRange && now.endOf('day').toISO()) || range.end;
   return { startedRange: { ...range, end }, dueRange: null };
 }
 

@@ -14,7 +14,8 @@ export type Intent =
   | 'summary';
 
 /** The kind of value that a question asks for. */
-export type AnswerType = 'quantity' | 'duration' | 'date' | 'person' | 'entity' | 'reason' | 'any';
+export type AnswerType =
+  'quantity' | 'price' | 'duration' | 'date' | 'person' | 'entity' | 'reason' | 'any';
 
 /** Whose words or commitments a question asks about. */
 export type Subject =

@@ -31,27 +31,40 @@ export const INTENT_CUES: [Intent, RegExp][] = [
   ],
   [
     'summary',
-    /\b(?:summar\w+|recap|overview|sum (?:\w+ )?up|catch me up|tl;?dr|(?:key|main) (?:points|topics)|takeaways?|highlights|gist|what happened|what did i miss|(?<=^what (?:was|is) .{1,60} )about(?=\W*$))/gi,
+    /\b(?:summar\w+|recap|overview|sum (?:\w+ )?up|catch me up|tl;?dr|(?:key|main) (?:points|topics)|takeaways?|highlights|gist|what happened|what did i miss|how did (?=.{1,40}(?:call|meeting|interview|stand-?up) go\b)|(?<=^what (?:was|is) .{1,60} )about(?=\W*$))/gi,
   ],
 ];
 
 export const ANSWER_TYPE_CUES: [AnswerType, RegExp][] = [
+  // The date of the conversation answers this, and every answer states that date.
+  ['any', /^when did \w+ (?:last )?(?:talk|discuss|mention|decide|agree|speak)\b/i],
+  [
+    'any',
+    /^(?:summar|recap|describe)|^what (?:\S+ ){1,5}(?:say|said|think|discuss(?:ed)?|decided?) (?:about|of|on)\b/i,
+  ],
   ['duration', /\bhow (?:long|soon|often)\b/i],
+  [
+    'price',
+    /\bhow much (?:is|was|are|did|does|will|would)\b|^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:price|cost|budget|salary|rent|fee|revenue)\b/i,
+  ],
   [
     'quantity',
     /\bhow (?:many|much|far|big|large|old|high|fast)\b|\bwhat (?:share|percent\w*|proportion)\b/i,
   ],
   [
     'date',
-    /(?:^|[,.] |\b(?:by|until|since|and|so|know) )when\b|\bwhen\W*$|\b(?:what|which) (?:date|day|time|month)\b|^what.{1,50}\b(?:date|deadline)\b/i,
+    /(?:^|[,.] |\b(?:by|until|since|and|so|know) )when\b(?! \w+ing\b)|\bwhen\W*$|\b(?:what|which) (?:date|day|time|month)\b|^what.{1,50}\b(?:date|deadline)\b/i,
   ],
   ['reason', /(?:^|[,.] |^and )why\b|\bhow come\b|\bwhat caused\b|\breasons?\b/i],
   ['person', /(?:^|[,.] |^(?:and|by|to|with) )who(?:m|se)?\b/i],
   [
     'quantity',
-    /^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:price|cost|budget|salary|rate|rent|fee|revenue|target|size|number|total|amount|estimate|spend)\b/i,
+    /^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:rate|target|size|number|total|amount|estimate|spend)\b/i,
   ],
-  ['entity', /(?:^|[,.] |^(?:and|in|at|to|from) )(?:which|where)\b|\bname\b|\bcalled\b/i],
+  [
+    'entity',
+    /(?:^|[,.] |^(?:and|in|at|to|from) )(?:which|where)\b|^what(?:'s| is) (?:the \w+ of|\S+'s) |\bname\b|\bcalled\b/i,
+  ],
 ];
 
 /** `null` stands for a conversation of any type. */
@@ -60,12 +73,12 @@ export const CONTEXT_TYPE_CUES: [ConversationType | null, RegExp][] = [
   ['one_on_one', /\b(?:one[- ](?:to|on)[- ]ones?|1[:-]1s?|1-on-1s?)\b/i],
   ['sales_call', /\bsales calls?\b/i],
   ['interview', /\binterviews?(?=\W*$| with\b| about\b)/i],
-  [null, /(?<!\bto |-)\b(?:meeting|call|conversation|recording|context|space|chat)s?\b/i],
+  [null, /(?<!\bto |\bon |-)\b(?:meeting|call|conversation|recording|context|space|chat)s?\b/i],
 ];
 
 /** Words about speaking, which say nothing about the topic. */
 export const SPEECH_WORDS =
-  /\b(?:say|says|said|tell|told|talk(?:ed|ing)?|discuss\w*|mention\w*|think|thoughts?|feel|opinions?|views? (?:on|of)|suggest\w*|recommend\w*|propose[ds]?|describe|explain\w*|concerning|regarding|remind me|know|(?:latest|news|updates?|status) (?:on|of|with))\b/gi;
+  /\b(?:say|says|said|tell|told|summar\w+|talk(?:ed|ing)?|discuss\w*|mention\w*|think|thoughts?|feel|opinions?|views? (?:on|of)|suggest\w*|recommend\w*|propose[ds]?|describe|explain\w*|concerning|regarding|remind me|know|(?:latest|news|updates?|status) (?:on|of|with))\b/gi;
 
 export const LATEST_CONVERSATION =
   /\b(?:last|latest|most recent)(?= (?:\S+ )?(?:meeting|call|conversation|recording|stand-?up|interview|one[- ](?:to|on)|1[:-]))/i;
@@ -77,7 +90,8 @@ export const GENERIC_STEMS = new Set(
     handle thing stuff way kind sort type lot bit idea new good bad well likely actually finally
     exactly currently moment far long soon often old big time date day one first last next back away
     able going group team member groupmate person whole mainly specific detail name called reason
-    cause run plan expect set`).map(stemWord)
+    cause run plan expect set certain various related different process presentation attitude advise
+    introduce consider effect affect alone better poor pick choose today`).map(stemWord)
 );
 
 export const SMALL_TALK_WORDS = new Set(

@@ -13,7 +13,7 @@ const ORDINAL = String.raw`(?:\d{1,2}(?:st|nd|rd|th)|(?:twenty-|thirty-)?(?:firs
 const DAY_PART = '(?:morning|afternoon|evening|night)';
 const CLOCK_TIME = `(?:at|by|till|until) (?:${NUMBER}|one|noon|midnight|lunch(?:time)?)(?: ?[ap]m| o'clock)?(?! percent)`;
 const DATE = [
-  `(?:(?:next|last|this) )?(?:${WEEKDAY}s?|tomorrow|today|yesterday|tonight)(?: ${DAY_PART})?(?: ${CLOCK_TIME})?`,
+  `(?:(?:next|last|this) )?(?:${WEEKDAY}s?|tomorrow|tonight|(?:today|yesterday)(?! i\\b| we\\b))(?: ${DAY_PART})?(?: ${CLOCK_TIME})?`,
   String.raw`(?:(?:${ORDINAL}|\d{1,2}|end|start|middle) (?:of )?)?(?!(?<!(?:in|of|for|by|until|\d) )may\b(?! \d))${MONTH}(?: (?:the )?(?:${ORDINAL}|\d{1,4}))?`,
   `(?:next|last|this|end of(?: the)?) (?:${TIME_UNIT}|${DAY_PART}|weekend)`,
   `(?<=(?:on|by|of|from|until|till|for|is|'s) )the ${ORDINAL}(?! (?!of|at|and|then)\\w)`,
@@ -21,20 +21,26 @@ const DATE = [
   CLOCK_TIME,
 ].join('|');
 
+const PROPER_NOUN = /(?<=[\p{Ll},] )\p{Lu}\p{L}+|^\p{Lu}\p{L}{4,}(?=\.?$)/gu;
+
 const VALUE_PATTERNS: Partial<Record<AnswerType, RegExp>> = {
   quantity: compileValuePattern(
-    `${NUMBER}(?: (?:percent|dollars|euros|pounds))?|a (?:third|quarter)`
+    `${NUMBER}(?: (?:percent|dollars|euros|pounds|${TIME_UNIT}s?))?|a (?:third|quarter)`
+  ),
+  price: compileValuePattern(
+    `${NUMBER}(?: (?:dollars|euros|pounds))?(?![ -](?:${NUMBER_WORD}|${TIME_UNIT}s?)\\b)`
   ),
   duration: compileValuePattern(`${DURATION}|daily|weekly|monthly|every \\w+`),
   date: compileValuePattern(DATE),
   reason: compileValuePattern(
     "because|since|due to|caused|reason|that's why|(?<=, )so|turn(?:s|ed) out"
   ),
-  entity: /(?<=[\p{Ll},] )\p{Lu}\p{L}+/gu,
+  entity: PROPER_NOUN,
+  person: PROPER_NOUN,
 };
 
 /** The types that a segment cannot answer without holding such a value. */
-export const VALUE_TYPES: readonly AnswerType[] = ['quantity', 'duration', 'date'];
+export const VALUE_TYPES: readonly AnswerType[] = ['quantity', 'price', 'duration', 'date'];
 
 /** Returns the ranges of `text` that hold a value of the type, such as "Thursday night at ten". */
 export function findAnswerValues(text: string, answerType: AnswerType): TextRange[] {

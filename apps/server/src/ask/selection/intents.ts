@@ -20,13 +20,21 @@ export const POINT_FILTERS: Record<Intent, PointFilter | null> = {
 export const SPOKEN_CUES: Partial<Record<Intent, RegExp>> = {
   commitments: /\b(?:(?:i|we)(?:['’]ll| will| promise)|(?:i['’]m|i am) going to|due|deadline)\b/i,
   decisions:
-    /\b(?:decid\w+|decision|agreed?|settled|let['’]s|go(?:ing)? (?:with|for)|we['’]ll|we will|from now on)\b/i,
+    /\b(?:decided (?:to|on|that)|decision is|agreed (?:to|on|that)|settled on|go(?:ing)? with|from now on)\b/i,
   blockers: /(?<!\b(?:no|not|any|nothing) )\b(?:block(?:ed|ers?|ing)|stuck|waiting (?:on|for))\b/i,
   concerns:
     /(?<!\b(?:no|not|any) )\b(?:concern\w*|worr\w+|afraid|nervous|risk\w*|too (?:high|much|expensive|slow))\b/i,
   needs: /\b(?:needs?|wants?|must|looking for|requir\w+)\b/i,
   feedback: /\bfeedback\b/i,
   plans: /\bworking on\b/i,
+};
+
+/** The words that retrieve the passages with those cues. */
+export const CUE_WORDS: Partial<Record<Intent, string>> = {
+  decisions: 'decided settled',
+  blockers: 'blocked blocker stuck waiting',
+  concerns: 'concerned worried',
+  needs: 'need',
 };
 
 export function matchesIntent(point: ExcerptPoint, intent: Intent): boolean {

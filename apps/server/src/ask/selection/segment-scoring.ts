@@ -10,21 +10,25 @@ import {
   type MatchedTerm,
 } from './term-matching.js';
 
+/** Each `Match` feature is the IDF-weighted share of the query's terms, from 0 to 1. */
 const FEATURE_WEIGHTS = {
-  /** The share of the query in the segment, or in the question that it replies to. */
-  segmentMatch: 1,
-  replyMatch: 0.2,
-  neighbourMatch: 0.4,
-  /** BM25 of the surrounding segments, in which nearer occurrences count more. */
+  /** In the segment, or in the question that it replies to. */
+  segmentMatch: 4,
+  questionMatch: 0.5,
+  neighbourMatch: 1.8,
+  /** In the preceding segments: people name a topic once and then talk about it. */
+  precedingMatch: 2.3,
+  /** In the surrounding passage, with BM25's saturation of repeated terms. */
   passageMatch: 1.5,
-  labelMatch: 0.4,
-  hasValue: 0.35,
-  hasIntentCue: 0.2,
-  isBySubject: 0.3,
-  isByNamedSpeaker: 0.1,
-  isPointSource: 0.1,
-  informativeness: 0.3,
-  isQuestion: -0.4,
+  labelMatch: 2,
+  hasValue: 1.8,
+  hasNumber: 0.5,
+  hasIntentCue: 0.5,
+  isDecision: 1,
+  isBySubject: 1.5,
+  isByNamedSpeaker: 1.5,
+  informativeness: 1.7,
+  isQuestion: -1.5,
 };
 
 export type SegmentFeatures = Record<keyof typeof FEATURE_WEIGHTS, number>;
@@ -39,6 +43,7 @@ export interface ScoredSegment {
 }
 
 const NEIGHBOUR_RADIUS = 2;
+const PRECEDING_COUNT = 8;
 const PASSAGE_RADIUS = 12;
 const INFORMATIVE_STEM_COUNT = 8;
 
@@ -64,17 +69,23 @@ function measureFeatures(
   const terms = contentTerms.length > 0 ? contentTerms : match.terms;
   return {
     segmentMatch: measureCoverage(terms, term => getStrength(term, firstIndex, index)),
-    replyMatch: measureCoverage(terms, term => getStrength(term, firstIndex, index - 1)),
+    questionMatch: measureCoverage(terms, term => getStrength(term, firstIndex, index - 1)),
     neighbourMatch: measureCoverage(terms, term =>
       getStrength(term, index - NEIGHBOUR_RADIUS, index + 1)
     ),
     passageMatch: measureCoverage(terms, term => measurePassageFrequency(term, index)),
+    precedingMatch: measureCoverage(terms, term =>
+      getStrength(term, index - PRECEDING_COUNT, index)
+    ),
+    isDecision: Number(
+      match.excerpt.points.some(point => point.sourceSegmentId === id && point.kind === 'decision')
+    ),
+    hasNumber: Number(findAnswerValues(text, 'quantity').length > 0),
     labelMatch: measureCoverage(match.terms, term => Number(term.isLabel)),
     hasValue: Number(findAnswerValues(text, query.answerType).length > 0),
     hasIntentCue: Number(SPOKEN_CUES[query.intent]?.test(text) ?? false),
     isBySubject: Number(match.subjectSpeakerIds.includes(speakerId)),
     isByNamedSpeaker: Number(match.namedSpeakerIds.includes(speakerId)),
-    isPointSource: Number(match.excerpt.points.some(point => point.sourceSegmentId === id)),
     informativeness: Math.min(1, (match.stemCounts.get(index) ?? 0) / INFORMATIVE_STEM_COUNT),
     isQuestion: Number(endsWithQuestion(text)),
   };
@@ -92,7 +103,7 @@ function measurePassageFrequency(term: MatchedTerm, segmentIndex: number): numbe
 function findQuestion(match: MatchedExcerpt, position: number): ExcerptSegment | undefined {
   const { segments } = match.excerpt;
   const index = segments[position]?.index ?? 0;
-  const isAfterFiller = (match.stemCounts.get(index - 1) ?? 0) <= 1;
+  const isAfterFiller = match.stemCounts.get(index - 1) === 0;
   return segments
     .slice(Math.max(0, position - 2), position)
     .findLast(

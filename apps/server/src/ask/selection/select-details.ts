@@ -1,10 +1,12 @@
+import type { PointKind } from '../../points/point.constants.js';
 import type { Excerpt } from '../../retrieval/retrieval.types.js';
 import { listStems } from '../../retrieval/text/stems.js';
 import type { AnswerType } from '../questions/query.types.js';
 import { findAnswerValues } from './answer-values.js';
 import type { Finding } from './selection.types.js';
 
-const MAX_DETAIL_COUNT = 3;
+const MAX_DETAIL_COUNT = 2;
+const MAX_DISTANCE = 2;
 const MIN_STATEMENT_STEM_COUNT = 3;
 
 /** Answers "By when?", "Who?" or "Tell me more" from the previously cited segments' surroundings. */
@@ -19,9 +21,12 @@ export function selectDetails(
   if (!first) {
     return [];
   }
-  if (listCommitments(first).length > 0 && (answerType === 'date' || answerType === 'person')) {
+  if (
+    listPoints(first, 'commitment').length > 0 &&
+    (answerType === 'date' || answerType === 'person')
+  ) {
     const commitments = cited
-      .flatMap(listCommitments)
+      .flatMap(finding => listPoints(finding, 'commitment'))
       .filter(({ point }) => answerType === 'person' || point?.dueDate);
     // A neighbouring segment's date would be the deadline of something else.
     return commitments.length > 0
@@ -34,24 +39,28 @@ export function selectDetails(
 
   const getDistance = ({ segment }: Finding): number =>
     Math.abs(segment.index - first.segment.index);
+  const isNewStatement = (finding: Finding): boolean =>
+    !cited.includes(finding) && isStatement(finding);
   const neighbours = all
-    .filter(({ excerpt }) => excerpt === first.excerpt)
+    .filter(finding => finding.excerpt === first.excerpt && getDistance(finding) <= MAX_DISTANCE)
     .sort((a, b) => getDistance(a) - getDistance(b));
   if (answerType === 'any') {
-    return neighbours
-      .filter(
-        finding => !cited.includes(finding) && getDistance(finding) <= 3 && isStatement(finding)
-      )
-      .slice(0, MAX_DETAIL_COUNT);
+    return neighbours.filter(isNewStatement).slice(0, MAX_DETAIL_COUNT);
   }
-  return [first, ...cited, ...neighbours.filter(finding => getDistance(finding) <= 1)]
-    .filter(finding => hasDetail(finding, answerType))
-    .slice(0, 1);
+  const adjacent = neighbours.filter(finding => getDistance(finding) === 1);
+  const detail = [...cited, ...adjacent].find(finding => hasDetail(finding, answerType));
+  if (!detail && answerType === 'reason' && listPoints(first, 'decision').length > 0) {
+    // The reasons for a decision are the statements that led up to it.
+    return neighbours.filter(
+      finding => finding.segment.index < first.segment.index && isNewStatement(finding)
+    );
+  }
+  return detail ? [detail] : [];
 }
 
-function listCommitments({ excerpt, segment }: Finding): Finding[] {
+function listPoints({ excerpt, segment }: Finding, kind: PointKind): Finding[] {
   return excerpt.points
-    .filter(point => point.kind === 'commitment' && point.sourceSegmentId === segment.id)
+    .filter(point => point.kind === kind && point.sourceSegmentId === segment.id)
     .map(point => ({ excerpt, segment, point }));
 }
 

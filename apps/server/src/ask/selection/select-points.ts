@@ -1,4 +1,5 @@
 import type { ExcerptPoint, ExcerptSegment } from '../../retrieval/retrieval.types.js';
+import { listStems } from '../../retrieval/text/stems.js';
 import type { Query } from '../questions/query.types.js';
 import { matchesIntent } from './intents.js';
 import type { Finding } from './selection.types.js';
@@ -13,6 +14,7 @@ type PointFinding = Finding & { point: ExcerptPoint; relevance: number };
 
 const MAX_POINT_COUNT = 10;
 const MAX_SUMMARIZED_CONTEXT_COUNT = 4;
+const STATUS_MAX_AGE_MS = 18 * 3_600_000;
 const MIN_RELEVANCE = 0.55;
 const MIN_RELEVANCE_RATIO = 0.6;
 /** The credit for a term in the context's labels, or just before the point's segment. */
@@ -24,8 +26,9 @@ export function selectPoints(matches: MatchedExcerpt[], query: Query): Finding[]
   const bestRelevance = Math.max(...candidates.map(candidate => candidate.relevance));
   const minRelevance = Math.max(MIN_RELEVANCE, bestRelevance * MIN_RELEVANCE_RATIO);
   const relevant = candidates.filter(candidate => candidate.relevance >= minRelevance);
+  const newestMs = relevant[0]?.excerpt.startedAt.getTime() ?? 0;
   const findings = relevant.filter(
-    ({ excerpt }) => !query.isLatestOnly || excerpt === relevant[0]?.excerpt
+    ({ excerpt }) => newestMs - excerpt.startedAt.getTime() <= getMaxAgeMs(query)
   );
   if (query.intent === 'summary') {
     return selectSummary(findings);
@@ -33,6 +36,13 @@ export function selectPoints(matches: MatchedExcerpt[], query: Query): Finding[]
   return findings
     .sort((a, b) => Number(a.point.isDone) - Number(b.point.isDone))
     .slice(0, MAX_POINT_COUNT);
+}
+
+/** How much older than the newest match a context may be. A status replaces the previous day's. */
+function getMaxAgeMs({ isLatestOnly, intent, startedRange }: Query): number {
+  if (isLatestOnly) return 0;
+  const isStatus = ['blockers', 'plans', 'progress'].includes(intent) && !startedRange;
+  return isStatus ? STATUS_MAX_AGE_MS : Infinity;
 }
 
 function listCandidates(match: MatchedExcerpt, query: Query): PointFinding[] {
@@ -79,14 +89,34 @@ function isBySubject(
   return speakerId !== null && match.subjectSpeakerIds.includes(speakerId);
 }
 
-function measureRelevance(
-  { topicTerms }: MatchedExcerpt,
-  query: Query,
-  { index }: ExcerptSegment
+/** In a group, being present does not make someone the recipient of a commitment. */
+function measureRecipientMatch(
+  match: MatchedExcerpt,
+  { subject }: Query,
+  segmentIndex: number
 ): number {
-  const isWholeContext = query.intent === 'summary' && topicTerms.every(term => term.isLabel);
+  const subjectStems = subject?.kind === 'name' ? subject.stems : [];
+  const recipients = match.terms.filter(
+    term => term.isSpeakerName && !subjectStems.includes(term.stem)
+  );
+  const { speakers, segments } = match.excerpt;
+  const previousSpeakerId = segments.find(({ index }) => index === segmentIndex - 1)?.speakerId;
+  const isAddressed =
+    speakers.length <= 2 ||
+    recipients.every(term => getStrength(term, segmentIndex) > 0) ||
+    speakers.some(
+      ({ id, userId }) =>
+        match.namedSpeakerIds.includes(id) && (userId === null || id === previousSpeakerId)
+    );
+  return isAddressed ? 1 : MIN_RELEVANCE;
+}
+
+function measureRelevance(match: MatchedExcerpt, query: Query, { index }: ExcerptSegment): number {
+  const { topicTerms } = match;
+  const titleStems = query.intent === 'summary' ? listStems(match.excerpt.title) : [];
+  const isWholeContext = topicTerms.every(term => titleStems.includes(term.stem));
   if (topicTerms.length === 0 || isWholeContext) {
-    return 1;
+    return query.intent === 'commitments' ? measureRecipientMatch(match, query, index) : 1;
   }
   const getCredit = (term: MatchedTerm): number =>
     Math.max(
@@ -96,7 +126,9 @@ function measureRelevance(
   const lacksName = topicTerms.some(
     term => term.role === 'name' && getStrength(term, index - 1, index) === 0
   );
-  return lacksName ? 0 : measureCoverage(topicTerms, getCredit);
+  const coverage = lacksName ? 0 : measureCoverage(topicTerms, getCredit);
+  // A conversation about the topic is summarized in preference to a passing mention.
+  return query.intent === 'summary' ? Math.min(coverage, INDIRECT_CREDIT) : coverage;
 }
 
 /** Shares the points among the newest contexts. Each gives its decisions first, and a segment once. */

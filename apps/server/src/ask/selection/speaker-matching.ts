@@ -23,7 +23,8 @@ export function listSubjectSpeakers(
     case 'counterpart':
       return guests.length > 0 ? guests : others;
     case 'candidate':
-      return type === 'interview' ? guests : [];
+      // An interview may have been classified as another type of open conversation.
+      return type === 'sales_call' || type === 'standup' ? [] : guests;
     case 'name':
       return listNamedSpeakers(speakers, subject.stems);
     case undefined:

@@ -69,9 +69,9 @@ function matchExcerpt(
   { query, access, idfByStem }: SelectionInput
 ): MatchedExcerpt {
   const { title, topicTags, spaceName, speakers } = excerpt;
-  const stemsByIndex = listSegmentStems(excerpt);
   const titleStems = listStems([title, spaceName, ...topicTags].join(' '));
   const speakerStems = speakers.map(speaker => listStems(speaker.name));
+  const stemsByIndex = listSegmentStems(excerpt, speakerStems.flat());
   const terms = query.terms.map(({ stem, role }): MatchedTerm => {
     const isSpeakerName = speakerStems.some(stems =>
       role === 'name' ? stems.includes(stem) : stems[0] === stem
@@ -100,13 +100,18 @@ function isTopicTerm({ role, isLabel, isSpeakerName }: MatchedTerm): boolean {
   return role !== 'generic' && !isSpeakerName && !(role === 'name' && isLabel);
 }
 
-function listSegmentStems({ segments, points }: Excerpt): Map<number, Set<string>> {
+/** A point adds its words to its segment, except the names that replaced "I" and "you". */
+function listSegmentStems(
+  { segments, points }: Excerpt,
+  speakerStems: string[]
+): Map<number, Set<string>> {
   return new Map(
     segments.map(({ id, index, text }) => {
       const pointTexts = points
         .filter(point => point.sourceSegmentId === id)
         .map(point => point.text);
-      return [index, new Set([text, ...pointTexts].flatMap(listStems))];
+      const pointStems = pointTexts.flatMap(listStems).filter(stem => !speakerStems.includes(stem));
+      return [index, new Set([...listStems(text), ...pointStems])];
     })
   );
 }

@@ -55,22 +55,29 @@ function listCandidateQuestions(excerpt: Excerpt, access: Access): string[] {
     .map(speaker => describeSpeaker(excerpt, speaker.id, access));
   const companies =
     excerpt.type === 'sales_call' ? excerpt.topicTags.filter(tag => /^\p{Lu}\S+$/u.test(tag)) : [];
+  const decidedTags = excerpt.topicTags.filter(tag =>
+    excerpt.points.some(point => point.kind === 'decision' && point.text.includes(tag))
+  );
   const counterparts = [...companies, ...(names.length === 1 ? names : [])];
   return [
     ...counterparts.map(name => `What did I promise ${name}?`),
-    'What did I promise?',
-    ...excerpt.topicTags.map(tag => `What did we decide about ${addArticle(tag, excerpt)}?`),
+    ...[...decidedTags, ...companies].map(
+      tag => `What did we decide about ${addArticle(tag, excerpt)}?`
+    ),
     'Who is blocked?',
     ...companies.map(name => `What concerns did ${name} raise?`),
     ...(excerpt.type === 'interview' ? names.map(name => `What are ${name}’s strengths?`) : []),
     ...names.map(name => `What did ${name} promise?`),
     'What did we decide?',
+    'What did I promise?',
     `Summarize “${excerpt.title}”`,
   ];
 }
 
-/** Uses "the" where the speakers did. */
-function addArticle(tag: string, { segments }: Excerpt): string {
+/** Uses "the" where a decision does. */
+function addArticle(tag: string, { points }: Excerpt): string {
   const phrase = `the ${tag}`;
-  return segments.some(({ text }) => text.toLowerCase().includes(phrase)) ? phrase : tag;
+  return points.some(({ kind, text }) => kind === 'decision' && text.includes(phrase))
+    ? phrase
+    : tag;
 }

@@ -8,57 +8,58 @@ const HEADINGS: Partial<Record<Intent, string>> = {
   decisions: 'Decided',
   blockers: 'Reported',
   concerns: 'Raised',
-  needs: 'Asked for',
+  needs: 'Needs raised',
   feedback: 'Feedback given',
   progress: 'Reported',
-  plans: 'Planned',
+  plans: 'Reported',
 };
 
-/** Words points as short lists under dated headings. A list of one becomes a sentence. */
+/** Words points as short lists under dated headings. Lists of one become sentences. */
 export function wordPoints(findings: Finding[], input: WordingInput): RichText {
-  const pointsByHeading = new Map<string, ExcerptPoint[]>();
-  for (const { excerpt, point } of findings) {
-    if (!point) continue;
-    const heading = writeHeading(excerpt, point, input);
-    pointsByHeading.set(heading, [...(pointsByHeading.get(heading) ?? []), point]);
-  }
-  const paragraphs = [...pointsByHeading].map(([heading, points], index) => {
-    const [first] = points;
-    if (first && points.length === 1) {
-      const text = trimFullStop(first.text);
-      const isLead = index === 0 || first.kind === 'commitment';
-      return joinRichText([
-        `${heading}: `,
-        isLead ? emphasize(text) : text,
-        describeState(first, input),
-        '.',
-      ]);
-    }
-    const items = points.map(
-      point => `• ${trimFullStop(point.text)}${describeState(point, input)}`
+  const stated = findings.filter(finding => !finding.isSupporting);
+  const headings = stated.map(finding => writeHeading(finding, input));
+  const distinctHeadings = [...new Set(headings)];
+  if (distinctHeadings.length === stated.length) {
+    const sentences = stated.map((finding, index) =>
+      joinRichText([`${headings[index]}: `, writeItem(finding, index === 0, input), '.'])
     );
+    return joinRichText(sentences, '\n\n');
+  }
+
+  const lists = distinctHeadings.map(heading => {
+    const items = stated
+      .filter((_finding, index) => headings[index] === heading)
+      .map(finding => joinRichText(['• ', writeItem(finding, false, input)]));
     return joinRichText([emphasize(`${heading}:`), ...items], '\n');
   });
-  return joinRichText(paragraphs, '\n\n');
+  return joinRichText(lists, '\n\n');
 }
 
-function writeHeading(
-  excerpt: Finding['excerpt'],
-  point: ExcerptPoint,
-  { query, access, now }: WordingInput
-): string {
+function writeHeading({ excerpt, point }: Finding, { query, access, now }: WordingInput): string {
   const isSummary = query.intent === 'summary' && query.answerType === 'any';
-  if (point.kind === 'commitment' && !isSummary) {
+  if (point?.kind === 'commitment' && !isSummary) {
     return `${describeSpeaker(excerpt, point.ownerSpeakerId, access)} promised`;
   }
   return `${HEADINGS[query.intent] ?? `${excerpt.title},`} ${describeDay(excerpt.startedAt, now)}`;
 }
 
-function describeState({ isDone, dueDate }: ExcerptPoint, { now }: WordingInput): string {
-  if (isDone) return ' (done)';
-  return dueDate ? `, due ${describeDay(dueDate, now)}` : '';
+function writeItem(
+  { excerpt, segment, point }: Finding,
+  isLead: boolean,
+  input: WordingInput
+): RichText | string {
+  if (!point) {
+    return `${describeSpeaker(excerpt, segment.speakerId, input.access)}: “${segment.text}”`;
+  }
+  const text = point.text.replace(/\.$/, '');
+  const state = describeState(point, input);
+  return joinRichText([isLead && state.emphasis.length === 0 ? emphasize(text) : text, state]);
 }
 
-function trimFullStop(text: string): string {
-  return text.replace(/\.$/, '');
+function describeState({ isDone, dueDate }: ExcerptPoint, { query, now }: WordingInput): RichText {
+  if (isDone || !dueDate) {
+    return joinRichText(isDone ? [' (done)'] : []);
+  }
+  const deadline = `due ${describeDay(dueDate, now).replace(/^on /, '')}`;
+  return joinRichText([', ', query.answerType === 'date' ? emphasize(deadline) : deadline]);
 }

@@ -6,8 +6,10 @@ import { describeDay, describeSpeaker, type WordingInput } from './references.js
 import { emphasize, joinRichText, type RichText } from './rich-text.js';
 
 const MAX_STATEMENT_LENGTH = 160;
+const MAX_EMPHASIS_LENGTH = 100;
+const MAX_BARE_REPLY_STEM_COUNT = 2;
 const OPENERS =
-  /^(?:(?:so|and|but|um+|uh+|erm?|oh),? |(?:well|okay|right|honestly|look|now|anyway)[,.] )+(?=\S)/i;
+  /^(?:(?:so|and|but|um+|uh+|erm?|oh),? |(?:well|okay|right|honestly|look|now|anyway)[,.] )+(\S)/i;
 
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
 
@@ -35,9 +37,30 @@ function wordStatement(
   }
   const speaker = describeSpeaker(excerpt, segment.speakerId, access);
   const text = shortenStatement(segment.text, query);
-  const emphasis = asksForValue && !isEarlier ? findAnswerValues(text, query.answerType) : [];
-  const lead = isEarlier ? `${speaker} said earlier, ${day}` : `${speaker} said ${day}`;
-  return joinRichText([`${lead}: “`, { text, emphasis }, '”']);
+  if (isEarlier) {
+    return joinRichText([
+      `Before that, ${speaker === 'You' ? 'you' : speaker} said ${day}: “${text}”`,
+    ]);
+  }
+  const values = asksForValue ? findAnswerValues(text, query.answerType) : [];
+  const isEmphasized = values.length === 0 && text.length <= MAX_EMPHASIS_LENGTH;
+  const statement = isEmphasized ? emphasize(text) : { text, emphasis: values };
+  const question = findRepliedQuestion({ excerpt, segment });
+  const lead = question ? `${speaker} answered “${question}” ${day}` : `${speaker} said ${day}`;
+  return joinRichText([`${lead}: “`, statement, '”']);
+}
+
+/** A reply such as "Yes, will do." means nothing without its question. */
+function findRepliedQuestion({ excerpt, segment }: Finding): string | undefined {
+  const previousText =
+    excerpt.segments.find(({ index }) => index === segment.index - 1)?.text ?? '';
+  const question = splitSentences(previousText).at(-1);
+  const isBareReply = listStems(segment.text).length <= MAX_BARE_REPLY_STEM_COUNT;
+  return isBareReply && question?.endsWith('?') ? question : undefined;
+}
+
+function splitSentences(text: string): string[] {
+  return [...sentenceSegmenter.segment(text)].map(({ segment }) => segment.trim());
 }
 
 /** Drops opening fillers, and reduces a long segment to the sentence that best fits the query. */
@@ -45,12 +68,9 @@ function shortenStatement(text: string, query: Query): string {
   const scoreSentence = (sentence: string): number =>
     listStems(sentence).filter(stem => query.terms.some(term => term.stem === stem)).length +
     Math.min(1, findAnswerValues(sentence, query.answerType).length) * 2;
-  const sentences =
-    text.length > MAX_STATEMENT_LENGTH
-      ? [...sentenceSegmenter.segment(text)].map(({ segment }) => segment.trim())
-      : [text];
+  const sentences = text.length > MAX_STATEMENT_LENGTH ? splitSentences(text) : [text];
   const [best = text] = sentences.sort(
     (a, b) => scoreSentence(b) - scoreSentence(a) || b.length - a.length
   );
-  return best.replace(OPENERS, '');
+  return best.replace(OPENERS, (_openers, initial: string) => initial.toUpperCase());
 }

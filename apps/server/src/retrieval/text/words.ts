@@ -11,7 +11,8 @@ export interface Word extends TextRange {
 
 const MAX_WORD_LENGTH = 64;
 const UNSPACED_LETTER = String.raw`(?=[\p{L}\p{M}])[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}\p{sc=Mymr}](?<![\u0300-\u036f])`;
-const INNER_PUNCTUATION = String.raw`(?<=\p{L})['’](?=\p{L})|(?<=\p{N})[.,:'’\u00a0\u202f](?=\p{N})`;
+/** The apostrophe of "don't", unlike that of "l'équipe", and the separators inside a number. */
+const INNER_PUNCTUATION = String.raw`(?<=\p{L})['’](?=\p{L}{1,2}(?!\p{L}))|(?<=\p{N})[.,:'’\u00a0\u202f](?=\p{N})`;
 const WORD_PATTERN = new RegExp(
   String.raw`((?:${UNSPACED_LETTER})+)|(?:[a-zA-Z]|(?!${UNSPACED_LETTER})[\p{L}\p{M}\p{N}]|${INNER_PUNCTUATION})+`,
   'gu'
