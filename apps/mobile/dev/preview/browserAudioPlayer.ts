@@ -2,7 +2,7 @@ import type { AudioPlayer } from '../../src/native/audioPlayer';
 
 export const browserAudioPlayer: AudioPlayer = {
   async loadTrack(url) {
-    const audio = new Audio(url);
+    const audio = Object.assign(new Audio(), { crossOrigin: 'anonymous', src: url });
     await new Promise((resolve, reject) => {
       audio.addEventListener('loadedmetadata', resolve);
       audio.addEventListener('error', () =>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import { BottomSheet, Chip, spacing } from '../design';
+import { BottomSheet, Chip, Panel, spacing } from '../design';
 import type { OverlayProps } from '../state/useOverlays';
 import { useTodayMs } from '../state/useTodayMs';
 
@@ -26,21 +26,25 @@ export function DueDateSheet({
     onSelect(date && date.toISODate());
   }
 
+  // The calendar holds a list of its own, so it stays outside the sheet's scroll view.
+  const calendar = (
+    <Panel style={styles.calendar}>
+      <Calendar
+        locale="en"
+        mode="single"
+        startWeekOnMonday
+        date={dueDate ? DateTime.fromISO(dueDate).toJSDate() : undefined}
+        onChange={({ date }) => selectDate(date ? DateTime.fromJSDate(date) : null)}
+      />
+    </Panel>
+  );
+
   return (
-    <BottomSheet {...sheetProps} title="Due date">
+    <BottomSheet {...sheetProps} title="Due date" footer={calendar}>
       <View style={styles.shortcuts}>
         <Chip label="Today" onPress={() => selectDate(today)} />
         <Chip label="Tomorrow" onPress={() => selectDate(today.plus({ days: 1 }))} />
         <Chip label="No date" onPress={() => selectDate(null)} />
-      </View>
-      <View style={styles.calendar}>
-        <Calendar
-          locale="en"
-          mode="single"
-          startWeekOnMonday
-          date={dueDate ? DateTime.fromISO(dueDate).toJSDate() : undefined}
-          onChange={({ date }) => selectDate(date ? DateTime.fromJSDate(date) : null)}
-        />
       </View>
     </BottomSheet>
   );
@@ -48,5 +52,5 @@ export function DueDateSheet({
 
 const styles = StyleSheet.create({
   shortcuts: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  calendar: { height: 400 },
+  calendar: { height: 420 },
 });

@@ -100,7 +100,6 @@ function TeamTodoRow({ todo: { text, dueDate, source } }: { todo: TeamTodo }): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   todo: {
-    alignItems: 'stretch',
     borderTopColor: colors.border,
     borderTopWidth: 1,
     paddingHorizontal: ROW_PADDING,

@@ -29,45 +29,48 @@ export function TodoContent({
 }: TodoContentProps): ReactElement {
   const todayMs = useTodayMs();
   const isOverdue = !isDone && dueDate !== null && getDayOffset(dueDate, todayMs) < 0;
+  const dueLabel = dueDate !== null && (
+    <Text
+      variant="detail"
+      color={isOverdue ? 'error' : 'textSecondary'}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+    >
+      {formatDay(dueDate, todayMs)}
+    </Text>
+  );
+
   return (
-    <View style={[styles.line, styles.content]}>
-      <View style={styles.texts}>
+    <View style={styles.content}>
+      <View style={styles.line}>
         <Text
           variant="rowTitle"
           color={isDone ? 'textSecondary' : 'text'}
-          style={isDone && styles.done}
+          style={[styles.text, isDone && styles.done]}
         >
           {text}
         </Text>
-        {source && (
-          <View style={styles.line}>
-            <Icon
-              name={conversationTypeStyles[source.contextType].icon}
-              size={15}
-              color="textSecondary"
-            />
-            <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.texts}>
-              {source.contextTitle}
-            </Text>
-          </View>
-        )}
+        {!source && dueLabel}
       </View>
-      {dueDate !== null && (
-        <Text
-          variant="detail"
-          color={isOverdue ? 'error' : 'textSecondary'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          {formatDay(dueDate, todayMs)}
-        </Text>
+      {source && (
+        <View style={styles.line}>
+          <Icon
+            name={conversationTypeStyles[source.contextType].icon}
+            size={15}
+            color="textSecondary"
+          />
+          <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.text}>
+            {source.contextTitle}
+          </Text>
+          {dueLabel}
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: 3, paddingVertical: spacing.md },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  content: { paddingVertical: spacing.md },
-  texts: { flex: 1, gap: 3 },
+  text: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
 });

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: ROW_PADDING,
   },
-  content: { alignItems: 'stretch', flex: 1 },
+  content: { flex: 1 },
 });

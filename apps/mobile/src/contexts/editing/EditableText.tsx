@@ -81,7 +81,7 @@ export function EditableText(props: EditableTextProps): ReactElement {
         <Touchable
           accessibilityHint="Edits the text"
           onPress={startEditing}
-          style={[styles.target, { marginVertical: -overhang, paddingVertical: overhang }]}
+          style={{ marginVertical: -overhang, paddingVertical: overhang }}
         >
           {staticText}
         </Touchable>
@@ -94,7 +94,6 @@ export function EditableText(props: EditableTextProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flexShrink: 1 },
   editing: { flexGrow: 1 },
-  target: { alignItems: 'stretch' },
   field: { backgroundColor: colors.fill, borderRadius: 2, boxShadow: `0 0 0 4px ${colors.fill}` },
   hidden: { opacity: 0 },
   input: { color: colors.text, padding: 0, paddingTop: 0, textAlignVertical: 'top' },

@@ -106,5 +106,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   time: { fontVariant: ['tabular-nums'] },
   slider: { flex: 1, height: MIN_TOUCH_SIZE, marginHorizontal: spacing.xs },
-  speed: { alignItems: 'center' },
+  speed: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Segment } from '../../api/api.generated';
 import { Avatar, Button, IconTile, ListRow, Text, Touchable } from '../../design';
@@ -32,6 +33,7 @@ export function SpeakerSampleRow({
   const leading =
     playback && sample ? (
       <Touchable
+        style={styles.playButton}
         aria-label={`${isPlaying ? 'Pause' : 'Play'} ${displayName}`}
         onPress={() =>
           isPlaying ? playback.pause() : playback.playFrom(sample.startMs, sample.endMs)
@@ -67,3 +69,7 @@ export function SpeakerSampleRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  playButton: { alignItems: 'center', justifyContent: 'center', margin: -4 },
+});

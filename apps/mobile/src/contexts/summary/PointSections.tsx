@@ -80,5 +80,5 @@ export function PointSections({ context, onOpenSegment }: PointSectionsProps): R
 }
 
 const styles = StyleSheet.create({
-  sectionTitle: { marginTop: spacing.xs },
+  sectionTitle: { marginTop: spacing.sm },
 });

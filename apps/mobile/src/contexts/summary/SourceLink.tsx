@@ -25,5 +25,5 @@ export function SourceLink({ point, onOpenSegment }: SourceLinkProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', marginVertical: -11 },
+  link: { alignItems: 'center', justifyContent: 'center', marginVertical: -11 },
 });

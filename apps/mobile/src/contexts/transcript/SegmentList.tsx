@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Segment } from '../../api/api.generated';
 import { spacing, useReducedMotion, useRefreshControl } from '../../design';
@@ -9,8 +9,11 @@ import { usePlaybackValue } from '../playback/usePlayback';
 import type { DisplaySpeaker } from '../speakers/useDisplaySpeakers';
 import { SegmentRow, type SegmentMenu } from './SegmentRow';
 
-/** A cited or playing segment lands a third of the way down the list. */
-const FOCUS_VIEW_POSITION = 1 / 3;
+/**
+ * FlashList positions distant rows by estimated heights, and misses them by hundreds of rows. The
+ * list therefore starts this many segments before the cited one, and grows on scrolling up.
+ */
+const PRECEDING_SEGMENT_COUNT = 100;
 
 interface SegmentListProps {
   segments: Segment[];
@@ -27,33 +30,28 @@ export function SegmentList(props: SegmentListProps): ReactElement {
   const listRef = useRef<FlashListRef<Segment>>(null);
   const isFollowingPlayback = useRef(true);
   const animated = !useReducedMotion();
+  // Together with the header, this offset puts a segment a third of the way down the screen.
+  const viewOffset = -useWindowDimensions().height / 7;
   const refreshControl = useRefreshControl(props.onRefresh);
   const citedSegment = segments.find(segment => segment.id === citedSegmentId);
+  const [startIndex, setStartIndex] = useState(getWindowStart(citedSegment?.index ?? 0));
+  const listedSegments = useMemo(() => segments.slice(startIndex), [segments, startIndex]);
   const playingIndex = usePlaybackValue(playback, ({ status, positionMs }) =>
     status === 'paused' ? -1 : segments.findIndex(segment => segment.endMs > positionMs)
   );
 
   // The list follows playback until the user scrolls, and again after the next pause.
   useEffect(() => {
-    if (playingIndex < 0) {
-      isFollowingPlayback.current = true;
-    } else if (isFollowingPlayback.current) {
+    if (playingIndex < 0) isFollowingPlayback.current = true;
+    if (playingIndex < 0 || !isFollowingPlayback.current) return;
+    if (playingIndex < startIndex) setStartIndex(getWindowStart(playingIndex));
+    else
       void listRef.current?.scrollToIndex({
-        index: playingIndex,
-        viewPosition: FOCUS_VIEW_POSITION,
+        index: playingIndex - startIndex,
+        viewOffset,
         animated,
       });
-    }
-  }, [animated, playingIndex]);
-
-  function showCitedSegment(): void {
-    if (!citedSegment) return;
-    playback?.seekTo(citedSegment.startMs);
-    void listRef.current?.scrollToIndex({
-      index: citedSegment.index,
-      viewPosition: FOCUS_VIEW_POSITION,
-    });
-  }
+  }, [animated, playingIndex, startIndex, viewOffset]);
 
   const renderSegment = ({ item }: { item: Segment }): ReactElement => {
     const previousSegment = segments[item.index - 1];
@@ -75,16 +73,23 @@ export function SegmentList(props: SegmentListProps): ReactElement {
   return (
     <FlashList
       ref={listRef}
-      data={segments}
+      data={listedSegments}
       keyExtractor={segment => segment.id}
       renderItem={renderSegment}
-      initialScrollIndex={citedSegment?.index}
-      onLoad={showCitedSegment}
+      initialScrollIndex={citedSegment && citedSegment.index - startIndex}
+      initialScrollIndexParams={{ viewOffset }}
+      onLoad={() => citedSegment && playback?.seekTo(citedSegment.startMs)}
+      onStartReached={() => setStartIndex(getWindowStart)}
+      onStartReachedThreshold={2}
       onScrollBeginDrag={() => (isFollowingPlayback.current = playingIndex < 0)}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );
+}
+
+function getWindowStart(segmentIndex: number): number {
+  return Math.max(segmentIndex - PRECEDING_SEGMENT_COUNT, 0);
 }
 
 const styles = StyleSheet.create({

@@ -77,5 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     zIndex: 1,
   },
   name: { flexShrink: 1 },
-  text: { alignItems: 'stretch', paddingVertical: 10 },
+  text: { paddingVertical: 10 },
 }));
