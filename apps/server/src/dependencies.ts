@@ -34,7 +34,7 @@ export async function openDependencies(
     dataSource: await createDataSource(config.databaseUrl).initialize(),
     storage: createAudioStorage(config),
     jobQueue: await connectJobQueue(config, logger),
-    realtime: connectRealtime(config.databaseUrl, logger),
+    realtime: await connectRealtime(config.databaseUrl, logger),
     languageModel: config.languageModel && createOpenAiCompatibleModel(config.languageModel),
     getNow: () => new Date(),
     ...overrides,

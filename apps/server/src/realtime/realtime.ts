@@ -1,8 +1,8 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import pg from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 
+import { createAdapterPool, waitUntilListening } from './adapter-pool.js';
 import type { ServerEvents } from './event.schemas.js';
 
 const JOB_EVENT = 'job:enqueued';
@@ -25,16 +25,14 @@ export interface Realtime {
   close: () => Promise<void>;
 }
 
-export function connectRealtime(databaseUrl: string, logger: Logger): Realtime {
+export async function connectRealtime(databaseUrl: string, logger: Logger): Promise<Realtime> {
   const logError = (error: Error): void => logger.warn({ err: error }, 'realtime adapter error');
-  // One connection listens and one publishes, so events leave a process in the order emitted.
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
-  // Without these listeners, a dropped connection is an uncaught exception.
-  pool.on('error', logError).on('connect', client => client.on('error', logError));
+  const pool = createAdapterPool(databaseUrl, logError);
   const io = new Server({
     adapter: createAdapter(pool, { errorHandler: logError }),
     serveClient: false,
   });
+  await waitUntilListening(pool);
 
   return {
     io,
