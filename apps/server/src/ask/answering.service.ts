@@ -35,11 +35,16 @@ export async function answerQuestion(
   const now = DateTime.fromJSDate(dependencies.getNow(), { zone: timeZone });
   const found = await findSources(dependencies.dataSource.manager, { ...request, question }, now);
   const { query } = found;
-  const { text, emphasis, findings } = await wordAnswer(dependencies, question, found.findings, {
-    query,
-    access,
-    now,
-  });
+  const { text, emphasis, findings } = await wordAnswer(
+    dependencies,
+    question,
+    access.kind === 'agent' ? limitDisclosure(found.findings) : found.findings,
+    {
+      query,
+      access,
+      now,
+    }
+  );
 
   const contextIdBySegmentId = new Map(
     findings.map(({ excerpt, segment }) => [segment.id, excerpt.contextId])
@@ -65,6 +70,15 @@ export async function answerQuestion(
     })),
     isQuestion: isQuestion(question),
   };
+}
+
+/** An agent discloses each quote, so it cites only what it states and one segment per other source. */
+function limitDisclosure(findings: Finding[]): Finding[] {
+  return findings.filter(
+    (finding, index) =>
+      !finding.isSupporting ||
+      findings.findIndex(({ excerpt }) => excerpt === finding.excerpt) === index
+  );
 }
 
 async function wordAnswer(

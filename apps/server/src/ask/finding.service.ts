@@ -79,8 +79,13 @@ async function findFollowUpSources(
   const contextIds = citations
     .map(citation => citation.contextId)
     .filter(contextId => request.contextIds?.includes(contextId) ?? true);
-  const findings = await findForQuery(manager, request, query, contextIds);
-  return findings.length > 0 ? { query, findings } : null;
+  const findings = await findForQuery(
+    manager,
+    request,
+    query,
+    contextIds.length > 0 ? contextIds : undefined
+  );
+  return findings.length === 0 && followUp.canStandAlone ? null : { query, findings };
 }
 
 async function findForQuery(

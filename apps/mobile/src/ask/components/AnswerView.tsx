@@ -54,6 +54,7 @@ export function AnswerView({
         <View style={styles.sources}>
           <QuoteList
             citations={citations}
+            maxInlineCount={variant === 'page' ? 3 : 1}
             hasTitles={variant === 'page' || sources.length > 1}
             onOpen={openCitation}
           />

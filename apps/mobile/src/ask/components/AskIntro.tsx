@@ -22,7 +22,7 @@ export function AskIntro({ target, onAsk }: AskIntroProps): ReactElement {
     <EmptyState
       illustration="ask"
       title={TITLES[target.scope]}
-      message="Type a word to search, or ask a question. Every answer quotes its source."
+      message="Search for a word or ask a question. Every answer quotes its source."
       action={<SuggestionList questions={currentData?.suggestions ?? []} onAsk={onAsk} />}
     />
   );

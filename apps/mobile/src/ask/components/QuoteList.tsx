@@ -5,18 +5,22 @@ import type { Citation } from '../../api/api.generated';
 import { BottomSheet, Button, QuoteBlock, spacing } from '../../design';
 import { describeCitation } from '../citations';
 
-const MAX_INLINE_QUOTE_COUNT = 3;
-
 interface QuoteListProps {
   citations: Citation[];
   hasTitles: boolean;
+  maxInlineCount: number;
   onOpen: (citation: Citation) => void;
 }
 
 /** Further quotes open in a sheet: expanding in place would move an inverted list's content. */
-export function QuoteList({ citations, hasTitles, onOpen }: QuoteListProps): ReactElement {
+export function QuoteList({
+  citations,
+  hasTitles,
+  maxInlineCount,
+  onOpen,
+}: QuoteListProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const hasOverflow = citations.length > MAX_INLINE_QUOTE_COUNT;
+  const hasOverflow = citations.length > maxInlineCount;
   const quotes = citations.map(citation => (
     <QuoteBlock
       key={citation.segmentId}
@@ -32,7 +36,7 @@ export function QuoteList({ citations, hasTitles, onOpen }: QuoteListProps): Rea
   if (!hasOverflow) return <View style={styles.quotes}>{quotes}</View>;
   return (
     <View style={styles.quotes}>
-      {quotes.slice(0, MAX_INLINE_QUOTE_COUNT - 1)}
+      {quotes.slice(0, Math.max(1, maxInlineCount - 1))}
       <Button
         variant="text"
         size="small"

@@ -25,13 +25,17 @@ export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement
   return (
     <View style={styles.chips}>
       {sources.slice(0, MAX_CHIP_COUNT).map(source => (
-        <Chip
+        <View
           key={source.contextId}
-          icon={conversationTypeStyles[source.contextType].icon}
-          label={source.contextTitle}
-          accessibilityLabel={`Source: ${source.contextTitle}`}
-          onPress={() => onOpen(source)}
-        />
+          style={sources.length > 1 ? styles.halfWidth : styles.fullWidth}
+        >
+          <Chip
+            icon={conversationTypeStyles[source.contextType].icon}
+            label={source.contextTitle}
+            accessibilityLabel={`Source: ${source.contextTitle}`}
+            onPress={() => onOpen(source)}
+          />
+        </View>
       ))}
       {hiddenCount > 0 && (
         <>
@@ -59,4 +63,6 @@ export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement
 
 const styles = StyleSheet.create({
   chips: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  halfWidth: { maxWidth: '48%' },
+  fullWidth: { maxWidth: '100%' },
 });

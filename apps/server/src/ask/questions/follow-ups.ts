@@ -7,11 +7,12 @@ export type FollowUp =
   /** "What about Theo?": repeats the previous question with one part replaced. */
   | { kind: 'variation'; query: Query }
   /** "When does it start?": a new question about the previous answer's conversations. */
-  | { kind: 'reference'; query: Query };
+  | { kind: 'reference'; query: Query; canStandAlone: boolean };
 
 const VARIATION_OPENING =
   /^\W*(?:(?:and )?(?:what|how) about|and(?! (?:wh|how|did|is|by when)))\b/i;
 const CONTINUATION = /\b(?:tell me more|(?:what|anything) else|more details?|go on)\W*$/i;
+const PERSONAL_PRONOUN = /\b(?:he|him|his|she|her)\b/i;
 const PRONOUN =
   /\b(?:it|its|that|those|they|them|their|he|him|his|she|her)\b|\b(?:this|there)\W*$/i;
 
@@ -28,11 +29,26 @@ export function readFollowUp(question: string, query: Query, previous: Query): F
   if (!hasTopic && (query.intent === 'lookup' || CONTINUATION.test(question))) {
     return { kind: 'detail', query: { ...previous, answerType: query.answerType } };
   }
-  if (!PRONOUN.test(question)) {
+  // In "Did Theo finish his report?" the pronoun refers to the question's own name.
+  if (
+    !PRONOUN.test(question) ||
+    (PERSONAL_PRONOUN.test(question) && query.terms.some(term => term.role === 'name'))
+  ) {
     return null;
   }
-  const hints = previous.terms.map(({ stem }): QueryTerm => ({ stem, role: 'generic' }));
-  return { kind: 'reference', query: { ...query, terms: mergeTerms([...query.terms, ...hints]) } };
+  const hints = previous.terms.map(({ stem, role }): QueryTerm => ({
+    stem,
+    role: role === 'name' ? role : 'generic',
+  }));
+  const isAboutPerson = PERSONAL_PRONOUN.test(question);
+  const isSameSubject =
+    isAboutPerson && ['name', 'candidate'].includes(previous.subject?.kind ?? '');
+  const subject = isSameSubject ? previous.subject : query.subject;
+  return {
+    kind: 'reference',
+    query: { ...query, subject, terms: mergeTerms([...query.terms, ...hints]) },
+    canStandAlone: !isAboutPerson,
+  };
 }
 
 function varyQuery(previous: Query, change: Query): Query {

@@ -16,10 +16,11 @@ import { extractSubject } from './subjects.js';
 type DateFilter = Pick<Query, 'startedRange' | 'dueRange'>;
 
 const NO_FILTERS = { startedRange: null, dueRange: null, contextType: null, isLatestOnly: false };
-const TOPIC_PREPOSITION = /\b(?:about|for|by|until|before|after|to) (?:the )?$/i;
+const TOPIC_PREPOSITION =
+  /\b(?:(?<!\btalk |\btalked )about|for|by|until|before|after|to) (?:the )?$/i;
 const LOCATION_PREPOSITION = /\b(?:in|at|on|during|from|of) (?:\S+ ){0,3}$/i;
 const GENERAL_QUESTION =
-  /^what .*\b(?:talk(?:ed)? about|discuss(?:ed)?(?! about))(?:\W*$| (?:with|in|at|on|during|last|this|today|yesterday)\b)/i;
+  /^what .*\b(?:talk(?:ed)? about|discuss(?:ed)?|say|said)(?:\W*$| (?:with|in|at|on \w+day|during|last|this|today|yesterday)\b)/i;
 /** A fragment such as "And yesterday?" takes its tense from the previous question. */
 const PAST_TENSE = /\b(?:did|was|were|had|has|have|said)\b|^\W*(?:and|what about|how about)\b/i;
 const DEADLINE_PREPOSITION = /\b(?:due|due on|by|for|to do) $/i;

@@ -11,6 +11,7 @@ export type Intent =
   | 'feedback'
   | 'progress'
   | 'plans'
+  | 'participants'
   | 'summary';
 
 /** The kind of value that a question asks for. */

@@ -13,6 +13,10 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     'decisions',
     /\b(?:decid\w+|decisions?|agreed?|conclu(?:de|ded|sions?)|(?:settled?|land(?:ed)?) on|outcome|verdict)\b/gi,
   ],
+  [
+    'participants',
+    /(?<=^who )(?:was (?:in|at|on)|attended|joined|took part in|spoke (?:in|at))\b/gi,
+  ],
   ['blockers', /\b(?:block(?:ed|ers?|ing)|stuck|impediments?|held up)\b/gi],
   [
     'concerns',

@@ -13,6 +13,7 @@ export const POINT_FILTERS: Record<Intent, PointFilter | null> = {
   feedback: { kinds: [], sections: ['feedback'] },
   progress: { kinds: [], sections: ['yesterday'] },
   plans: { kinds: [], sections: ['today'] },
+  participants: { kinds: ['summary'], sections: [] },
   summary: { kinds: ['summary', 'decision', 'commitment'], sections: [] },
 };
 

@@ -31,7 +31,7 @@ const FEATURE_WEIGHTS = {
   isQuestion: -1.5,
 };
 
-export type SegmentFeatures = Record<keyof typeof FEATURE_WEIGHTS, number>;
+type SegmentFeatures = Record<keyof typeof FEATURE_WEIGHTS, number>;
 
 export interface ScoredSegment {
   match: MatchedExcerpt;
@@ -45,11 +45,16 @@ export interface ScoredSegment {
 const NEIGHBOUR_RADIUS = 2;
 const PRECEDING_COUNT = 8;
 const PASSAGE_RADIUS = 12;
+const MIN_TOPIC_REPLY_STEM_COUNT = 2;
 const INFORMATIVE_STEM_COUNT = 8;
 
 export function scoreSegments(match: MatchedExcerpt, query: Query): ScoredSegment[] {
   return match.excerpt.segments.map((segment, position) => {
-    const firstIndex = findQuestion(match, position)?.index ?? segment.index;
+    // "Yes, will do." answers a direct question, but says nothing about a topic.
+    const isTooShort =
+      query.isOpenEnded && (match.stemCounts.get(segment.index) ?? 0) < MIN_TOPIC_REPLY_STEM_COUNT;
+    const question = isTooShort ? undefined : findQuestion(match, position);
+    const firstIndex = question?.index ?? segment.index;
     const features = measureFeatures(match, query, segment, firstIndex);
     const score = Object.entries(FEATURE_WEIGHTS).reduce(
       (sum, [name, weight]) => sum + weight * features[name as keyof SegmentFeatures],
@@ -65,7 +70,9 @@ function measureFeatures(
   { id, index, text, speakerId }: ExcerptSegment,
   firstIndex: number
 ): SegmentFeatures {
-  const contentTerms = match.terms.filter(term => !term.isSpeakerName);
+  const contentTerms = match.terms.filter(
+    term => term.role === 'generic' || match.topicTerms.includes(term)
+  );
   const terms = contentTerms.length > 0 ? contentTerms : match.terms;
   return {
     segmentMatch: measureCoverage(terms, term => getStrength(term, firstIndex, index)),

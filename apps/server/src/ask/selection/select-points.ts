@@ -30,6 +30,9 @@ export function selectPoints(matches: MatchedExcerpt[], query: Query): Finding[]
   const findings = relevant.filter(
     ({ excerpt }) => newestMs - excerpt.startedAt.getTime() <= getMaxAgeMs(query)
   );
+  if (query.intent === 'participants') {
+    return findings.filter(({ relevance }) => relevance === 1).slice(0, 1);
+  }
   if (query.intent === 'summary') {
     return selectSummary(findings);
   }
@@ -113,7 +116,8 @@ function measureRecipientMatch(
 
 function measureRelevance(match: MatchedExcerpt, query: Query, { index }: ExcerptSegment): number {
   const { topicTerms } = match;
-  const titleStems = query.intent === 'summary' ? listStems(match.excerpt.title) : [];
+  const isAboutContext = query.intent === 'summary' || query.intent === 'participants';
+  const titleStems = isAboutContext ? listStems(match.excerpt.title) : [];
   const isWholeContext = topicTerms.every(term => titleStems.includes(term.stem));
   if (topicTerms.length === 0 || isWholeContext) {
     return query.intent === 'commitments' ? measureRecipientMatch(match, query, index) : 1;
@@ -128,7 +132,7 @@ function measureRelevance(match: MatchedExcerpt, query: Query, { index }: Excerp
   );
   const coverage = lacksName ? 0 : measureCoverage(topicTerms, getCredit);
   // A conversation about the topic is summarized in preference to a passing mention.
-  return query.intent === 'summary' ? Math.min(coverage, INDIRECT_CREDIT) : coverage;
+  return isAboutContext ? Math.min(coverage, INDIRECT_CREDIT) : coverage;
 }
 
 /** Shares the points among the newest contexts. Each gives its decisions first, and a segment once. */

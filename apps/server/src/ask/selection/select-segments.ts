@@ -11,13 +11,14 @@ import type { MatchedExcerpt } from './term-matching.js';
 
 export const QUOTE_COUNT = 3;
 const MAX_SOURCE_COUNT = 6;
-const MAX_STATEMENT_COUNT = 2;
 const ANSWER_SCORE_RATIO = 0.8;
 /** A segment that is this close to the best one is an equally valid answer. */
 const RIVAL_SCORE_RATIO = 0.7;
 const RIVAL_MATCH_RATIO = 0.9;
 const RIVAL_FEATURES = ['isBySubject', 'isByNamedSpeaker'] as const;
 const SUPPORTING_SCORE_RATIO = 0.55;
+const COMPLETE_MATCH = 0.8;
+const MIN_SUPPORTING_MATCH = 0.45;
 /** Further quotes come from another part of a long conversation where that is nearly as good. */
 const REDUNDANCY_RADIUS = 25;
 const REDUNDANCY_FACTOR = 0.7;
@@ -35,12 +36,18 @@ export function selectSegments(
   const isSufficient = (candidate: ScoredSegment): boolean =>
     isSufficientEvidence(candidate, query, thresholds);
   const minScore = (candidates[0]?.score ?? 0) * ANSWER_SCORE_RATIO;
-  const best = candidates.find(candidate => candidate.score >= minScore && isSufficient(candidate));
+  const answers = candidates.filter(
+    candidate => candidate.score >= minScore && isSufficient(candidate)
+  );
+  const best = answers.find(answer => !answer.features.isQuestion) ?? answers[0];
   if (!best) {
     return [];
   }
 
   const statements = listRivals(best, candidates.slice(candidates.indexOf(best)), thresholds);
+  // The earlier statement is stated too, unless it matches less of the question.
+  const statedCount =
+    (statements[1]?.features.segmentMatch ?? -1) >= best.features.segmentMatch ? 2 : 1;
   const supporting = candidates.filter(
     candidate =>
       isSupporting(candidate, best) && (candidate.match === best.match || isSufficient(candidate))
@@ -48,7 +55,7 @@ export function selectSegments(
   return addQuotes(statements, supporting).map(({ match, segment }, index) => ({
     excerpt: match.excerpt,
     segment,
-    isSupporting: index >= Math.min(statements.length, MAX_STATEMENT_COUNT),
+    isSupporting: index >= statedCount,
   }));
 }
 
@@ -68,11 +75,12 @@ function listRivals(
     .slice(0, MAX_SOURCE_COUNT);
 }
 
-/** Beside a segment that holds the whole question, a segment without any of its words is noise. */
+/** Beside a segment that holds the whole question, a segment with few of its words is noise. */
 function isSupporting({ score, features }: ScoredSegment, best: ScoredSegment): boolean {
-  const isBestComplete = best.features.segmentMatch >= RIVAL_MATCH_RATIO;
+  const isBestComplete = best.features.segmentMatch >= COMPLETE_MATCH;
   return (
-    score >= best.score * SUPPORTING_SCORE_RATIO && (features.segmentMatch > 0 || !isBestComplete)
+    score >= best.score * SUPPORTING_SCORE_RATIO &&
+    (features.segmentMatch >= MIN_SUPPORTING_MATCH || !isBestComplete)
   );
 }
 

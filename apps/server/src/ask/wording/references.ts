@@ -31,3 +31,7 @@ export function describeDay(value: Date | string, now: DateTime): string {
   const format = day.year === now.year ? 'cccc d LLL' : 'd LLL yyyy';
   return ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ?? `on ${day.toFormat(format)}`;
 }
+
+export function toMidSentence(speakerName: string): string {
+  return speakerName === 'You' ? 'you' : speakerName;
+}

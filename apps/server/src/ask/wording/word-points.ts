@@ -1,7 +1,7 @@
 import type { ExcerptPoint } from '../../retrieval/retrieval.types.js';
 import type { Intent } from '../questions/query.types.js';
 import type { Finding } from '../selection/selection.types.js';
-import { describeDay, describeSpeaker, type WordingInput } from './references.js';
+import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
 import { emphasize, joinRichText, type RichText } from './rich-text.js';
 
 const HEADINGS: Partial<Record<Intent, string>> = {
@@ -48,6 +48,10 @@ function writeItem(
   isLead: boolean,
   input: WordingInput
 ): RichText | string {
+  if (input.query.intent === 'participants') {
+    const names = excerpt.speakers.map(({ id }) => describeSpeaker(excerpt, id, input.access));
+    return emphasize(new Intl.ListFormat('en-GB').format(names.map(toMidSentence)));
+  }
   if (!point) {
     return `${describeSpeaker(excerpt, segment.speakerId, input.access)}: “${segment.text}”`;
   }

@@ -2,75 +2,101 @@ import { listStems } from '../../retrieval/text/stems.js';
 import type { Query } from '../questions/query.types.js';
 import { findAnswerValues, VALUE_TYPES } from '../selection/answer-values.js';
 import type { Finding } from '../selection/selection.types.js';
-import { describeDay, describeSpeaker, type WordingInput } from './references.js';
+import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
 import { emphasize, joinRichText, type RichText } from './rich-text.js';
+import { capitalizeText, shortenStatement, splitSentences } from './sentences.js';
+import { wordPoints } from './word-points.js';
 
-const MAX_STATEMENT_LENGTH = 160;
 const MAX_EMPHASIS_LENGTH = 100;
 const MAX_BARE_REPLY_STEM_COUNT = 2;
-const OPENERS =
-  /^(?:(?:so|and|but|um+|uh+|erm?|oh),? |(?:well|okay|right|honestly|look|now|anyway)[,.] )+(\S)/i;
-
-const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
+const QUALIFIER =
+  /n['’]t\b|\b(?:not|no|never|if|unless|maybe|might|could|would|than|before|after|until|under|over|least|most|about|by)\b/i;
 
 /** Words each stated segment as one dated sentence. The findings are ordered newest first. */
 export function wordStatements(findings: Finding[], input: WordingInput): RichText {
-  const stated = findings.filter(finding => !finding.isSupporting);
-  const sentences = stated.map(finding =>
-    wordStatement(finding, finding.excerpt !== stated[0]?.excerpt, input)
+  const [first, ...others] = findings.filter(finding => !finding.isSupporting);
+  if (!first) {
+    throw new Error('findings holds no stated segment');
+  }
+  const additions = others.map(({ excerpt, segment }) => {
+    const speaker = describeSpeaker(excerpt, segment.speakerId, input.access);
+    const lead =
+      excerpt === first.excerpt
+        ? `${speaker} also said`
+        : `Before that, ${toMidSentence(speaker)} said ${describeDay(excerpt.startedAt, input.now)}`;
+    return `${lead}: “${shortenStatement(segment.text, input.query)}”`;
+  });
+  return joinRichText(
+    [wordAsPoint(first, input) ?? wordStatement(first, input), ...additions],
+    '\n\n'
   );
-  return joinRichText(sentences, '\n\n');
 }
 
-function wordStatement(
-  { excerpt, segment }: Finding,
-  isEarlier: boolean,
-  { query, access, now }: WordingInput
-): RichText {
-  const day = describeDay(excerpt.startedAt, now);
-  const asksForValue = VALUE_TYPES.includes(query.answerType);
-  const decision = excerpt.points.find(
-    point => point.kind === 'decision' && point.sourceSegmentId === segment.id
+/** A decision reads best in its summary wording, and so does a commitment made with "Will do". */
+function wordAsPoint(finding: Finding, input: WordingInput): RichText | undefined {
+  const { query } = input;
+  const points = finding.excerpt.points.filter(
+    point => point.sourceSegmentId === finding.segment.id
   );
-  if (decision && query.isOpenEnded && !isEarlier) {
-    return joinRichText([`Decided ${day}: `, emphasize(decision.text.replace(/\.?$/, '.'))]);
+  const commitment = points.find(point => point.kind === 'commitment');
+  if (commitment && (query.answerType === 'person' || isBareReply(finding))) {
+    return wordPoints([{ ...finding, point: commitment }], {
+      ...input,
+      query: { ...query, intent: 'commitments' },
+    });
   }
+  const decision = points.find(point => point.kind === 'decision');
+  return decision && query.answerType === 'any' && !query.subject
+    ? wordPoints([{ ...finding, point: decision }], {
+        ...input,
+        query: { ...query, intent: 'decisions' },
+      })
+    : undefined;
+}
+
+function wordStatement(finding: Finding, { query, access, now }: WordingInput): RichText {
+  const { excerpt, segment } = finding;
+  const day = describeDay(excerpt.startedAt, now);
   const speaker = describeSpeaker(excerpt, segment.speakerId, access);
   const text = shortenStatement(segment.text, query);
-  if (isEarlier) {
-    return joinRichText([
-      `Before that, ${speaker === 'You' ? 'you' : speaker} said ${day}: “${text}”`,
-    ]);
+  const values = VALUE_TYPES.includes(query.answerType)
+    ? findAnswerValues(text, query.answerType)
+    : [];
+  const [value] = values;
+  if (value && values.length === 1 && isPlainFact(text, value.end, query)) {
+    const valueText = capitalizeText(text.slice(value.start, value.end));
+    return joinRichText([emphasize(valueText), `, as ${toMidSentence(speaker)} said ${day}.`]);
   }
-  const values = asksForValue ? findAnswerValues(text, query.answerType) : [];
+
   const isEmphasized = values.length === 0 && text.length <= MAX_EMPHASIS_LENGTH;
-  const statement = isEmphasized ? emphasize(text) : { text, emphasis: values };
-  const question = findRepliedQuestion({ excerpt, segment });
-  const lead = question ? `${speaker} answered “${question}” ${day}` : `${speaker} said ${day}`;
-  return joinRichText([`${lead}: “`, statement, '”']);
+  const question = findRepliedQuestion(finding);
+  const lead = question ? `Asked “${question}”, ${toMidSentence(speaker)}` : speaker;
+  return joinRichText([
+    `${lead} said ${day}: “`,
+    isEmphasized ? emphasize(text) : { text, emphasis: values },
+    '”',
+  ]);
 }
 
-/** A reply such as "Yes, will do." means nothing without its question. */
-function findRepliedQuestion({ excerpt, segment }: Finding): string | undefined {
-  const previousText =
-    excerpt.segments.find(({ index }) => index === segment.index - 1)?.text ?? '';
-  const question = splitSentences(previousText).at(-1);
-  const isBareReply = listStems(segment.text).length <= MAX_BARE_REPLY_STEM_COUNT;
-  return isBareReply && question?.endsWith('?') ? question : undefined;
-}
-
-function splitSentences(text: string): string[] {
-  return [...sentenceSegmenter.segment(text)].map(({ segment }) => segment.trim());
-}
-
-/** Drops opening fillers, and reduces a long segment to the sentence that best fits the query. */
-function shortenStatement(text: string, query: Query): string {
-  const scoreSentence = (sentence: string): number =>
-    listStems(sentence).filter(stem => query.terms.some(term => term.stem === stem)).length +
-    Math.min(1, findAnswerValues(sentence, query.answerType).length) * 2;
-  const sentences = text.length > MAX_STATEMENT_LENGTH ? splitSentences(text) : [text];
-  const [best = text] = sentences.sort(
-    (a, b) => scoreSentence(b) - scoreSentence(a) || b.length - a.length
+/** A value can stand alone when it ends an unqualified sentence that holds the whole question. */
+function isPlainFact(text: string, valueEnd: number, { terms }: Query): boolean {
+  const stems = listStems(text);
+  return (
+    text.slice(valueEnd) === '.' &&
+    !QUALIFIER.test(text) &&
+    terms.every(term => stems.includes(term.stem))
   );
-  return best.replace(OPENERS, (_openers, initial: string) => initial.toUpperCase());
+}
+
+/** A reply such as "Yes, twice." means nothing without its question. */
+function findRepliedQuestion(finding: Finding): string | undefined {
+  const previous = finding.excerpt.segments.find(
+    ({ index }) => index === finding.segment.index - 1
+  );
+  const question = splitSentences(previous?.text ?? '').at(-1);
+  return isBareReply(finding) && question?.endsWith('?') ? question : undefined;
+}
+
+function isBareReply({ segment }: Finding): boolean {
+  return listStems(segment.text).length <= MAX_BARE_REPLY_STEM_COUNT;
 }

@@ -18,7 +18,7 @@ export function stemWord(word: string): string {
 export function findStems(text: string): Word[] {
   return findIndexWords(blankOut(text, CONTRACTION))
     .filter(word => !STOP_WORDS.has(word.value))
-    .map(word => ({ ...word, value: stemWord(word.value) }));
+    .map(({ start, end, value }) => ({ start, end, value: stemWord(value) }));
 }
 
 export function listStems(text: string): string[] {

@@ -10,6 +10,7 @@ export interface Word extends TextRange {
 }
 
 const MAX_WORD_LENGTH = 64;
+const PLAIN_WORD = new RegExp(`^[a-zA-Z0-9]{1,${MAX_WORD_LENGTH}}$`);
 const UNSPACED_LETTER = String.raw`(?=[\p{L}\p{M}])[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}\p{sc=Mymr}](?<![\u0300-\u036f])`;
 /** The apostrophe of "don't", unlike that of "l'équipe", and the separators inside a number. */
 const INNER_PUNCTUATION = String.raw`(?<=\p{L})['’](?=\p{L}{1,2}(?!\p{L}))|(?<=\p{N})[.,:'’\u00a0\u202f](?=\p{N})`;
@@ -29,12 +30,12 @@ const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'a
  * "$15,000" gives "15000". Indexing and queries both use it.
  */
 export function findWords(text: string): Word[] {
-  return [...text.matchAll(WORD_PATTERN)]
-    .flatMap(({ 0: run, 1: unspacedRun, index }) =>
-      unspacedRun ? findBigrams(run, index) : [{ start: index, end: index + run.length }]
-    )
-    .map(({ start, end }) => ({ start, end, value: normalizeWord(text.slice(start, end)) }))
-    .filter(word => word.value !== '');
+  const words: Word[] = [];
+  for (const { 0: run, 1: unspacedRun, index } of text.matchAll(WORD_PATTERN)) {
+    if (unspacedRun) words.push(...findBigrams(run, index));
+    else words.push(createWord(run, index));
+  }
+  return words.filter(word => word.value !== '');
 }
 
 export function listWords(text: string): string[] {
@@ -43,20 +44,27 @@ export function listWords(text: string): string[] {
 
 /** `findWords`, and each hyphenated pair as one word, so that "setup" finds "set-up". */
 export function findIndexWords(text: string): Word[] {
-  return findWords(text).flatMap((word, index, words) => {
-    const next = words[index + 1];
-    return next && text.slice(word.end, next.start) === '-'
-      ? [word, { start: word.start, end: next.end, value: word.value + next.value }]
-      : [word];
-  });
+  const words: Word[] = [];
+  for (const word of findWords(text)) {
+    const previous = words.at(-1);
+    if (previous?.end === word.start - 1 && text[previous.end] === '-') {
+      words.push({ start: previous.start, end: word.end, value: previous.value + word.value });
+    }
+    words.push(word);
+  }
+  return words;
 }
 
 /** A script without spaces has no word boundaries, so each character starts a two-character word. */
-function findBigrams(run: string, offset: number): TextRange[] {
-  return [...run.matchAll(/(?=(..?))/gu)].map(({ 1: bigram = '', index }) => ({
-    start: offset + index,
-    end: offset + index + bigram.length,
-  }));
+function findBigrams(run: string, offset: number): Word[] {
+  return [...run.matchAll(/(?=(..?))/gu)].map(({ 1: bigram = '', index }) =>
+    createWord(bigram, offset + index)
+  );
+}
+
+function createWord(text: string, start: number): Word {
+  const value = PLAIN_WORD.test(text) ? text.toLowerCase() : normalizeWord(text);
+  return { start, end: start + text.length, value };
 }
 
 function normalizeWord(word: string): string {
