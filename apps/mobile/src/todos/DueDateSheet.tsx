@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { BottomSheet, Chip, Panel, spacing } from '../design';
@@ -20,6 +20,7 @@ export function DueDateSheet({
   ...sheetProps
 }: DueDateSheetProps): ReactElement {
   const today = DateTime.fromMillis(useTodayMs());
+  const calendarHeight = Math.min(420, useWindowDimensions().height * 0.61);
 
   function selectDate(date: DateTime | null): void {
     sheetProps.onClose();
@@ -28,7 +29,7 @@ export function DueDateSheet({
 
   // The calendar holds a list of its own, so it stays outside the sheet's scroll view.
   const calendar = (
-    <Panel style={styles.calendar}>
+    <Panel style={{ height: calendarHeight }}>
       <Calendar
         locale="en"
         mode="single"
@@ -52,5 +53,4 @@ export function DueDateSheet({
 
 const styles = StyleSheet.create({
   shortcuts: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  calendar: { height: 420 },
 });

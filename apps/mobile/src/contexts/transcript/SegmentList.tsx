@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Segment } from '../../api/api.generated';
@@ -8,12 +8,6 @@ import type { Playback } from '../playback/playback';
 import { usePlaybackValue } from '../playback/usePlayback';
 import type { DisplaySpeaker } from '../speakers/useDisplaySpeakers';
 import { SegmentRow, type SegmentMenu } from './SegmentRow';
-
-/**
- * FlashList positions distant rows by estimated heights, and misses them by hundreds of rows. The
- * list therefore starts this many segments before the cited one, and grows on scrolling up.
- */
-const PRECEDING_SEGMENT_COUNT = 100;
 
 interface SegmentListProps {
   segments: Segment[];
@@ -34,24 +28,18 @@ export function SegmentList(props: SegmentListProps): ReactElement {
   const viewOffset = -useWindowDimensions().height / 7;
   const refreshControl = useRefreshControl(props.onRefresh);
   const citedSegment = segments.find(segment => segment.id === citedSegmentId);
-  const [startIndex, setStartIndex] = useState(getWindowStart(citedSegment?.index ?? 0));
-  const listedSegments = useMemo(() => segments.slice(startIndex), [segments, startIndex]);
   const playingIndex = usePlaybackValue(playback, ({ status, positionMs }) =>
     status === 'paused' ? -1 : segments.findIndex(segment => segment.endMs > positionMs)
   );
 
   // The list follows playback until the user scrolls, and again after the next pause.
   useEffect(() => {
-    if (playingIndex < 0) isFollowingPlayback.current = true;
-    if (playingIndex < 0 || !isFollowingPlayback.current) return;
-    if (playingIndex < startIndex) setStartIndex(getWindowStart(playingIndex));
-    else
-      void listRef.current?.scrollToIndex({
-        index: playingIndex - startIndex,
-        viewOffset,
-        animated,
-      });
-  }, [animated, playingIndex, startIndex, viewOffset]);
+    if (playingIndex < 0) {
+      isFollowingPlayback.current = true;
+    } else if (isFollowingPlayback.current) {
+      void listRef.current?.scrollToIndex({ index: playingIndex, viewOffset, animated });
+    }
+  }, [animated, playingIndex, viewOffset]);
 
   const renderSegment = ({ item }: { item: Segment }): ReactElement => {
     const previousSegment = segments[item.index - 1];
@@ -73,23 +61,17 @@ export function SegmentList(props: SegmentListProps): ReactElement {
   return (
     <FlashList
       ref={listRef}
-      data={listedSegments}
+      data={segments}
       keyExtractor={segment => segment.id}
       renderItem={renderSegment}
-      initialScrollIndex={citedSegment && citedSegment.index - startIndex}
+      initialScrollIndex={citedSegment?.index}
       initialScrollIndexParams={{ viewOffset }}
       onLoad={() => citedSegment && playback?.seekTo(citedSegment.startMs)}
-      onStartReached={() => setStartIndex(getWindowStart)}
-      onStartReachedThreshold={2}
       onScrollBeginDrag={() => (isFollowingPlayback.current = playingIndex < 0)}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );
-}
-
-function getWindowStart(segmentIndex: number): number {
-  return Math.max(segmentIndex - PRECEDING_SEGMENT_COUNT, 0);
 }
 
 const styles = StyleSheet.create({
