@@ -3,6 +3,7 @@ export interface FileUploadRequest {
   url: string;
   headers: Record<string, string>;
   fileUri: string;
+  /** React Native sets no timeout, so the caller aborts an upload that makes no progress. */
   signal?: AbortSignal;
   onProgress?: (sentFraction: number) => void;
 }
