@@ -4,8 +4,10 @@ import type { Notification } from '@notifee/react-native';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 const createAsyncFake = (value?: unknown) => jest.fn().mockResolvedValue(value);
-const createEventSource = (eventName: string) => (listener: () => void) =>
-  DeviceEventEmitter.addListener(eventName, listener);
+const createEventSource =
+  (eventName: string) =>
+  <Payload>(listener: (payload: Payload) => unknown) =>
+    DeviceEventEmitter.addListener(eventName, listener);
 const emitterMethods = { addListener: jest.fn(), removeListeners: jest.fn() };
 
 export const nativeModules = {
