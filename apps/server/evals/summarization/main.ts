@@ -30,7 +30,7 @@ printTable(
   reportMeetingCorpora(await summarizeAll(summarizer, ami), await summarizeAll(summarizer, icsi))
 );
 printTable(
-  'Time per summary',
+  'CPU time per summary',
   await reportTiming(
     summarizer,
     icsi.flatMap(({ segments }) => segments)

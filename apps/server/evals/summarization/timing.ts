@@ -5,7 +5,7 @@ import type { ReportRow } from './report.js';
 const WORDS_PER_MINUTE = 160;
 const SHORT_DURATION_MINUTES = 24;
 const PART_COUNT = 10;
-const RUN_COUNT = 5;
+const RUN_COUNT = 3;
 
 /** Compares one 4-hour transcript with the mean of the ten 24-minute parts that it consists of. */
 export async function reportTiming(
@@ -33,10 +33,11 @@ async function measureFastestRunMs(
 ): Promise<number> {
   const durationsMs: number[] = [];
   for (let run = 0; run < RUN_COUNT; run++) {
-    const startMs = performance.now();
+    const startUsage = process.cpuUsage();
     for (const segments of transcripts)
       await summarizer.summarizeConversation(createInput({ segments }));
-    durationsMs.push(performance.now() - startMs);
+    const { user, system } = process.cpuUsage(startUsage);
+    durationsMs.push((user + system) / 1000);
   }
   return Math.min(...durationsMs);
 }

@@ -26,6 +26,8 @@ export interface ClassWeights {
   negative: number;
 }
 
+const WINDOW_STRIDE = 5;
+
 /** Labels each gap of the unpunctuated text by whether the original has a sentence end there. */
 export function createBoundaryExamples(labelled: LabelledConversation): Example[] {
   const [original = [], degraded = []] = [labelled, degradeConversation(labelled)].map(
@@ -45,12 +47,14 @@ export function createBoundaryExamples(labelled: LabelledConversation): Example[
     }));
 }
 
-/** The windows of one conversation share `conversationWeight`. */
+/** The sampled windows of one conversation share `conversationWeight`. */
 export function createTypeExamples(
   parsed: ParsedConversation,
   conversationWeight: number
 ): (Omit<Example, 'isPositive'> & { type: ConversationType })[] {
-  const windows = describeWindows(parsed.conversation);
+  const windows = describeWindows(parsed.conversation).filter(
+    (_features, index) => index % WINDOW_STRIDE === 0
+  );
   const weight = conversationWeight / windows.length;
   return windows.map(features => ({
     conversationId: parsed.id,

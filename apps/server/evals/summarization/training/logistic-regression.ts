@@ -1,7 +1,6 @@
 import type { Features, Weights } from '../../../src/summarization/models/linear-model.js';
 
 export interface Example {
-  /** A feature is kept only when it occurs in several conversations. */
   conversationId: string;
   features: Features;
   isPositive: boolean;
@@ -10,77 +9,86 @@ export interface Example {
 
 export interface TrainingOptions {
   l2Penalty: number;
+  /** A feature is kept only when it occurs in this many conversations. */
   minConversationCount: number;
 }
 
-interface Parameter {
-  value: number;
-  gradient: number;
-  squaredGradientSum: number;
-  velocity: number;
+interface SparseRow {
+  columns: Int32Array;
+  inputs: Float32Array;
+  target: number;
+  weight: number;
 }
 
-const ITERATION_COUNT = 150;
-const LEARNING_RATE = 0.15;
+const ITERATION_COUNT = 100;
+const LEARNING_RATE = 0.2;
 const MOMENTUM = 0.85;
-const MIN_WEIGHT_MAGNITUDE = 0.02;
+const MIN_WEIGHT_MAGNITUDE = 0.03;
 
 /** Minimizes the L2-regularized log loss by full-batch AdaGrad with momentum. Deterministic. */
 export function fitLogisticRegression(examples: Example[], options: TrainingOptions): Weights {
-  const parameters = createParameters(examples, options.minConversationCount);
-  const rows = examples.map(({ features, isPositive, weight }) => ({
-    terms: [...features].flatMap(([name, input]) => {
-      const parameter = parameters.get(name);
-      return parameter ? [{ parameter, input }] : [];
-    }),
-    target: Number(isPositive),
-    weight,
-  }));
+  const names = selectFeatureNames(examples, options.minConversationCount);
+  const columnByName = new Map(names.map((name, column) => [name, column]));
+  const rows = examples.map(example => createRow(example, columnByName));
+  const states = names.map(name => ({ name, value: 0, velocity: 0, squaredGradientSum: 1e-8 }));
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    for (const { terms, target, weight } of rows) {
-      let logit = 0;
-      for (const { parameter, input } of terms) logit += parameter.value * input;
-      const error = weight * (1 / (1 + Math.exp(-logit)) - target);
-      for (const { parameter, input } of terms) parameter.gradient += error * input;
-    }
-    for (const [name, parameter] of parameters) {
-      updateParameter(parameter, name === 'bias' ? 0 : options.l2Penalty);
-    }
+    const lossGradients = computeGradients(
+      rows,
+      new Float64Array(states.map(({ value }) => value))
+    );
+    states.forEach((state, column) => {
+      const penalty = state.name === 'bias' ? 0 : options.l2Penalty * state.value;
+      const gradient = (lossGradients[column] ?? 0) + penalty;
+      state.squaredGradientSum += gradient ** 2;
+      const step = (LEARNING_RATE * gradient) / Math.sqrt(state.squaredGradientSum);
+      state.velocity = MOMENTUM * state.velocity - step;
+      state.value += state.velocity;
+    });
   }
   return Object.fromEntries(
-    [...parameters]
-      .filter(([, { value }]) => Math.abs(value) >= MIN_WEIGHT_MAGNITUDE)
-      .map(([name, { value }]) => [name, Number(value.toFixed(2))] as const)
-      .sort(([first], [second]) => (first < second ? -1 : 1))
+    states
+      .filter(({ value }) => Math.abs(value) >= MIN_WEIGHT_MAGNITUDE)
+      .map(({ name, value }) => [name, Number(value.toFixed(2))])
   );
 }
 
-function createParameters(
-  examples: Example[],
-  minConversationCount: number
-): Map<string, Parameter> {
-  const conversationIdsByName = new Map<string, Set<string>>();
+function selectFeatureNames(examples: Example[], minConversationCount: number): string[] {
+  const idsByName = new Map<string, Set<string>>();
   for (const { features, conversationId } of examples) {
     for (const name of features.keys()) {
-      conversationIdsByName.set(
-        name,
-        (conversationIdsByName.get(name) ?? new Set<string>()).add(conversationId)
-      );
+      idsByName.set(name, (idsByName.get(name) ?? new Set<string>()).add(conversationId));
     }
   }
-  return new Map(
-    [...conversationIdsByName]
-      .filter(([, conversationIds]) => conversationIds.size >= minConversationCount)
-      .map(([name]) => [name, { value: 0, gradient: 0, squaredGradientSum: 1e-8, velocity: 0 }])
-  );
+  return [...idsByName]
+    .flatMap(([name, ids]) => (ids.size >= minConversationCount ? [name] : []))
+    .sort();
 }
 
-function updateParameter(parameter: Parameter, l2Penalty: number): void {
-  const gradient = parameter.gradient + l2Penalty * parameter.value;
-  parameter.squaredGradientSum += gradient ** 2;
-  parameter.velocity =
-    MOMENTUM * parameter.velocity -
-    (LEARNING_RATE * gradient) / Math.sqrt(parameter.squaredGradientSum);
-  parameter.value += parameter.velocity;
-  parameter.gradient = 0;
+function createRow(
+  { features, isPositive, weight }: Example,
+  columnByName: Map<string, number>
+): SparseRow {
+  const entries = [...features].filter(([name]) => columnByName.has(name));
+  return {
+    columns: new Int32Array(entries.map(([name]) => columnByName.get(name) ?? 0)),
+    inputs: new Float32Array(entries.map(([, input]) => input)),
+    target: Number(isPositive),
+    weight,
+  };
+}
+
+function computeGradients(rows: SparseRow[], values: Float64Array): Float64Array {
+  const gradients = new Float64Array(values.length);
+  for (const { columns, inputs, target, weight } of rows) {
+    let logit = 0;
+    for (let index = 0; index < columns.length; index++) {
+      logit += (values[columns[index] ?? 0] ?? 0) * (inputs[index] ?? 0);
+    }
+    const error = weight * (1 / (1 + Math.exp(-logit)) - target);
+    for (let index = 0; index < columns.length; index++) {
+      const column = columns[index] ?? 0;
+      gradients[column] = (gradients[column] ?? 0) + error * (inputs[index] ?? 0);
+    }
+  }
+  return gradients;
 }

@@ -22,7 +22,6 @@ export type Corpora<Item> = Record<'typed' | 'ami' | 'icsi' | 'primock57', Item[
 
 /** Each typed conversation is used twice: as written and degraded. */
 const TYPED_WEIGHTS = { positive: 0.5, negative: 0.5 };
-const E = (n: string, d: number): number => Number(process.env[n] ?? d);
 
 export function trainModels(corpora: Corpora<LabelledConversation>): SummarizationModels {
   const sentenceBoundary = fitLogisticRegression(corpora.typed.flatMap(createBoundaryExamples), {
@@ -63,42 +62,41 @@ export function trainTypeModels({
 }: Corpora<ParsedConversation>): SummarizationModels['conversationType'] {
   const windows = [
     ...typed.flatMap(parsed => createTypeExamples(parsed, 0.5)),
-    ...[...ami, ...icsi, ...primock57].flatMap(parsed => createTypeExamples(parsed, 0.15)),
+    ...[...ami, ...icsi, ...primock57].flatMap(parsed => createTypeExamples(parsed, 0.1)),
   ];
   return trainEach(CONVERSATION_TYPES, type =>
     fitLogisticRegression(
       windows.map(window => ({ ...window, isPositive: window.type === type })),
-      { l2Penalty: E('TL', 0.3), minConversationCount: 8 }
+      { l2Penalty: 0.1, minConversationCount: 4 }
     )
   );
 }
 
-export function trainCommitmentModel({ typed, icsi }: Corpora<ParsedConversation>): Weights {
+export function trainCommitmentModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
   const examples = [
     ...typed.flatMap(parsed => createCommitmentExamples(parsed, TYPED_WEIGHTS)),
-    ...icsi.flatMap(parsed =>
-      createCommitmentExamples(parsed, { positive: E('CP', 0.6), negative: E('CN', 0.3) })
-    ),
+    ...icsi.flatMap(parsed => createCommitmentExamples(parsed, { positive: 0.6, negative: 0.12 })),
+    ...ami.flatMap(parsed => createCommitmentExamples(parsed, { positive: 0.1, negative: 0.025 })),
   ];
-  return fitLogisticRegression(examples, { l2Penalty: E('CL', 3), minConversationCount: 4 });
+  return fitLogisticRegression(examples, { l2Penalty: 1.5, minConversationCount: 4 });
 }
 
-export function trainDecisionModel({ typed, ami }: Corpora<ParsedConversation>): Weights {
+export function trainDecisionModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
   const examples = [
     ...typed.flatMap(parsed =>
       createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
-        positive: E('DTP', 0.8),
-        negative: 0.5,
+        positive: 1.6,
+        negative: 0.7,
       })
     ),
-    ...ami.flatMap(parsed =>
+    ...[...ami, ...icsi].flatMap(parsed =>
       createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
-        positive: E('DP', 0.4),
-        negative: E('DN', 0.1),
+        positive: 0.8,
+        negative: 0.12,
       })
     ),
   ];
-  return fitLogisticRegression(examples, { l2Penalty: E('DL', 2), minConversationCount: 8 });
+  return fitLogisticRegression(examples, { l2Penalty: 2, minConversationCount: 8 });
 }
 
 export function trainSectionModel(
@@ -112,17 +110,17 @@ export function trainSectionModel(
       return createSentenceExamples(parsed, points ?? [], TYPED_WEIGHTS);
     });
   if (section !== 'key_points') {
-    return fitLogisticRegression(typedExamples, { l2Penalty: E('SL', 1), minConversationCount: 3 });
+    return fitLogisticRegression(typedExamples, { l2Penalty: 1, minConversationCount: 3 });
   }
   const extractExamples = [...ami, ...icsi].flatMap(parsed => {
     const extract = { segmentIndexes: parsed.expected.summarySegmentIndexes ?? [] };
     return createSentenceExamples(parsed, [extract], {
-      positive: E('KW', 0.1),
-      negative: E('KW', 0.1),
+      positive: 0.05,
+      negative: 0.05,
     });
   });
   return fitLogisticRegression([...typedExamples, ...extractExamples], {
-    l2Penalty: E('KL', 3),
+    l2Penalty: 1.5,
     minConversationCount: 12,
   });
 }
