@@ -5,7 +5,7 @@ import { PRIVATE_TYPES, SECTIONS_BY_TYPE } from './conversation-types.js';
 import { extractDecisions } from './decisions/extract-decisions.js';
 import { describeSentences } from './models/sentence-features.js';
 import { TRAINED_MODELS, type SummarizationModels } from './models/trained-models.js';
-import { getDialogueParties } from './points/point-wording.js';
+
 import { selectPoints } from './points/select-points.js';
 import type { Summarizer, Summary, SummaryInput } from './summarization.types.js';
 import { parseConversation } from './text/conversation.js';
@@ -13,7 +13,7 @@ import { composeTitle } from './topics/compose-title.js';
 import { rankKeyPhrases } from './topics/key-phrases.js';
 import { selectTopicTags } from './topics/select-topic-tags.js';
 import { formatNote } from './wording/format-note.js';
-import { shiftPerspective } from './wording/perspective.js';
+import { getDialogueParties, shiftPerspective } from './wording/perspective.js';
 
 export function createBuiltInSummarizer(models = TRAINED_MODELS): Summarizer {
   return { summarizeConversation: input => Promise.resolve(buildSummary(input, models)) };
@@ -27,7 +27,12 @@ function buildSummary(input: SummaryInput, models: SummarizationModels): Summary
 
   const commitments = extractCommitments(conversation, models.commitment);
   const describedSentences = describeSentences(conversation);
-  const decisions = extractDecisions(conversation, describedSentences, models.decision);
+  const ownedSentences = new Set(
+    commitments.flatMap(({ owner, evidence }) => (owner === null ? [] : evidence))
+  );
+  const decisions = extractDecisions(conversation, describedSentences, models.decision).filter(
+    ({ sentence }) => !ownedSentences.has(sentence)
+  );
   const decisionSentences = new Set(decisions.map(({ sentence }) => sentence));
   const ownTasks = commitments.filter(
     ({ owner, sentence }) => owner !== null || !decisionSentences.has(sentence)
@@ -62,11 +67,15 @@ function buildSummary(input: SummaryInput, models: SummarizationModels): Summary
     ),
     points: points.map(({ section, note, sentence }) => ({
       section,
-      text: formatNote(note),
+      text: formatNote(note) + (sentence.isQuestion ? '?' : ''),
       segmentIndex: sentence.segmentIndex,
     })),
     decisions: decisions.map(({ content, sentence }) => ({
-      text: formatNote(shiftPerspective(content, getDialogueParties(conversation, sentence))),
+      text: formatNote(
+        conversation.nameBySpeaker.size === 1
+          ? content
+          : shiftPerspective(content, getDialogueParties(conversation, sentence))
+      ),
       segmentIndex: sentence.segmentIndex,
     })),
     commitments: ownTasks.map(({ task, owner, deadline, sentence }) => ({

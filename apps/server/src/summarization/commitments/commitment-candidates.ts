@@ -1,12 +1,14 @@
-import { ACCEPTANCES, REFUSALS } from '../cues/commitment-cues.js';
+import { ACCEPTANCES, HANDOVER_VERBS, REFUSALS } from '../cues/commitment-cues.js';
+import { DEADLINE_PREPOSITIONS } from '../cues/date-cues.js';
 import { findNamedAddressee, findSpeakerNamed } from '../text/addressees.js';
 import { getFollowing, type Conversation, type Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
-import { hasPhrase } from '../text/phrases.js';
+import { hasPhrase, startsWithPhrase } from '../text/phrases.js';
 import { getContentLemmas, measureOverlap, type Token } from '../text/tokens.js';
 import { isAnaphor } from '../wording/antecedents.js';
-import { findActionMentions, type ActionMention } from './action-mentions.js';
+import { findActionMentions, isSameAction, type ActionMention } from './action-mentions.js';
 import { getDeadlineTokens } from './deadlines.js';
+import { isVague, trimAction } from './trim-action.js';
 
 /** One possible commitment: an action, with the replies and restatements that belong to it. */
 export interface CommitmentCandidate {
@@ -44,18 +46,19 @@ export function getSourceSentence({ mentions, owner, acceptance }: CommitmentCan
   return ownMention?.sentence ?? acceptance ?? mentions[0].sentence;
 }
 
-export function isRequest({ frame }: ActionMention): boolean {
-  return frame === 'request' || frame === 'imperative';
+export function isRequest({ cue }: ActionMention): boolean {
+  return ['request', 'demand', 'imperative'].includes(cue.frame);
 }
 
 function createCandidate(
   conversation: Conversation,
   mention: ActionMention
 ): CommitmentCandidate | null {
-  const { sentence, frame, cue } = mention;
-  let owner = frame === 'group' ? null : sentence.speaker;
+  const { sentence, cue } = mention;
+  let owner = cue.frame === 'group' && !speaksForGroup(mention) ? null : sentence.speaker;
   let acceptance: Sentence | null = null;
-  if (frame === 'assignment') owner = findSpeakerNamed(conversation, sentence.tokens[cue.start]);
+  if (cue.frame === 'assignment')
+    owner = findSpeakerNamed(conversation, sentence.tokens[cue.start]);
   if (isRequest(mention) && conversation.nameBySpeaker.size > 1) {
     const addressee = findNamedAddressee(conversation, sentence);
     const reply = getFollowing(conversation, sentence, MAX_REPLY_DISTANCE).find(({ speaker }) =>
@@ -67,6 +70,16 @@ function createCandidate(
   }
   const deadline = findCandidateDeadline(conversation, mention, acceptance);
   return { mentions: [mention], owner, acceptance, deadline };
+}
+
+/** Whoever says "we will send you the quote" owns it, unlike "we should send a quote". */
+function speaksForGroup({ sentence, cue, action }: ActionMention): boolean {
+  const isFuture = sentence.tokens[cue.start + 1]?.word === 'will';
+  const hasDeadline = hasPhrase(getDeadlineTokens(action), DEADLINE_PREPOSITIONS);
+  return (
+    isFuture &&
+    (hasDeadline || (startsWithPhrase(action, HANDOVER_VERBS) && action[1]?.word === 'you'))
+  );
 }
 
 function isAcceptance({ tokens }: Sentence): boolean {
@@ -86,12 +99,13 @@ function findCandidateDeadline(
 ): Token[] {
   const following = getFollowing(conversation, acceptance ?? sentence, 2);
   const newSubjectIndex = following.findIndex(({ tokens }) => !isOnlyAboutTime(tokens));
+  const parties = [sentence.speaker, acceptance?.speaker];
   const followUps = newSubjectIndex === -1 ? following : following.slice(0, newSubjectIndex);
   const trailingTokens = sentence.tokens.slice(cue.end + action.length);
   const leadingTokens = sentence.tokens.slice(0, cue.start);
   const scopes = [
     ...followUps
-      .filter(({ isQuestion }) => !isQuestion)
+      .filter(({ isQuestion, speaker }) => !isQuestion && parties.includes(speaker))
       .map(({ tokens }) => tokens)
       .reverse(),
     acceptance?.tokens ?? [],
@@ -114,17 +128,24 @@ function isOnlyAboutTime(tokens: Token[]): boolean {
   );
 }
 
+/** True when `later` accepts, repeats or dates `earlier`, and is not a task of its own. */
 function isRestatement(earlier: CommitmentCandidate, later: CommitmentCandidate): boolean {
-  const [{ sentence, action }] = later.mentions;
   const [first] = earlier.mentions;
-  const distance = sentence.index - (earlier.acceptance ?? first.sentence).index;
+  const [second] = later.mentions;
+  const distance = second.sentence.index - (earlier.acceptance ?? first.sentence).index;
   if (earlier.owner !== later.owner || distance > MAX_REPLY_DISTANCE) return false;
-  const complement = action.filter(token => !later.deadline.includes(token));
-  const refersBack = complement.some((_token, index) => index <= 2 && isAnaphor(complement, index));
-  const isVague = findNounPhrases(complement).length === 0;
+  const [firstAction, secondAction] = [trimAction(first.action), trimAction(second.action)];
+  const hasOwnObject = findNounPhrases(secondAction).length > 0;
+  if (isRequest(first) && !isRequest(second)) {
+    return (
+      !hasOwnObject ||
+      isAnaphor(secondAction, 1) ||
+      measureOverlap(firstAction.slice(1), secondAction.slice(1)) > 0.6
+    );
+  }
+  const addsOnlyDate = isVague(secondAction) || (second.cue.frame === 'notice' && !hasOwnObject);
   return (
-    isVague ||
-    (refersBack && isRequest(first)) ||
-    measureOverlap(first.action.slice(1), complement.slice(1)) > 0.6
+    isSameAction(firstAction, secondAction) ||
+    (distance <= 1 && (addsOnlyDate || isVague(firstAction)))
   );
 }

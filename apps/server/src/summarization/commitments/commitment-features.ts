@@ -1,16 +1,18 @@
-import { DELIVERABLES, PRO_VERBS, TASK_VERBS } from '../cues/commitment-cues.js';
+import { DELIVERABLES, HANDOVER_VERBS, PRO_VERBS, TASK_VERBS } from '../cues/commitment-cues.js';
 import { DEADLINE_PREPOSITIONS } from '../cues/date-cues.js';
 import { SECTION_CUES } from '../cues/section-cues.js';
 import {
   addFeatureGroup,
   createFeatures,
-  getBucket,
+  describeMagnitude,
   type Features,
 } from '../models/linear-model.js';
-import { addWordFeatures } from '../models/sentence-features.js';
-import { getFollowing, getPreceding, type Conversation } from '../text/conversation.js';
+import { addWordFeatures } from '../models/form-features.js';
+import { addNearbyWordFeatures } from '../models/sentence-features.js';
+import type { Conversation } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { hasPhrase, startsWithPhrase } from '../text/phrases.js';
+import { opensClause } from './action-cues.js';
 import { isRequest, type CommitmentCandidate } from './commitment-candidates.js';
 
 export function describeCommitment(
@@ -18,13 +20,14 @@ export function describeCommitment(
   candidate: CommitmentCandidate
 ): Features {
   const { mentions, owner, acceptance, deadline } = candidate;
-  const [{ sentence, frame, cue, action }] = mentions;
+  const [{ sentence, cue, action }] = mentions;
   const { tokens } = sentence;
   const cueWords = tokens.slice(cue.start, cue.end).map(({ word }) => word);
   const hasDeadline = deadline.length > 0;
   const hasTaskVerb = mentions.some(mention => startsWithPhrase(mention.action, TASK_VERBS));
-  const preceding = getPreceding(conversation, sentence, 3);
-  const following = getFollowing(conversation, sentence, 3);
+  const hasHandoverVerb = mentions.some(mention =>
+    startsWithPhrase(mention.action, HANDOVER_VERBS)
+  );
   const flags = {
     hasDeadline,
     hasTaskVerb,
@@ -39,37 +42,31 @@ export function describeCommitment(
     isAccepted: acceptance !== null,
     isRestated: mentions.length > 1,
     isUnowned: owner === null,
-    isDailyPlan: hasPhrase(tokens.slice(0, cue.start), SECTION_CUES.present),
-    isEmbedded:
-      cue.start > 0 &&
-      tokens[cue.start - 1]?.punctuation === '' &&
-      tokens[cue.start - 1]?.tag !== 'CCONJ',
+    hasHandoverVerb,
+    isDailyPlan: !hasHandoverVerb && hasPhrase(tokens.slice(0, cue.start), SECTION_CUES.present),
+    isEmbedded: !opensClause(tokens, cue.start),
   };
   const activeFlags = Object.entries(flags).flatMap(([name, isSet]) => (isSet ? [name] : []));
   const features = createFeatures([
     ...activeFlags,
-    ...mentions.map(mention => `frame:${mention.frame}`),
+    ...mentions.map(mention => `frame:${mention.cue.frame}`),
     `cue:${cueWords.join(' ')}`,
     `verb:${action[0]?.word ?? ''}`,
-    `actionLength:${getBucket(action.length, [2, 3, 12])}`,
-    `position:${getBucket(sentence.index / conversation.sentences.length, [0.1, 0.5, 0.85])}`,
+    ...describeMagnitude('actionLength', action.length, [2, 3, 12]),
+    ...describeMagnitude(
+      'position',
+      sentence.index / conversation.sentences.length,
+      [0.1, 0.5, 0.85]
+    ),
   ]);
+  addFeatureGroup(features, cue.frame, activeFlags, 1);
   addFeatureGroup(
     features,
-    activeFlags.map(name => `${frame}:${name}`),
+    'reply',
+    acceptance?.tokens.slice(0, 3).map(({ word }) => word) ?? [],
     1
   );
-  addFeatureGroup(
-    features,
-    acceptance?.tokens.slice(0, 3).map(({ word }) => `reply:${word}`) ?? [],
-    1
-  );
-  const nearbyTokens = [...preceding, ...following].flatMap(neighbour => neighbour.tokens);
-  addFeatureGroup(
-    features,
-    nearbyTokens.map(({ lemma }) => `nearby:${lemma}`),
-    1.5
-  );
+  addNearbyWordFeatures(features, conversation, sentence);
   addWordFeatures(features, tokens);
   return features;
 }

@@ -1,11 +1,16 @@
-import { RETRACTIONS } from '../cues/commitment-cues.js';
+import { TASK_VERBS } from '../cues/commitment-cues.js';
 import { predictProbability, type Weights } from '../models/linear-model.js';
+import { splitClauses } from '../text/clauses.js';
 import { getFollowing, type Conversation, type Sentence } from '../text/conversation.js';
-import { definePhrases, findPhrases, hasPhrase } from '../text/phrases.js';
-import { measureOverlap, type Token } from '../text/tokens.js';
+import { findNounPhrases } from '../text/noun-phrases.js';
+import { definePhrases, findPhrases, startsWithPhrase } from '../text/phrases.js';
+import { retractsStatement } from '../text/retractions.js';
+import type { Token } from '../text/tokens.js';
+import { hasSameObject, isSameAction } from './action-mentions.js';
 import { findCommitmentCandidates, getSourceSentence } from './commitment-candidates.js';
 import { describeCommitment } from './commitment-features.js';
 import { composeTask } from './task-wording.js';
+import { isVague } from './trim-action.js';
 
 export interface ExtractedCommitment {
   sentence: Sentence;
@@ -16,7 +21,7 @@ export interface ExtractedCommitment {
   deadline: Token[];
 }
 
-const COMMITMENT_THRESHOLD = 0.3;
+const COMMITMENT_THRESHOLD = 0.45;
 const MAX_RETRACTION_DISTANCE = 3;
 const DUPLICATE_SEARCH_COUNT = 30;
 const WITHDRAWALS = definePhrases(`i will not, i can not, i am not going to, do not`);
@@ -41,12 +46,19 @@ export function extractCommitments(
       task: composeTask(conversation, candidate),
       deadline: candidate.deadline,
     }))
-    .filter(({ task }) => task.length > 1);
+    .filter(isActionable);
   return mergeDuplicates(
     commitments.filter(
       (commitment, index) => !isRetracted(conversation, commitment, commitments[index + 1])
     )
   );
+}
+
+/** A task without an object is worth listing only when somebody owes it by a date or was asked. */
+function isActionable({ task, owner, deadline, evidence }: ExtractedCommitment): boolean {
+  const hasObject = !isVague(task) && findNounPhrases(task).length > 0;
+  const isConfirmed = new Set(evidence).size > 1 || startsWithPhrase(task, TASK_VERBS);
+  return hasObject || (owner !== null && (deadline.length > 0 || (isConfirmed && task.length > 1)));
 }
 
 /** A bare "scrap that" applies to the latest commitment only, so the search stops at `next`. */
@@ -56,11 +68,17 @@ function isRetracted(
   next: ExtractedCommitment | undefined
 ): boolean {
   return getFollowing(conversation, sentence, MAX_RETRACTION_DISTANCE).some(({ tokens, index }) => {
-    const [withdrawal] = findPhrases(tokens, WITHDRAWALS);
-    const negatesTask =
-      withdrawal !== undefined && measureOverlap(task, tokens.slice(withdrawal.end)) > 0.7;
+    const isLatest = index <= (next?.sentence.index ?? index);
+    return negatesTask(tokens, task) || (isLatest && retractsStatement(tokens, task));
+  });
+}
+
+/** True for "I will not send it" after "I will send the deck", but not for another object. */
+function negatesTask(tokens: Token[], task: Token[]): boolean {
+  return findPhrases(tokens, WITHDRAWALS).some(({ end }) => {
+    const [verb, ...object] = splitClauses(tokens.slice(end))[0] ?? [];
     return (
-      negatesTask || (index <= (next?.sentence.index ?? index) && hasPhrase(tokens, RETRACTIONS))
+      verb !== undefined && ['do', task[0]?.word].includes(verb.word) && hasSameObject(object, task)
     );
   });
 }
@@ -74,7 +92,7 @@ function mergeDuplicates(commitments: ExtractedCommitment[]): ExtractedCommitmen
       .find(
         ({ owner, task }) =>
           (owner === commitment.owner || owner === null || commitment.owner === null) &&
-          measureOverlap(task, commitment.task) > 0.75
+          isSameAction(task, commitment.task)
       );
     if (original) {
       if (original.owner === null)

@@ -22,13 +22,35 @@ export const CUES_BY_FRAME = {
     we will, we are going to, we need to, we have to, we should, we have got to, we can, let us`),
 };
 
-/** Takes on a task without naming it. */
-export const TAKEOVERS = definePhrases(`
-  leave it with me, leave that with me, leave it to me, leave that to me, consider it done,
-  i am on it, will do, that one is mine, put me down for that`);
-
-/** Announces a delivery from the recipient's side. */
-export const DELIVERY_NOTICES = definePhrases(`you will have, you will get, you will receive`);
+/** Cues without a verb of their own, with the verb phrase that each stands for. */
+export const IDIOMS = [
+  {
+    frame: 'takeover',
+    impliedAction: 'handle it',
+    phrases: definePhrases(`
+      leave it with me, leave that with me, leave it to me, leave that to me, consider it done,
+      i am on it, will do, that one is mine, put me down for that`),
+  },
+  {
+    frame: 'notice',
+    impliedAction: 'send',
+    phrases: definePhrases(`you will have, you will get, you will receive, i owe you`),
+  },
+  {
+    frame: 'pledge',
+    impliedAction: 'get back to you',
+    phrases: definePhrases(`
+      you will hear from me, you will hear from us, i will be in touch, we will be in touch`),
+  },
+  {
+    frame: 'demand',
+    impliedAction: 'send',
+    phrases: definePhrases(`
+      what i need from you is, can i get, could i get, can you let me have, could you let me have,
+      any chance of`),
+  },
+  { frame: 'demand', impliedAction: 'send your', phrases: definePhrases(`i need your`) },
+] as const;
 
 export const ACCEPTANCES = definePhrases(`
   sure, yes, yeah, yep, yup, aye, okay, all right, absolutely, of course, course, certainly,
@@ -54,14 +76,19 @@ export const HEDGES = definePhrases(`
   if i get time, if there is time, if i get a chance, in theory, one of these days, i wish,
   usually, sometimes, normally, typically, always, often, can not promise, not going to promise`);
 
-export const CONDITIONS = definePhrases(`if, unless, suppose, imagine, whenever, whether`);
+export const CONDITIONS = definePhrases(`if, unless, suppose, imagine, whenever`);
 
-/** Conditions that are only politeness. */
+/** After these, "I can" states an ability and offers nothing: "before I can finish". */
+export const ABILITY_CONTEXTS = definePhrases(`
+  before, until, so, that, what, how, where, whether, when, something, anything, all, never, as`);
+
+/** These look like conditions or reported speech, but do not weaken a commitment. */
 export const COURTESIES = definePhrases(`
-  if you like, if you want, if that helps, if it helps, if that is okay, if that works`);
+  if you like, if you want, if that helps, if it helps, if that is okay, if that works, as i said,
+  like i said`);
 
 export const REPORTING_VERBS = definePhrases(`
-  said, says, saying, told me, told us, tell me, tells me, thinking, thought, promised me, wrote,
+  said, says, saying, told me, told us, tell me, tells me, thinking, thinks, thought, promised me, wrote,
   was like, tell myself, told myself`);
 
 /** Actions that manage the conversation itself, or are figures of speech. */
@@ -69,7 +96,7 @@ export const NON_TASKS = definePhrases(`
   be, admit, bet, say that, say this, tell you what, tell you why, see, think, guess, imagine, hear,
   understand, believe, know, mean, like, love, hope, live with, wait, stop, stop you, start with,
   start by, start off, begin, kick off, kick us off, go first, go next, go last, go on, jump in,
-  keep, carry on, continue, stay, leave it, leave you, leave that, let you go, let you get,
+  keep it, keep this, keep that, keep going, keep working, keep digging, carry on, continue, stay, leave it, leave you, leave that, let you go, let you get,
   hand over to, hand it over, pass it over, move on, skip, share my screen, share your screen,
   show you, pull up, explain, repeat, rephrase, recap, summarize, summarise, clarify, finish with,
   wrap up, ask you, tell me, tell us, describe, walk me, walk us, talk me, talk us, take me through,
@@ -80,27 +107,37 @@ export const NON_TASKS = definePhrases(`
   grab some coffee, grab a drink, grab lunch, grab some lunch, grab a seat, grab a chair, grab a pen,
   get some water, get a coffee, get some coffee, get a drink, make some tea, make a coffee,
   put the kettle on, close the door, shut the door, open the window, step outside, eat my hat, miss,
-  die, survive, manage, do my best, talk to you, talk about, catch you, need, want, feel, lose`);
+  die, survive, manage, do my best, talk to you, talk about, catch you, need, want, feel, lose,
+  look forward, say more, say i, say we, say no, say yes, have a seat, have a coffee, have a drink,
+  have lunch, eat, drink, sleep, get back to work, call it a day, cross that bridge, give you that,
+  tell you a, hold you to, bear that in mind, take a guess, use the bathroom, sit down, dive in,
+  go with, go for, go ahead, stick with, stick to, make it, restate`);
 
 export const RETRACTIONS = definePhrases(`
   scrap that, scratch that, strike that, forget that, forget it, forget the, never mind, cancel that,
   i take that back, take that back, withdrawn, on second thought, on second thoughts, actually no,
   wait no, no wait, no hang on, no hold on, better not, please do not, no need, do not bother,
   no do not, actually do not, changed my mind, change of plan, ignore that, let us not, hold off,
-  that will not work, that does not work, we can not do that, i already did, already done`);
+  that will not work, that does not work, we can not do that`);
 
 /** Verbs that stand for an action named earlier. */
 export const PRO_VERBS = definePhrases(`
   do, take, handle, own, sort, cover, take care of, deal with, take on, get, have, pick, get on`);
 
-export const TASK_VERBS = definePhrases(`
+const HANDOVER_VERB_LIST = `
   send, email, mail, message, text, ping, forward, share, circulate, post, publish, upload, submit,
-  resubmit, resend, call, ring, phone, contact, tell, notify, ask, chase, follow up, reach out, remind,
-  get back, speak to, talk to, invite, introduce, connect, book, schedule, reschedule, arrange,
-  organize, organise, set up, reserve, order, buy, pay, refund, renew, cancel, sign, approve, file,
-  write, draft, prepare, put together, create, make, build, add, update, revise, change, fix, patch,
-  review, check, confirm, verify, test, look into, find out, investigate, finish, complete, deliver,
-  ship, deploy, merge, export, print, scan, bring, fetch, collect, pick up, drop off, raise, log`);
+  resubmit, resend, call, ring, phone, contact, tell, notify, ask, chase, follow up, reach out,
+  remind, get back, speak to, talk to, invite, introduce, connect, book, schedule, deliver, let`;
+
+/** Verbs whose result reaches another person. */
+export const HANDOVER_VERBS = definePhrases(HANDOVER_VERB_LIST);
+
+export const TASK_VERBS = definePhrases(`${HANDOVER_VERB_LIST},
+  reschedule, arrange, organize, organise, set up, reserve, order, buy, pay, refund, renew, cancel,
+  sign, approve, file, write, draft, prepare, put together, create, build, add, update, revise,
+  change, fix, patch, review, check, double-check, confirm, verify, test, look into, find out,
+  investigate, finish, finalize, complete, ship, deploy, merge, export, print, scan, bring, fetch,
+  collect, pick up, drop off, raise, log, back up, document, escalate, invoice, install, return`);
 
 export const DELIVERABLES = defineLemmaPhrases(`
   report, deck, slide, contract, quote, proposal, invoice, email, draft, document, doc, spec, plan,

@@ -20,8 +20,7 @@ export const PERIOD_DEADLINES = {
 export const DAY_WORDS = definePhrases(`tomorrow, day after tomorrow, weekend`);
 
 export const DAY_PARTS = definePhrases(`
-  morning, afternoon, evening, night, lunchtime, at the latest, first thing, o'clock, am, pm, a.m.,
-  p.m.`);
+  morning, afternoon, evening, night, lunchtime, at the latest, first thing, o'clock, am, pm`);
 
 export const DURATION_UNITS = definePhrases(`
   minutes, hour, hours, day, days, week, weeks, month, months`);

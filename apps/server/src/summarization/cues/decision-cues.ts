@@ -1,16 +1,23 @@
 import { definePhrases } from '../text/phrases.js';
 
+/** A sentence that opens with one of these states a decision beyond doubt. */
+export const DECLARATIONS = definePhrases(`
+  we decided, we have decided, we also decided, i have decided, we agreed, we have agreed,
+  we also agreed, we are agreed, the decision is, our decision is, the final decision is,
+  decision made, that is settled, it is settled, that is decided, it is decided, that is agreed,
+  from now on, new rule, let us go with, we will go with, we are going with`);
+
 /** Precede the decided action, which then reads as an imperative. */
 export const DECISION_LEADS = definePhrases(`
   let us, we will, we are going to, we decided to, we have decided to, i have decided to,
   i decided to, we agreed to, we have agreed to, we agree to, the decision is to, the plan is to,
-  decision is to, the call is to, we shall`);
+  decision is to, the call is to, we shall, we also agreed to, we also decided to`);
 
 export const PROPOSAL_LEADS = definePhrases(`
   we should, we could, we can, should we, shall we, could we, can we, what if we, how about we,
   why do not we, why not, i suggest we, i propose we, i say we, i vote we, i recommend we,
   i would rather, i would like to, i want to, we need to, we have to, i could, i can, what if i,
-  i would, my proposal is to, my suggestion is to, we want to`);
+  i do want to, my proposal is to, my suggestion is to, we want to`);
 
 /** Precede the decided state of affairs. */
 export const STATEMENT_LEADS = definePhrases(`
@@ -29,7 +36,15 @@ export const CHOICES = definePhrases(`
   going ahead, from now on, going forward, instead, stays, stay, keep, keeping, drop, dropping, switch,
   switching, move, moving, moves, postpone, push, delay, cancel, waive, cut, freeze, no more, only,
   use, choose, pick, hire, offer, launch, ship, approve, put you forward, taking you forward,
-  next round, final round, it is then, becomes, leave out, park, pause`);
+  next round, final round, it is then, becomes, leave out, park, pause, skip, stop, goes ahead,
+  move you forward, moving you, putting you through, start with, make it, default, rule, policy`);
+
+export const INTENTIONS = definePhrases(`
+  will, going to, should, must, need, needs, have to, has to, got to, want, wants, no, without`);
+
+export const CONCLUSION_OPENERS = definePhrases(
+  `then, so, okay, all right, right, fine, good, no, well, yes`
+);
 
 export const AGREEMENTS = definePhrases(`
   agreed, agree, deal, sold, works for me, works for us, that works, that would work, sounds good,
@@ -38,6 +53,16 @@ export const AGREEMENTS = definePhrases(`
   we will do that, i can live with that, no objection, no objections, fair enough, yes please, fine,
   perfect, done`);
 
+/** Steer the conversation and decide nothing: "let us move on". */
+export const PROCEDURAL_ACTIONS = definePhrases(`
+  move on, get started, get going, begin, start there, dive in, kick off, wrap up, see, hear, think,
+  talk about, discuss, look at, have a look, go through, go over, go round, go around, come back,
+  come to, take a break, keep it to, keep it short, keep it quick, keep it brief, skip ahead, recap,
+  hope, imagine, assume, do updates`);
+
+/** Open a comment on a proposal: "that is months of work". */
+export const COMMENT_OPENERS = definePhrases(`that is, that was, that would, this is, it would`);
+
 export const REJECTIONS = definePhrases(`
   no, nope, i disagree, i would rather not, i do not think so, not now, not yet, not today, bad idea,
   too risky, too expensive, we can not, absolutely not, i am against, i am not sure, i do not agree`);
@@ -45,4 +70,4 @@ export const REJECTIONS = definePhrases(`
 /** Mark a decision as replacing an earlier one on the same subject. */
 export const REVERSALS = definePhrases(`
   instead, after all, actually, rather than, scrap, scratch, forget, change of plan, changed my mind,
-  on second thought, on second thoughts, overruling, reverse, no longer, not, in that case, then`);
+  on second thought, on second thoughts, overruling, reverse, no longer, in that case`);

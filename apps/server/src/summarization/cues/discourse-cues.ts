@@ -15,7 +15,7 @@ export const INTERJECTIONS = definePhrases(`
   listen, like, see, me, me next, first, second, third, next, again, thanks, thank you, morning,
   agreed, exactly, absolutely, definitely, understood, fair, fair enough, true, wait, hang on,
   hold on, god, gosh, not really, not yet, sounds good, makes sense, deal, done, overall, for me,
-  from me, on my side, on our side, from my side, first thing, second thing, third thing, last thing,
+  from me, as for me, on my side, on our side, from my side, first thing, second thing, third thing, last thing,
   one thing, one more thing, one other thing, quick one, quick update, note to self, good point,
   good idea, you are right, that is fair, no problem, got it, everyone, guys, team, folks, all`);
 
@@ -26,6 +26,7 @@ export const PREAMBLES = definePhrases(`
   i will be straight with you, i will be frank, i have to admit, to be honest, to be fair,
   to be frank, to be clear, the thing is, the thing is that, my thing is, the point is,
   the big thing is, the main thing is, the other thing is, the other thing is that, the truth is,
+  the other side is that, on the other hand,
   the good news is, the bad news is, the problem is that, it turns out, turns out, just that,
   just so you know, as i said, like i said, as you know, for what it is worth, i wanted to say,
   i want to say, i just want to say, i noticed, i have noticed, i noticed that, it seems like,
@@ -39,7 +40,9 @@ export const FILLERS = definePhrases(`
   at the end of the day, if that makes sense, by the way, mm-hm, mm-hmm, uh-huh, yeah, genuinely`);
 
 /** Removed unless a determiner or an auxiliary makes them literal: "what kind of", "do you know". */
-export const AMBIGUOUS_FILLERS = definePhrases(`sort of, kind of, you know, i mean, really, just`);
+export const AMBIGUOUS_FILLERS = definePhrases(
+  `sort of, kind of, you know, i mean, i think, i guess, really, just`
+);
 
 /** Removed when set off by commas or by a comma and the end of the sentence. */
 export const PARENTHETICALS = definePhrases(`
@@ -62,6 +65,12 @@ export const QUESTION_OPENERS = definePhrases(`
 export const PROMPTS = definePhrases(`
   tell me, tell us, walk me through, walk us through, talk me through, talk us through, describe,
   give me an example, take me through`);
+
+/** A sentence that opens with one of these is about the conversation, not about its subject. */
+export const FRAMING_OPENERS = definePhrases(`
+  thanks for joining, thanks for coming, thanks for having, thanks for making, thanks for taking,
+  thank you for joining, thank you for coming, welcome, good to see, nice to meet, voice memo,
+  quick voice memo, voice note, quick note, here is my update, here is my, time for our`);
 
 export const GREETINGS = definePhrases(`
   hi, hello, hey, morning, good morning, good afternoon, good evening, welcome, thanks, thank you`);

@@ -38,4 +38,5 @@ export const GENERIC_NOUNS = defineLemmaPhrases(`
   point, question, problem, issue, part, side, end, rest, couple, half, percent, fact, case, example,
   reason, sense, thanks, thank, sorry, hello, hi, bye, yeah, yep, nope, okay, mm-hm, mm-hmm, uh-huh,
   god, cheers, blocker, worry, concern, chance, mind, top, other, dollar, pound, euro, news, look,
-  promise, mine, yours, third, first, matter, course, luck, place, deal, go, ha, oh, huh, hey`);
+  promise, mine, yours, third, first, matter, course, luck, place, deal, go, ha, oh, huh, hey, no,
+  yes, bunch, row, sir`);

@@ -1,4 +1,25 @@
-import { defineLemmaPhrases, definePhrases } from '../text/phrases.js';
+import type { SummarySection } from '../conversation-types.js';
+import { defineLemmaPhrases, definePhrases, type PhraseSet } from '../text/phrases.js';
+
+export const STATUS_OPENERS = definePhrases(`
+  yesterday i, yesterday we, today i, today we, today is, today it is, now i am, i am blocked,
+  i am still blocked, we are blocked, i am stuck, i am waiting, i am still waiting, my blocker,
+  my only blocker, i have a blocker, i have got a blocker, i have no blockers, no blockers`);
+
+/** Phrases with which a speaker names the section themselves. */
+export const EXPLICIT_SECTION_CUES: Partial<Record<SummarySection, PhraseSet>> = {
+  yesterday: definePhrases(`yesterday i, yesterday we`),
+  today: definePhrases(`today i, today we`),
+  blockers: definePhrases(`
+    blocked by, blocked on, stuck on, waiting on, still waiting, my blocker, only blocker`),
+  needs: definePhrases(`we need, we also need, we really need, we are looking for, we require`),
+  objections: definePhrases(`
+    too expensive, too high, over our budget, my concern, our concern, i am worried, we are worried,
+    i am concerned, i am not convinced`),
+  next_steps: definePhrases(`next step, next steps are`),
+};
+
+export const REASSURANCES = definePhrases(`is fine, are fine, is not a problem, is not an issue`);
 
 /** Word classes that let the sentence models generalize beyond their training vocabulary. */
 export const SECTION_CUES = {

@@ -22,7 +22,8 @@ export const WEAK_TOPICS = defineLemmaPhrases(`
 export const WEAK_MODIFIERS = definePhrases(`
   new, old, good, great, bad, big, biggest, small, little, quick, short, long, real, proper, main,
   nice, different, actual, usual, current, right, wrong, best, better, hard, hardest, simple, easy,
-  important, certain, particular, possible, extra, final, revised, updated, latest, entire, fine`);
+  important, certain, particular, possible, extra, final, revised, updated, latest, entire, fine,
+  second, third, tiny, silly, difficult, smallest, largest, spare, lovely, interesting`);
 
 export const JOB_NOUNS = defineLemmaPhrases(
   `role, position, job, opening, vacancy, post, interview`

@@ -1,9 +1,10 @@
 import { ACTION_PREFIXES, RETRACTIONS } from '../cues/commitment-cues.js';
 import * as cues from '../cues/decision-cues.js';
+import { MODALS } from '../cues/grammar-cues.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
-import { findPhrases, matchPhraseAt, removeSpans, skipPhrases } from '../text/phrases.js';
-import { createToken, type Token } from '../text/tokens.js';
+import { findPhrases, isListed, matchPhraseAt, removeSpans, skipPhrases } from '../text/phrases.js';
+import { createToken, isVerb, type Token } from '../text/tokens.js';
 import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
 import { condenseStatement, isInformative, resolveSubject } from '../wording/statements.js';
 
@@ -35,6 +36,15 @@ function removeFormulas(tokens: Token[]): Token[] {
   return removeSpans(tokens, formulas);
 }
 
+/** Turns the past tense of "what if the shift ran later" into "the shift will run later". */
+function rewriteHypothetical(clause: Token[]): Token[] {
+  const verbIndex = clause.findIndex(isVerb);
+  const verb = clause[verbIndex];
+  if (!verb || isListed(verb, MODALS)) return clause;
+  const auxiliary = verbIndex > 0 ? [createToken('will', 'AUX')] : [];
+  return clause.toSpliced(verbIndex, 1, ...auxiliary, { ...verb, text: verb.lemma });
+}
+
 /** Turns "we will waive the fee" into "waive the fee". */
 function removeLead(statement: Token[]): Token[] {
   const laterLead = findPhrases(statement, cues.DECISION_LEADS).find(
@@ -47,5 +57,9 @@ function removeLead(statement: Token[]): Token[] {
   const length = Math.max(...leadSets.map(phrases => matchPhraseAt(statement, start, phrases)));
   if (length === 0) return statement;
   const action = statement.slice(skipPhrases(statement, start + length, ACTION_PREFIXES));
-  return action[0]?.word === 'not' ? [createToken('do', 'AUX'), ...action] : action;
+  if (statement[start + 1]?.word === 'if') return rewriteHypothetical(action);
+  if (action[0]?.word === 'be' || action[1]?.word === 'be') return statement;
+  if (action[0]?.word !== 'not') return action;
+  const statesInability = ['can', 'could'].includes(statement[start + 1]?.word ?? '');
+  return statesInability ? statement : [createToken('do', 'AUX'), ...action];
 }

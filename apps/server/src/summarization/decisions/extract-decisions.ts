@@ -1,4 +1,5 @@
-import { HEDGES, NON_TASKS, RETRACTIONS } from '../cues/commitment-cues.js';
+import { isImperative } from '../commitments/action-cues.js';
+import { HEDGES } from '../cues/commitment-cues.js';
 import * as cues from '../cues/decision-cues.js';
 import { predictProbability, type Weights } from '../models/linear-model.js';
 import type { DescribedSentence } from '../models/sentence-features.js';
@@ -10,102 +11,105 @@ import {
 } from '../text/conversation.js';
 import { hasPhrase, startsWithPhrase } from '../text/phrases.js';
 import { sortByScore } from '../text/statistics.js';
-import { getContentLemmas, measureOverlap, type Token } from '../text/tokens.js';
+import { measureOverlap } from '../text/tokens.js';
+import { removeOpeners } from '../wording/clean-speech.js';
 import { extractDecisionContent } from './decision-wording.js';
+import {
+  expressesAssent,
+  isAdopted,
+  isReversed,
+  MAX_RESPONSE_DISTANCE,
+  type DecisionStatement,
+} from './decision-status.js';
 
-export interface ExtractedDecision {
-  sentence: Sentence;
-  content: Token[];
+interface ScoredDecision extends DecisionStatement {
   score: number;
 }
 
 const DECISION_THRESHOLD = 0.3;
-const MAX_DECISION_COUNT = 12;
-const MAX_PROPOSAL_DISTANCE = 4;
-const MAX_REVERSAL_DISTANCE = 4;
+/** From this score on, a sentence needs no supporting cue. */
+const CONFIDENT_SCORE = 0.55;
+const DECLARATION_SCORE = 0.9;
+const MAX_DECISION_COUNT = 10;
+const MIN_CONTENT_TOKEN_COUNT = 2;
+const LEADS = [cues.PROPOSAL_LEADS, cues.DECISION_LEADS, cues.STATEMENT_LEADS];
 
 /** Returns the decisions that still stand at the end of the conversation, in spoken order. */
 export function extractDecisions(
   conversation: Conversation,
   describedSentences: DescribedSentence[],
   weights: Weights
-): ExtractedDecision[] {
+): DecisionStatement[] {
   const scored = describedSentences
-    .map(({ sentence, features }) => ({ sentence, score: predictProbability(weights, features) }))
-    .filter(({ score }) => score >= DECISION_THRESHOLD);
+    .map(({ sentence, features }) => ({
+      sentence,
+      score: isDeclaration(sentence) ? DECLARATION_SCORE : predictProbability(weights, features),
+    }))
+    .filter(({ score }) => score >= DECISION_THRESHOLD)
+    .filter(
+      ({ sentence, score }) => score >= CONFIDENT_SCORE || hasDecisionCue(conversation, sentence)
+    );
   const candidates = sortByScore(scored)
     .slice(0, 3 * MAX_DECISION_COUNT)
     .flatMap(({ sentence, score }) => {
       const statement = findStatement(conversation, sentence);
-      return statement && !isRejected(conversation, statement.sentence)
-        ? [{ ...statement, score }]
-        : [];
+      const isValid =
+        statement && (statement.sentence !== sentence || isAdopted(conversation, sentence));
+      return isValid ? [{ ...statement, score }] : [];
     });
   const standing = candidates.filter(decision => !isReversed(conversation, decision, candidates));
   return standing
-    .filter(
-      (decision, rank) => !standing.slice(0, rank).some(other => isDuplicate(decision, other))
-    )
+    .filter((decision, rank) => !standing.slice(0, rank).some(other => isPartOf(decision, other)))
     .slice(0, MAX_DECISION_COUNT)
     .toSorted((first, second) => first.sentence.index - second.sentence.index);
+}
+
+function isDeclaration({ tokens, isQuestion }: Sentence): boolean {
+  return !isQuestion && startsWithPhrase(removeOpeners(tokens), cues.DECLARATIONS);
+}
+
+/** False for a plain description, however much its vocabulary resembles that of decisions. */
+function hasDecisionCue(conversation: Conversation, sentence: Sentence): boolean {
+  const { tokens, speaker } = sentence;
+  const turn = [
+    sentence,
+    ...getPreceding(conversation, sentence, 1).filter(other => other.speaker === speaker),
+  ];
+  return (
+    [...LEADS, cues.CHOICES, cues.INTENTIONS].some(phrases => hasPhrase(tokens, phrases)) ||
+    turn.some(other => startsWithPhrase(other.tokens, cues.CONCLUSION_OPENERS)) ||
+    isImperative(removeOpeners(tokens), 0) ||
+    [...turn, ...getFollowing(conversation, sentence, 2)].some(expressesAssent)
+  );
 }
 
 /** Returns `sentence` with its content, or the proposal that it agrees to. */
 function findStatement(
   conversation: Conversation,
   sentence: Sentence
-): Omit<ExtractedDecision, 'score'> | undefined {
-  const proposals = getPreceding(conversation, sentence, MAX_PROPOSAL_DISTANCE).filter(
-    ({ tokens }) =>
-      [cues.PROPOSAL_LEADS, cues.DECISION_LEADS, cues.STATEMENT_LEADS].some(leads =>
-        hasPhrase(tokens, leads)
-      )
+): DecisionStatement | undefined {
+  const proposals = getPreceding(conversation, sentence, MAX_RESPONSE_DISTANCE).filter(
+    other => LEADS.some(leads => hasPhrase(other.tokens, leads)) && isAdopted(conversation, other)
   );
-  return [sentence, ...proposals]
+  const previous = expressesAssent(sentence) ? getPreceding(conversation, sentence, 1) : [];
+  return [sentence, ...proposals, ...previous.filter(({ isQuestion }) => !isQuestion)]
     .map(source => ({ sentence: source, content: extractDecisionContent(conversation, source) }))
-    .find(({ content }) => {
-      const isProcedural =
-        startsWithPhrase(content, NON_TASKS) && !startsWithPhrase(content, cues.CHOICES);
-      return getContentLemmas(content).size >= 2 && !isProcedural && !hasPhrase(content, HEDGES);
-    });
+    .find(
+      ({ content }) =>
+        content.length >= MIN_CONTENT_TOKEN_COUNT &&
+        !startsWithPhrase(content, cues.PROCEDURAL_ACTIONS) &&
+        !startsWithPhrase(content, cues.COMMENT_OPENERS) &&
+        !hasPhrase(content, HEDGES)
+    );
 }
 
-function isRejected(conversation: Conversation, sentence: Sentence): boolean {
-  const reply = getFollowing(conversation, sentence, 2).find(
-    ({ speaker }) => speaker !== sentence.speaker
-  );
-  const isNegative = sentence.tokens.some(({ word }) => word === 'not');
+/** True when `decision` repeats `stronger`, or is only the reason given next to it. */
+function isPartOf(decision: ScoredDecision, stronger: ScoredDecision): boolean {
+  const distance = Math.abs(decision.sentence.index - stronger.sentence.index);
+  const isAside = distance <= 1 && decision.score < CONFIDENT_SCORE;
   return (
-    reply !== undefined &&
-    !isNegative &&
-    startsWithPhrase(reply.tokens, cues.REJECTIONS) &&
-    !hasPhrase(reply.tokens, cues.AGREEMENTS)
+    isAside ||
+    distance === 0 ||
+    measureOverlap(decision.content, stronger.content) > (distance <= 2 ? 0.4 : 0.7)
   );
-}
-
-function isReversed(
-  conversation: Conversation,
-  decision: ExtractedDecision,
-  candidates: ExtractedDecision[]
-): boolean {
-  const laterDecisions = candidates.filter(
-    ({ sentence }) => sentence.index > decision.sentence.index
-  );
-  const nextIndex = Math.min(...laterDecisions.map(({ sentence }) => sentence.index));
-  const isRetracted = getFollowing(conversation, decision.sentence, MAX_REVERSAL_DISTANCE).some(
-    ({ tokens, index }) => index <= nextIndex && hasPhrase(tokens, RETRACTIONS)
-  );
-  return (
-    isRetracted ||
-    laterDecisions.some(({ sentence, content }) => {
-      const context = [sentence, ...getPreceding(conversation, sentence, 1)];
-      const isReplacement = context.some(({ tokens }) => hasPhrase(tokens, cues.REVERSALS));
-      return isReplacement && measureOverlap(decision.content, content) >= 0.5;
-    })
-  );
-}
-
-function isDuplicate(first: ExtractedDecision, second: ExtractedDecision): boolean {
-  const isNearby = Math.abs(first.sentence.index - second.sentence.index) <= 2;
-  return measureOverlap(first.content, second.content) > (isNearby ? 0.25 : 0.7);
 }

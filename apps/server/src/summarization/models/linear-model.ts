@@ -9,15 +9,22 @@ export function createFeatures(names: string[]): Features {
   return new Map(['bias', ...names].map(name => [name, 1]));
 }
 
-/** Adds `names` as a group with the Euclidean norm `norm`, so that long texts do not dominate. */
-export function addFeatureGroup(features: Features, names: string[], norm: number): void {
-  const uniqueNames = new Set(names);
-  for (const name of uniqueNames) features.set(name, norm / Math.sqrt(uniqueNames.size));
+/** Adds one feature per distinct value, scaled to the Euclidean norm `norm` as a group. */
+export function addFeatureGroup(
+  features: Features,
+  prefix: string,
+  values: string[],
+  norm: number
+): void {
+  const distinctValues = new Set(values);
+  for (const value of distinctValues) {
+    features.set(`${prefix}:${value}`, norm / Math.sqrt(distinctValues.size));
+  }
 }
 
-/** Returns how many of the ascending `bounds` are at most `value`. */
-export function getBucket(value: number, bounds: number[]): number {
-  return bounds.filter(bound => value >= bound).length;
+/** Returns one feature name for each of `bounds` that `value` reaches. */
+export function describeMagnitude(name: string, value: number, bounds: number[]): string[] {
+  return bounds.filter(bound => value >= bound).map(bound => `${name}>=${bound}`);
 }
 
 export function predictProbability(weights: Weights, features: Features): number {

@@ -1,3 +1,4 @@
+import { REPORTING_VERBS } from '../cues/commitment-cues.js';
 import { DISCOURSE_MARKERS, GREETINGS, INTERJECTIONS } from '../cues/discourse-cues.js';
 import { isVocativePosition } from '../text/addressees.js';
 import {
@@ -8,8 +9,14 @@ import {
 } from '../text/conversation.js';
 import { capitalize, isPersonName, isPossibleName } from '../text/lexicon.js';
 import { isTimeWord } from '../text/noun-phrases.js';
-import { definePhrases, hasPhrase, isListed, matchPhraseBefore } from '../text/phrases.js';
-import { isCapitalized, type Token } from '../text/tokens.js';
+import {
+  definePhrases,
+  hasPhrase,
+  isListed,
+  matchPhraseBefore,
+  type PhraseSet,
+} from '../text/phrases.js';
+import { isCapitalized, isNoun, type Token } from '../text/tokens.js';
 import { normalizeWords } from '../text/whole-words.js';
 
 /** Evidence that `speaker` is (positive `weight`) or is not (negative) called `name`. */
@@ -24,6 +31,7 @@ const INTRODUCTIONS = definePhrases(`i am, my name is, my name's`);
 /** These also introduce other people, so they count only after a greeting. */
 const CALLER_INTRODUCTIONS = definePhrases(`this is, it is`);
 const CALLER_SUFFIXES = definePhrases(`here, speaking`);
+const THIRD_PARTY_WORDS = definePhrases(`our, my, who, she, he`);
 const THANKS = definePhrases(`thanks, thank you, cheers`);
 const HANDOVERS = definePhrases(
   `go ahead, over to you, your turn, you are next, you are up, you go, you first, you next, please`
@@ -60,7 +68,7 @@ function isName(token: Token, knownFirstNames: Set<string>): boolean {
   if (token.isStopWord || isTimeWord(token)) return false;
   if (isListed(token, INTERJECTIONS) || isListed(token, DISCOURSE_MARKERS)) return false;
   if (knownFirstNames.has(normalizeWords(token.word))) return true;
-  if (!isCapitalized(token)) return token.tag === 'PROPN' && isPersonName(token.word);
+  if (!isCapitalized(token)) return isNoun(token) && isPersonName(token.word);
   return isPersonName(token.word) || (token.tag === 'PROPN' && isPossibleName(token.word));
 }
 
@@ -70,13 +78,15 @@ function isSelfIntroduction(
   index: number
 ): boolean {
   const { tokens, speaker } = sentence;
-  const followsCue = (cues: typeof INTRODUCTIONS): boolean =>
+  const followsCue = (cues: PhraseSet): boolean =>
     tokens[index - 1]?.punctuation === '' && matchPhraseBefore(tokens, index, cues) > 0;
+  if (hasPhrase(tokens.slice(0, index), REPORTING_VERBS)) return false;
   if (followsCue(INTRODUCTIONS)) return true;
   if (isListed(tokens[index + 1], CALLER_SUFFIXES) && tokens[index]?.punctuation === '') {
     const standsAlone = isVocativePosition(tokens.toSpliced(index, 1), index);
     return !sentence.isQuestion && (standsAlone || followsCue(CALLER_INTRODUCTIONS));
   }
+  if (hasPhrase(tokens.slice(index + 1, index + 3), THIRD_PARTY_WORDS)) return false;
   const [previous] = getPreceding(conversation, sentence, 1);
   const turnOpening = [
     ...(previous?.speaker === speaker ? previous.tokens : []),

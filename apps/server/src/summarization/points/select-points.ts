@@ -1,20 +1,32 @@
 import type { ExtractedCommitment } from '../commitments/extract-commitments.js';
-import { MAX_POINT_COUNT, type SummarySection } from '../conversation-types.js';
-import { predictProbability } from '../models/linear-model.js';
+import { MAX_POINT_COUNT, SECTIONS_BY_TYPE, type SummarySection } from '../conversation-types.js';
+
+import { WEEKDAYS } from '../cues/grammar-cues.js';
+
 import type { DescribedSentence } from '../models/sentence-features.js';
 import type { SummarizationModels } from '../models/trained-models.js';
 import { getName } from '../text/addressees.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
+import { hasPhrase, isListed } from '../text/phrases.js';
 import { sortByScore } from '../text/statistics.js';
-import { createToken, getContentLemmas, measureOverlap, type Token } from '../text/tokens.js';
+import {
+  createToken,
+  getContentLemmas,
+  measureOverlap,
+  toMidSentenceCase,
+  type Token,
+} from '../text/tokens.js';
+import {
+  assignSection,
+  COMMITMENT_SECTIONS,
+  hasExplicitCue,
+  type SectionAssignment,
+} from './assign-section.js';
 import { composePoint } from './point-wording.js';
 import { rateReadability } from './readability.js';
 
-export interface SelectedPoint {
-  sentence: Sentence;
-  section: SummarySection;
+export interface SelectedPoint extends SectionAssignment {
   note: Token[];
-  score: number;
 }
 
 interface PointSources {
@@ -25,10 +37,12 @@ interface PointSources {
 }
 
 const POINT_THRESHOLD = 0.3;
+const MIN_CONTINUATION_SCORE = 0.6;
+const MAX_OVERLAP = 0.7;
 const MIN_POINT_COUNT = 2;
 const MAX_WORDED_COUNT = 60;
 const MAX_COMMITMENT_POINT_COUNT = 3;
-const COMMITMENT_SECTIONS: SummarySection[] = ['next_steps', 'follow_ups'];
+const COMMITMENT_POINT_SCORE = 0.7;
 
 /** Returns at most `MAX_POINT_COUNT` points, by section and then in spoken order. */
 export function selectPoints(
@@ -61,16 +75,11 @@ function createSentencePoints(
   weightsBySection: SummarizationModels['section']
 ): SelectedPoint[] {
   const commitmentSentences = new Set(commitments.flatMap(({ evidence }) => evidence));
-  const scored = describedSentences.flatMap(({ sentence, features }) => {
-    const sectionScores = sections.map(section => ({
-      sentence,
-      section,
-      score: predictProbability(weightsBySection[section], features),
-    }));
-    return sortByScore(sectionScores)
-      .slice(0, 1)
-      .filter(({ section }) => section === 'today' || !commitmentSentences.has(sentence));
-  });
+  const scored = describedSentences
+    .flatMap(described => assignSection(conversation, described, sections, weightsBySection))
+    .filter(
+      assignment => !commitmentSentences.has(assignment.sentence) || isStatusUpdate(assignment)
+    );
   return sortByScore(scored)
     .slice(0, MAX_WORDED_COUNT)
     .map(({ sentence, section, score }) => {
@@ -78,6 +87,13 @@ function createSentencePoints(
       return { sentence, section, note, score: score * rateReadability(sentence, note) };
     })
     .filter(({ note }) => getContentLemmas(note).size >= 2);
+}
+
+/** A standup update stays a point even when the same sentence also makes a commitment. */
+function isStatusUpdate({ sentence, section }: SectionAssignment): boolean {
+  return section === 'today'
+    ? hasExplicitCue(sentence, section)
+    : SECTIONS_BY_TYPE.standup.includes(section);
 }
 
 function createCommitmentPoints({
@@ -95,14 +111,21 @@ function createCommitmentPoints({
       const action = task.map(token =>
         token === task.at(-1) ? { ...token, punctuation: '' } : token
       );
-      const dueWords = deadline
-        .filter(token => !task.includes(token))
-        .map(token => ({ ...token, text: token.tag === 'PROPN' ? token.text : token.word }));
-      return { sentence, section, note: [...subject, ...action, ...dueWords], score: 0.7 };
+      const dueWords = measureOverlap(deadline, task) > 0 ? [] : toMidSentenceCase(deadline);
+      const preposition = isListed(dueWords[0], WEEKDAYS) ? [createToken('on', 'ADP')] : [];
+      const note = [...subject, ...action, ...preposition, ...dueWords];
+      return { sentence, section, note, score: COMMITMENT_POINT_SCORE };
     });
 }
 
-function isRedundant(first: SelectedPoint, second: SelectedPoint): boolean {
-  const maxOverlap = first.section === second.section ? 0.6 : 0.9;
-  return first.sentence === second.sentence || measureOverlap(first.note, second.note) > maxOverlap;
+/** True when `candidate` repeats `point`, or is a weak continuation of the same remark. */
+function isRedundant(point: SelectedPoint, candidate: SelectedPoint): boolean {
+  if (point.section !== candidate.section) return false;
+  const isSameRemark =
+    point.sentence.speaker === candidate.sentence.speaker &&
+    Math.abs(point.sentence.index - candidate.sentence.index) <= 1;
+  return (
+    measureOverlap(point.note, candidate.note) > MAX_OVERLAP ||
+    (isSameRemark && candidate.score < MIN_CONTINUATION_SCORE)
+  );
 }

@@ -19,13 +19,15 @@ export function findSpeakerNamed(
 
 /** True when `tokens[index]` stands where a form of address would: "Theo, can you", "Hi Dana". */
 export function isVocativePosition(tokens: Token[], index: number): boolean {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (previous?.tag === 'PROPN' && (next?.tag === 'CCONJ' || next?.tag === 'PROPN')) return false;
   const isOpened =
-    index === skipPhrases(tokens, 0, DISCOURSE_MARKERS) || tokens[index - 1]?.punctuation === ',';
+    index === skipPhrases(tokens, 0, DISCOURSE_MARKERS) || previous?.punctuation === ',';
   const isClosed = index === tokens.length - 1 || tokens[index]?.punctuation !== '';
   const precedesQuestion = matchPhraseAt(tokens, index + 1, QUESTION_OPENERS) > 0;
   return (
     (isOpened && (isClosed || precedesQuestion)) ||
-    (tokens[index - 1]?.punctuation === '' && matchPhraseBefore(tokens, index, GREETINGS) > 0)
+    (previous?.punctuation === '' && matchPhraseBefore(tokens, index, GREETINGS) > 0)
   );
 }
 
@@ -38,13 +40,16 @@ export function findNamedAddressee(conversation: Conversation, sentence: Sentenc
   return null;
 }
 
-/** Returns the speaker whom "you" most likely means: the one named, or else the nearest one. */
+/** Returns the speaker whom "you" means, or null when the turns around `sentence` disagree. */
 export function findAddressee(conversation: Conversation, sentence: Sentence): string | null {
-  const neighbour = [
-    ...getPreceding(conversation, sentence, MAX_ADDRESSEE_DISTANCE),
-    ...getFollowing(conversation, sentence, MAX_ADDRESSEE_DISTANCE),
-  ].find(({ speaker }) => speaker !== sentence.speaker);
-  return findNamedAddressee(conversation, sentence) ?? neighbour?.speaker ?? null;
+  const neighbours = [getPreceding, getFollowing].flatMap(
+    getNeighbours =>
+      getNeighbours(conversation, sentence, MAX_ADDRESSEE_DISTANCE).find(
+        ({ speaker }) => speaker !== sentence.speaker
+      )?.speaker ?? []
+  );
+  const onlyNeighbour = new Set(neighbours).size === 1 ? neighbours[0] : null;
+  return findNamedAddressee(conversation, sentence) ?? onlyNeighbour ?? null;
 }
 
 export function getName({ nameBySpeaker }: Conversation, speaker: string | null): string | null {

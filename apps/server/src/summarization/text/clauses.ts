@@ -8,7 +8,8 @@ const MAX_SUBJECT_TOKEN_COUNT = 4;
 /** Splits before each coordinated, subordinate or comma-spliced clause. */
 export function splitClauses(tokens: Token[]): Token[][] {
   return splitAfter(tokens, (token, index) => {
-    if (isListed(token, COORDINATORS)) return false;
+    if (isListed(token, COORDINATORS) || (token.tag === 'AUX' && token.punctuation === ''))
+      return false;
     if (matchPhraseAt(tokens, index + 1, SUBORDINATORS) > 0) {
       return token.punctuation !== '' || tokens[index + 1]?.word === 'because';
     }

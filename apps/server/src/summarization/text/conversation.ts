@@ -5,6 +5,7 @@ import type { TranscriptSegment } from '../summarization.types.js';
 import { isHonorific, isPossibleName } from './lexicon.js';
 import { isListed, matchPhraseAt, skipPhrases } from './phrases.js';
 import { splitSentences } from './sentence-boundaries.js';
+import { findMostFrequent } from './statistics.js';
 import { isNoun, tokenize, type Token } from './tokens.js';
 
 export interface Sentence {
@@ -20,6 +21,8 @@ export interface Conversation {
   sentences: Sentence[];
   /** The name that notes use for each speaker; null for an anonymous label. */
   nameBySpeaker: Map<string, string | null>;
+  /** Asks the most questions: usually the interviewer, seller, manager or chair. */
+  mainQuestioner: string | null;
 }
 
 const ANONYMOUS_LABEL = /^speaker[ _]?\w{1,3}$/i;
@@ -44,7 +47,14 @@ export function parseConversation(
   });
   const speakers = [...new Set(segments.map(segment => segment.speaker))];
   const names = speakers.map(speaker => [speaker, getShortName(speaker, speakers)] as const);
-  return { sentences, nameBySpeaker: new Map(names) };
+  const questioners = sentences
+    .filter(sentence => sentence.isQuestion)
+    .map(({ speaker }) => speaker);
+  return {
+    sentences,
+    nameBySpeaker: new Map(names),
+    mainQuestioner: findMostFrequent(questioners),
+  };
 }
 
 /** Returns up to `count` sentences before `sentence`, nearest first. */

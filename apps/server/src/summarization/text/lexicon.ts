@@ -21,10 +21,13 @@ export function isHonorific(word: string): boolean {
   return compromise(word).has('#Honorific');
 }
 
+export function isDictionaryWord(word: string): boolean {
+  return getDictionaryTags(word).length > 0;
+}
+
 /** True for a known name and for a word that has no other meaning. */
 export function isPossibleName(word: string): boolean {
-  const isUnknown = getDictionaryTags(word).length === 0;
-  return /^\p{L}[\p{L}-]+$/u.test(word) && (isUnknown || isPersonName(word));
+  return /^\p{L}[\p{L}-]+$/u.test(word) && (!isDictionaryWord(word) || isPersonName(word));
 }
 
 export function conjugateThirdPerson(verb: string): string {

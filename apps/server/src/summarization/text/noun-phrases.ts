@@ -1,5 +1,5 @@
 import { GENERIC_NOUNS, MONTHS, TIME_NOUNS, WEEKDAYS } from '../cues/grammar-cues.js';
-import { definePhrases, isListed, type Span } from './phrases.js';
+import { defineLemmaPhrases, definePhrases, isListed, type Span } from './phrases.js';
 import { isNoun, type Token } from './tokens.js';
 
 export interface NounPhrase extends Span {
@@ -12,11 +12,16 @@ export interface NounPhrase extends Span {
 const DETERMINERS = definePhrases(`
   the, a, an, my, our, your, their, his, her, its, this, that, these, those, some`);
 
+/** Too general alone, but specific after another noun: "disk problem". */
+const COMPOUND_HEADS = defineLemmaPhrases(
+  `course, problem, issue, case, deal, question, time, weekend`
+);
+
 /** Returns the noun phrases that name something specific, in order. */
 export function findNounPhrases(tokens: Token[]): NounPhrase[] {
   return tokens.flatMap((head, index) => {
-    const continues = head.punctuation === '' && isSpecificNoun(tokens[index + 1]);
-    if (!isSpecificNoun(head) || (continues && !isPossessive(head))) return [];
+    const continues = head.punctuation === '' && !isPossessive(head) && isHead(tokens, index + 1);
+    if (!isHead(tokens, index) || continues) return [];
     let start = index;
     while (isModifier(tokens, start - 1)) start--;
     const previous = tokens[start - 1];
@@ -37,6 +42,14 @@ export function isPlural(token: Token): boolean {
 
 function isPossessive(token: Token): boolean {
   return token.word.includes("'");
+}
+
+function isHead(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  return (
+    isSpecificNoun(token) ||
+    (isListed(token, COMPOUND_HEADS) && previous?.punctuation === '' && isSpecificNoun(previous))
+  );
 }
 
 function isSpecificNoun(token: Token | undefined): boolean {

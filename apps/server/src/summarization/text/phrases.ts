@@ -33,13 +33,16 @@ export function matchPhraseAt(tokens: Token[], index: number, phrases: PhraseSet
   const firstToken = tokens[index];
   if (!firstToken) return 0;
   const { matchesLemmas, phrasesByFirstWord } = phrases;
-  const matchesWord = (word: string, offset: number): boolean => {
-    const token = tokens[index + offset];
-    return token?.word === word || (matchesLemmas && token?.lemma === word);
-  };
-  const getMatchLength = (firstWord: string): number =>
-    phrasesByFirstWord.get(firstWord)?.find(phrase => phrase.every(matchesWord))?.length ?? 0;
-  return getMatchLength(firstToken.word) || (matchesLemmas ? getMatchLength(firstToken.lemma) : 0);
+  const candidates =
+    phrasesByFirstWord.get(firstToken.word) ??
+    (matchesLemmas ? phrasesByFirstWord.get(firstToken.lemma) : undefined);
+  const match = candidates?.find(phrase =>
+    phrase.every((word, offset) => {
+      const token = tokens[index + offset];
+      return token?.word === word || (matchesLemmas && token?.lemma === word);
+    })
+  );
+  return match?.length ?? 0;
 }
 
 /** Returns the token count of the longest phrase that ends just before `end`, or 0. */
@@ -76,13 +79,15 @@ export function skipPhrases(tokens: Token[], start: number, phrases: PhraseSet):
   return length === 0 ? start : skipPhrases(tokens, start + length, phrases);
 }
 
-/** Removes `spans` from `tokens`, with the pair of commas around a parenthetical span. */
+/** Removes `spans` from `tokens`, with the commas around a span inside a clause. */
 export function removeSpans(tokens: Token[], spans: Span[]): Token[] {
   return tokens.flatMap((token, index) => {
     if (spans.some(({ start, end }) => index >= start && index < end)) return [];
     const nextSpan = spans.find(({ start }) => start === index + 1);
     const closingPunctuation = nextSpan ? (tokens[nextSpan.end - 1]?.punctuation ?? '') : '';
     if (closingPunctuation === '') return [token];
-    return [{ ...token, punctuation: token.punctuation === '' ? closingPunctuation : '' }];
+    const endsClause =
+      token.punctuation === '' || ['NOUN', 'PROPN', 'ADJ', 'NUM'].includes(token.tag);
+    return [{ ...token, punctuation: endsClause ? closingPunctuation : '' }];
   });
 }

@@ -1,21 +1,25 @@
+import { STATUS_OPENERS } from '../cues/section-cues.js';
 import {
   createFeatures,
   predictProbability,
   type Features,
   type Weights,
 } from '../models/linear-model.js';
+import { matchPhraseAt } from './phrases.js';
 import type { Token } from './tokens.js';
 
-const BOUNDARY_THRESHOLD = 0.4;
+const UNPUNCTUATED_THRESHOLD = 0.45;
+const PUNCTUATED_THRESHOLD = 0.8;
 const MIN_RUN_ON_TOKEN_COUNT = 7;
-const MAX_CLAUSE_TOKEN_COUNT = 22;
+const MIN_CLAUSE_TOKEN_COUNT = 3;
 /** Bounds the cost of every per-sentence step, which keeps the total time linear. */
 const MAX_SENTENCE_TOKEN_COUNT = 80;
 
 /** Splits at terminal punctuation, and at predicted boundaries where punctuation is missing. */
 export function splitSentences(tokens: Token[], weights: Weights): Token[][] {
   return splitAfter(tokens, endsSentence)
-    .flatMap(run => (isRunOn(run) ? splitRunOn(run, weights) : [run]))
+    .flatMap(run => splitAfter(run, (_token, index) => precedesStatusUpdate(run, index)))
+    .flatMap(run => splitRunOn(run, weights))
     .flatMap(run => splitAfter(run, (_, index) => (index + 1) % MAX_SENTENCE_TOKEN_COUNT === 0));
 }
 
@@ -53,19 +57,25 @@ export function splitAfter(
   return runs.filter(run => run.length > 0);
 }
 
-function isRunOn(run: Token[]): boolean {
-  const punctuationCount = run.filter(token => token.punctuation !== '').length;
-  return punctuationCount === 0
-    ? run.length >= MIN_RUN_ON_TOKEN_COUNT
-    : run.length / punctuationCount > MAX_CLAUSE_TOKEN_COUNT;
+/** Separates "yesterday I fixed it, today I test it", whose parts belong to different sections. */
+function precedesStatusUpdate(run: Token[], index: number): boolean {
+  const isCoordinated = ['and', 'but'].includes(run[index + 1]?.word ?? '');
+  const isBreak =
+    index >= MIN_CLAUSE_TOKEN_COUNT && (isCoordinated || run[index]?.punctuation !== '');
+  return isBreak && matchPhraseAt(run, index + (isCoordinated ? 2 : 1), STATUS_OPENERS) > 0;
 }
 
 function splitRunOn(run: Token[], weights: Weights): Token[][] {
-  const probabilities = run.map((_token, index) =>
-    index < run.length - 2 ? predictProbability(weights, getBoundaryFeatures(run, index)) : 0
+  const punctuationCount = run.filter(token => token.punctuation !== '').length;
+  if (run.length < MIN_RUN_ON_TOKEN_COUNT * (1 + punctuationCount)) return [run];
+  const threshold = punctuationCount === 0 ? UNPUNCTUATED_THRESHOLD : PUNCTUATED_THRESHOLD;
+  const probabilities = run.map((token, index) =>
+    token.punctuation === '' && index < run.length - 2
+      ? predictProbability(weights, getBoundaryFeatures(run, index))
+      : 0
   );
   return splitAfter(run, (_token, index) => {
     const localMaximum = Math.max(...probabilities.slice(Math.max(0, index - 1), index + 2));
-    return index > 0 && localMaximum >= BOUNDARY_THRESHOLD && probabilities[index] === localMaximum;
+    return index > 0 && localMaximum >= threshold && probabilities[index] === localMaximum;
   });
 }

@@ -32,25 +32,42 @@ const EXPANSION_BY_SUFFIX = new Map([
 
 /** After these words, "'s" is a verb and never a possessive. */
 const PRONOUN_WITH_VERB = /^(it|that|there|here|he|she|what|who|where|how)'s$/i;
-const WORDS_AFTER_HAS = new Set(['got', 'been', 'had', 'said', 'asked', 'taken', 'never']);
+const WORDS_AFTER_HAS = new Set([
+  'got',
+  'been',
+  'had',
+  'said',
+  'asked',
+  'taken',
+  'never',
+  'gone',
+  'run',
+  'made',
+  'sent',
+]);
 const WORD_AND_PUNCTUATION = /^(.*[^.,?!;:])?(.*)$/;
 const WORD_FRAGMENT = /^([b-hj-z]|th|wh|sh)$/;
-const MAX_REPETITION_WORD_COUNT = 4;
+
+/** The last dot of "p.m." also ends the sentence, unless a lower-case word follows. */
+const MERIDIEM = /\b([ap])\.m(?:\.(?=,| [a-z]))?/g;
+const SPLIT_ORDINAL = /\b(the (?:twenty|thirty)) (first|second|third|[a-z]{3,5}th)\b/gi;
 const MAX_WORD_LENGTH = 80;
 
-/** Removes hesitations and stutters and expands contractions, so that cues need one spelling. */
+/** Removes hesitations and expands contractions, so that cues need one spelling. */
 export function normalizeSpeech(text: string): string {
   const words = text
     .replaceAll('’', "'")
     .replaceAll(/["“”()[\]]/g, '')
     .replaceAll(/—|…|\.\.\.| [–-] /g, ', ')
+    .replaceAll(MERIDIEM, '$1m')
+    .replaceAll(SPLIT_ORDINAL, '$1-$2')
     .split(/\s+/)
     .filter(word => word !== '' && word.length <= MAX_WORD_LENGTH);
-  const fluentWords = removeRepetitions(removeHesitations(words));
+  const fluentWords = removeHesitations(words);
   return fluentWords.map((word, index) => expandWord(word, fluentWords[index + 1] ?? '')).join(' ');
 }
 
-function splitPunctuation(word: string): { stem: string; punctuation: string } {
+export function splitPunctuation(word: string): { stem: string; punctuation: string } {
   const [, stem = '', punctuation = ''] = WORD_AND_PUNCTUATION.exec(word) ?? [];
   return { stem, punctuation };
 }
@@ -64,20 +81,6 @@ function removeHesitations(words: string[]): string[] {
     } else if (punctuation !== '' && keptWords.at(-1)?.endsWith(',')) {
       const previousStem = splitPunctuation(keptWords.pop() ?? '').stem;
       keptWords.push(punctuation === ',' ? previousStem : previousStem + punctuation);
-    }
-  }
-  return keptWords;
-}
-
-function removeRepetitions(words: string[]): string[] {
-  const keptWords: string[] = [];
-  const getKey = (run: string[]): string => run.join(' ').replaceAll(',', '').toLowerCase();
-  for (const word of words) {
-    keptWords.push(word);
-    for (let count = 1; count <= MAX_REPETITION_WORD_COUNT; count++) {
-      if (getKey(keptWords.slice(-count)) === getKey(keptWords.slice(-2 * count, -count))) {
-        keptWords.splice(-2 * count, count);
-      }
     }
   }
   return keptWords;

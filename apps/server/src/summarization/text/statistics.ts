@@ -20,12 +20,6 @@ export function measureSpeakerShares(sentences: Sentence[]): Map<string, number>
   return new Map(counts.map(([speaker, count]) => [speaker, count / tokenSpeakers.length]));
 }
 
-/** The speaker who asks most questions is usually the interviewer, seller, manager or chair. */
-export function findMainQuestioner(sentences: Sentence[]): string | null {
-  const questions = sentences.filter(sentence => sentence.isQuestion);
-  return findMostFrequent(questions.map(question => question.speaker));
-}
-
 export function sortByScore<Item extends { score: number }>(items: Item[]): Item[] {
   return items.toSorted((first, second) => second.score - first.score);
 }

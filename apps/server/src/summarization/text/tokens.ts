@@ -1,7 +1,9 @@
 import englishModel from 'wink-eng-lite-web-model';
 import winkNLP, { type ItemToken, type PartOfSpeech } from 'wink-nlp';
 
-import { normalizeSpeech } from './spoken-forms.js';
+import { removeDisfluencies } from './disfluencies.js';
+import { capitalize } from './lexicon.js';
+import { normalizeSpeech, splitPunctuation } from './spoken-forms.js';
 
 /** One space-separated word. Hyphenated compounds and possessives are single tokens. */
 export interface Token {
@@ -16,7 +18,7 @@ export interface Token {
 }
 
 const CONTENT_TAGS: readonly PartOfSpeech[] = ['NOUN', 'PROPN', 'VERB', 'ADJ'];
-const PUNCTUATION = /^[.,?!;:]+$/;
+const ABBREVIATION = /^(mrs?|ms|dr|prof|st|vs|e\.g|i\.e)\.$/i;
 
 const nlp = winkNLP(englishModel, ['pos']);
 
@@ -37,7 +39,7 @@ export function tokenize(text: string): Token[] {
       if (group) group.push(part);
       else groups.push([part]);
     });
-  return groups.flatMap(mergeParts);
+  return removeDisfluencies(groups.flatMap(mergeParts).flatMap(expandNounContraction));
 }
 
 export function createToken(text: string, tag: PartOfSpeech, punctuation = ''): Token {
@@ -57,7 +59,7 @@ export function isCapitalized(token: Token): boolean {
   return token.text.charAt(0) !== token.word.charAt(0);
 }
 
-export function isContentWord(token: Token): boolean {
+function isContentWord(token: Token): boolean {
   return token.tag === 'NUM' || (CONTENT_TAGS.includes(token.tag) && !token.isStopWord);
 }
 
@@ -80,15 +82,46 @@ export function joinTokens(tokens: Token[]): string {
     .join(' ');
 }
 
+/** Undoes the capital letter that the first token has only because it started a sentence. */
+export function toMidSentenceCase(tokens: Token[]): Token[] {
+  const [first] = tokens;
+  const isOrdinaryWord = first && first.tag !== 'PROPN' && first.text === capitalize(first.word);
+  return isOrdinaryWord ? tokens.with(0, { ...first, text: first.word }) : tokens;
+}
+
+/** Expands "the reader's dead" and "the bill's doubled", but not "the reader's cable". */
+function expandNounContraction(token: Token, index: number, tokens: Token[]): Token[] {
+  const [next, afterNext] = [tokens[index + 1], tokens[index + 2]];
+  if (!token.word.endsWith("'s") || token.punctuation !== '' || !next) return [token];
+  const precedesNoun = next.punctuation === '' && (isNoun(afterNext) || afterNext?.tag === 'ADJ');
+  const isPredicate =
+    ['the', 'a', 'not', 'too', 'been'].includes(next.word) ||
+    next.tag === 'ADP' ||
+    (['ADJ', 'ADV'].includes(next.tag) && !precedesNoun && next.word !== 'own') ||
+    (next.tag === 'VERB' && /(ed|ing|gone|got)$/.test(next.word) && !precedesNoun);
+  if (!isPredicate) return [token];
+  const verb = /(ed|gone|got|been)$/.test(next.word) && next.tag !== 'ADJ' ? 'has' : 'is';
+  const noun = { ...token, text: token.text.slice(0, -2), word: token.word.slice(0, -2) };
+  return [noun, { ...createToken(verb, 'AUX'), isStopWord: true }];
+}
+
 function mergeParts(parts: Token[]): Token[] {
-  const wordPartCount = parts.findLastIndex(part => !PUNCTUATION.test(part.text)) + 1;
   const [firstPart] = parts;
-  if (!firstPart || wordPartCount === 0) return [];
-  const texts = parts.map(part => part.text);
-  const text = texts.slice(0, wordPartCount).join('');
-  const punctuation = texts.slice(wordPartCount).join('');
-  if (wordPartCount === 1 || text.includes("'")) {
-    return [{ ...firstPart, text, word: text.toLowerCase(), punctuation }];
+  const spokenText = parts.map(part => part.text).join('');
+  const { stem: text, punctuation } = ABBREVIATION.test(spokenText)
+    ? { stem: spokenText, punctuation: '' }
+    : splitPunctuation(spokenText);
+  if (!firstPart || text === '') return [];
+  if (firstPart.text.startsWith(text) || text.includes("'")) {
+    return [
+      {
+        ...firstPart,
+        text,
+        word: text.toLowerCase(),
+        lemma: splitPunctuation(firstPart.lemma).stem,
+        punctuation,
+      },
+    ];
   }
   const isNumber = parts.every(part => ['NUM', 'SYM', 'PUNCT'].includes(part.tag));
   const compoundTag = firstPart.tag === 'NUM' ? 'ADJ' : 'NOUN';

@@ -6,7 +6,7 @@ import type { Conversation } from '../text/conversation.js';
 import { capitalize } from '../text/lexicon.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { isListed, type PhraseSet } from '../text/phrases.js';
-import { findMainQuestioner, findMostFrequent } from '../text/statistics.js';
+import { findMostFrequent } from '../text/statistics.js';
 import { joinTokens, type Token } from '../text/tokens.js';
 import { OPENING_SENTENCE_COUNT, type KeyPhrase } from './key-phrases.js';
 
@@ -37,16 +37,14 @@ export function composeTitle(type: ConversationType, sources: TitleSources): str
 
 function composeStandupTitle({ conversation, keyPhrases }: TitleSources): string {
   const name = joinTokens(findOpeningPhrase(conversation, TYPE_CUES.standupName)) || 'Standup';
-  const topics = listTopics(keyPhrases, `${name}: `);
-  return topics ? `${name}: ${topics}` : name;
+  return appendTopics(name, keyPhrases);
 }
 
 function composeInterviewTitle({ conversation, keyPhrases }: TitleSources): string {
   const role = joinTokens(findOpeningPhrase(conversation, JOB_NOUNS).slice(0, -1));
-  const suffix = describeCounterpart(conversation, findMainQuestioner(conversation.sentences));
+  const suffix = describeCounterpart(conversation, conversation.mainQuestioner);
   if (role) return `${role} interview${suffix}`;
-  const topics = listTopics(keyPhrases, `Interview${suffix}: `);
-  return topics ? `Interview${suffix}: ${topics}` : `Interview${suffix}`;
+  return suffix ? `Interview${suffix}` : appendTopics('Interview', keyPhrases);
 }
 
 function composeOneOnOneTitle({
@@ -54,24 +52,28 @@ function composeOneOnOneTitle({
   keyPhrases,
   capturingSpeaker,
 }: TitleSources): string {
-  const suffix = describeCounterpart(
-    conversation,
-    capturingSpeaker ?? findMainQuestioner(conversation.sentences)
-  );
-  const topics = listTopics(keyPhrases, suffix || 'One-to-one: ');
-  if (!topics) return `One-to-one${suffix}`;
-  return suffix ? topics + suffix : `One-to-one: ${topics}`;
+  const suffix = describeCounterpart(conversation, capturingSpeaker ?? conversation.mainQuestioner);
+  const [topic] = keyPhrases;
+  const isMainSubject = topic && topic.lemmas.length > 1 && topic.mentionCount > 1;
+  return suffix && isMainSubject
+    ? topic.text + suffix
+    : appendTopics(`One-to-one${suffix}`, keyPhrases);
 }
 
 function composeSalesTitle({ conversation, keyPhrases, capturingSpeaker }: TitleSources): string {
-  const company = keyPhrases.find(phrase => phrase.isProperName)?.text;
+  // A name spoken in passing is as likely to be a competitor or a place as the customer.
+  const company = keyPhrases.find(
+    ({ isProperName, mentionCount }, rank) => isProperName && (mentionCount > 1 || rank === 0)
+  )?.text;
   const subjects = keyPhrases.filter(phrase => !phrase.isProperName);
   if (company) return `${company} ${listTopics(subjects, `${company} `) || 'sales call'}`;
-  const suffix = describeCounterpart(
-    conversation,
-    capturingSpeaker ?? findMainQuestioner(conversation.sentences)
-  );
-  return (listTopics(subjects, suffix) || 'Sales call') + suffix;
+  const suffix = describeCounterpart(conversation, capturingSpeaker ?? conversation.mainQuestioner);
+  return appendTopics(suffix ? `Call${suffix}` : 'Sales call', keyPhrases);
+}
+
+function appendTopics(name: string, keyPhrases: KeyPhrase[]): string {
+  const topics = listTopics(keyPhrases, `${name}: `);
+  return topics ? `${name}: ${topics}` : name;
 }
 
 /** Returns " with Dana" for the main speaker other than `host`, or nothing when anonymous. */

@@ -1,4 +1,10 @@
-import { AGENDA_LEADS, EVENT_NOUNS, WEAK_MODIFIERS, WEAK_TOPICS } from '../cues/topic-cues.js';
+import {
+  AGENDA_LEADS,
+  EVENT_NOUNS,
+  JOB_NOUNS,
+  WEAK_MODIFIERS,
+  WEAK_TOPICS,
+} from '../cues/topic-cues.js';
 import { findSpeakerNamed, isVocativePosition } from '../text/addressees.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
 import { isPersonName, isPlaceName } from '../text/lexicon.js';
@@ -13,14 +19,19 @@ export interface KeyPhrase {
   lemmas: string[];
   /** True for the name of a company, product or project. */
   isProperName: boolean;
+  mentionCount: number;
   score: number;
 }
 
 export const OPENING_SENTENCE_COUNT = 10;
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const MAX_KEY_PHRASE_COUNT = 40;
+const AGENDA_REACH_TOKEN_COUNT = 8;
+const UNCITED_WEIGHT = 0.6;
+const CITED_WEIGHT = 2;
+const ANNOUNCED_WEIGHT = 16;
 
-/** Ranks what the conversation is about. Mentions in `citedSentences` count double. */
+/** Ranks what the conversation is about. Mentions in `citedSentences` count for more. */
 export function rankKeyPhrases(
   conversation: Conversation,
   citedSentences: Set<Sentence>
@@ -29,8 +40,9 @@ export function rankKeyPhrases(
   const mentions = conversation.sentences.flatMap(sentence =>
     findNounPhrases(sentence.tokens).flatMap(phrase => {
       const weight =
-        1 + Number(citedSentences.has(sentence)) + (isAnnounced(sentence, phrase) ? 3 : 0);
-      const words = getTopicWords(phrase, properWords);
+        (citedSentences.has(sentence) ? CITED_WEIGHT : UNCITED_WEIGHT) +
+        (isAnnounced(sentence, phrase) ? ANNOUNCED_WEIGHT : 0);
+      const words = getTopicWords(sentence, phrase, properWords);
       return splitAfter(
         words,
         (token, index) => isProperWord(token) && !isProperWord(words[index + 1])
@@ -48,8 +60,10 @@ export function rankKeyPhrases(
       text: joinTokens(tokens),
       lemmas,
       isProperName,
+      mentionCount: 0,
       score: recurrence,
     };
+    phrase.mentionCount += 1;
     phrase.score += weight * (tokens.length > 1 || isProperName ? 1.5 : 0.6);
     phraseByKey.set(lemmas.join(' '), phrase);
   }
@@ -63,9 +77,17 @@ export function rankKeyPhrases(
 }
 
 /** Returns the words of `phrase` that identify a topic, in lower case unless they are names. */
-function getTopicWords({ tokens }: NounPhrase, properWords: Set<string>): Token[] {
+function getTopicWords(
+  sentence: Sentence,
+  { tokens, head, determiner }: NounPhrase,
+  properWords: Set<string>
+): Token[] {
+  const startsWithGerund = !determiner && tokens.length > 2 && tokens[0]?.word.endsWith('ing');
+  const namesThisEvent = sentence.index < OPENING_SENTENCE_COUNT && isListed(head, EVENT_NOUNS);
+  const start = tokens.findLastIndex(token => isListed(token, WEAK_MODIFIERS)) + 1;
+  const hasEmptyHead = namesThisEvent || isListed(head, JOB_NOUNS);
   return tokens
-    .slice(tokens.findLastIndex(token => isListed(token, WEAK_MODIFIERS)) + 1)
+    .slice(startsWithGerund ? Math.max(1, start) : start, hasEmptyHead ? -1 : undefined)
     .slice(-MAX_PHRASE_TOKEN_COUNT)
     .map(token =>
       properWords.has(token.lemma) ? token : { ...token, text: token.text.toLowerCase() }
@@ -113,6 +135,6 @@ function isTopic(tokens: Token[]): boolean {
 function isAnnounced({ index, tokens }: Sentence, { start }: NounPhrase): boolean {
   return (
     index < OPENING_SENTENCE_COUNT &&
-    hasPhrase(tokens.slice(Math.max(0, start - 5), start), AGENDA_LEADS)
+    hasPhrase(tokens.slice(0, start).slice(-AGENDA_REACH_TOKEN_COUNT), AGENDA_LEADS)
   );
 }

@@ -5,12 +5,17 @@ import { isPersonName } from '../text/lexicon.js';
 import { findNounPhrases, isPlural, isTimeWord, type NounPhrase } from '../text/noun-phrases.js';
 import { definePhrases, isListed } from '../text/phrases.js';
 import { sortByScore } from '../text/statistics.js';
-import { createToken, isNoun, type Token } from '../text/tokens.js';
+import { createToken, isNoun, isVerb, toMidSentenceCase, type Token } from '../text/tokens.js';
 
 const SINGULAR_PRONOUNS = definePhrases(`it, that, this`);
 const PLURAL_PRONOUNS = definePhrases(`them, they, those, these, both`);
 const PERSONAL_PRONOUNS = definePhrases(`him, her, he, she`);
-const MAX_ANTECEDENT_DISTANCE = 4;
+const MAX_ANTECEDENT_DISTANCE = 5;
+
+// A wrong referent makes a false note, so a pronoun stays unless one referent clearly leads.
+const MIN_SALIENCE = 0.7;
+const MIN_SALIENCE_MARGIN = 0.5;
+const SALIENCE_LOSS_PER_SENTENCE = 0.6;
 
 /** True when `tokens[index]` refers back to something, and is not a determiner: "that report". */
 export function isAnaphor(tokens: Token[], index: number): boolean {
@@ -25,7 +30,7 @@ export function isAnaphor(tokens: Token[], index: number): boolean {
   return precedesTime || !(isNoun(next) || ['ADJ', 'NUM'].includes(next.tag) || opensClause);
 }
 
-/** Replaces `tokens[index]`, a pronoun of `sentence`, with its most likely referent, if any. */
+/** Replaces `tokens[index]`, a pronoun of `sentence`, with its referent when that is clear. */
 export function resolvePronoun(
   conversation: Conversation,
   sentence: Sentence,
@@ -37,48 +42,55 @@ export function resolvePronoun(
   if (!antecedent) return tokens;
   const { determiner, head } = antecedent;
   const article = determiner || head.tag !== 'PROPN' ? [createToken('the', 'DET')] : [];
-  const words = antecedent.tokens.map(token => ({
-    ...token,
-    text:
-      token.tag === 'PROPN' || /\p{Lu}{2}/u.test(token.text)
-        ? token.text
-        : token.text.toLowerCase(),
-    punctuation: token === head ? pronoun.punctuation : '',
-  }));
-  return tokens.toSpliced(index, 1, ...article, ...words);
+  const words = antecedent.tokens.with(-1, { ...head, punctuation: pronoun.punctuation });
+  return tokens.toSpliced(index, 1, ...article, ...toMidSentenceCase(words));
 }
 
 function findAntecedent(
   conversation: Conversation,
   sentence: Sentence,
   pronoun: Token
-): NounPhrase | undefined {
+): NounPhrase | null {
   const pronounIndex = sentence.tokens.findLastIndex(({ word }) => word === pronoun.word);
   const contexts = [
     sentence.tokens.slice(0, Math.max(0, pronounIndex)),
     ...getPreceding(conversation, sentence, MAX_ANTECEDENT_DISTANCE).map(({ tokens }) => tokens),
-  ];
-  const candidates = contexts.flatMap((tokens, distance) =>
-    findNounPhrases(tokens)
-      .filter(phrase => canReferTo(conversation, pronoun, phrase))
-      .map(phrase => ({ phrase, score: scoreSalience(phrase, tokens) - distance }))
+  ].filter(tokens =>
+    findNounPhrases(tokens).some(({ head }) => !findSpeakerNamed(conversation, head))
   );
-  return sortByScore(candidates)[0]?.phrase;
+  const [best, ...others] = sortByScore(
+    contexts.flatMap((tokens, distance) =>
+      findNounPhrases(tokens)
+        .filter(phrase => canReferTo(conversation, pronoun, phrase))
+        .map(phrase => ({
+          phrase,
+          score: scoreSalience(phrase, tokens) - distance * SALIENCE_LOSS_PER_SENTENCE,
+        }))
+    )
+  );
+  if (!best || best.score < MIN_SALIENCE) return null;
+  const rival = others.find(({ phrase }) => phrase.head.lemma !== best.phrase.head.lemma);
+  return rival && best.score - rival.score < MIN_SALIENCE_MARGIN ? null : best.phrase;
 }
 
 function canReferTo(conversation: Conversation, pronoun: Token, { head }: NounPhrase): boolean {
   if (findSpeakerNamed(conversation, head)) return false;
-  const isPerson = head.tag === 'PROPN' && isPersonName(head.text);
-  if (isListed(pronoun, PERSONAL_PRONOUNS)) return isPerson;
-  return !isPerson && isPlural(head) === isListed(pronoun, PLURAL_PRONOUNS);
+  if (isListed(pronoun, PERSONAL_PRONOUNS)) return isPerson(head);
+  return !isPerson(head) && isPlural(head) === isListed(pronoun, PLURAL_PRONOUNS);
 }
 
-/** Subjects and direct objects, and things that are usually handed over, are likelier referents. */
-function scoreSalience({ start, determiner, head }: NounPhrase, tokens: Token[]): number {
+function isPerson(token: Token): boolean {
+  return token.tag === 'PROPN' && isPersonName(token.text);
+}
+
+function scoreSalience({ start, end, determiner, head }: NounPhrase, tokens: Token[]): number {
   const followsPreposition = tokens[start - (determiner ? 2 : 1)]?.tag === 'ADP';
+  const isSubject = !followsPreposition && isVerb(tokens[end]);
   return (
-    (isListed(head, DELIVERABLES) ? 2.5 : 0) +
-    (determiner ? 1.2 : 0) -
-    (followsPreposition ? 0.8 : 0)
+    2 * Number(isListed(head, DELIVERABLES)) +
+    1.2 * Number(determiner !== null || isPerson(head)) +
+    0.8 * Number(isSubject) +
+    0.8 * Number(end - start > 1) -
+    1.2 * Number(followsPreposition)
   );
 }

@@ -9,6 +9,7 @@ import {
 import { DANGLING_WORDS } from '../cues/grammar-cues.js';
 import { findSpeakerNamed, isVocativePosition } from '../text/addressees.js';
 import type { Conversation } from '../text/conversation.js';
+import { removeDisfluencies } from '../text/disfluencies.js';
 import {
   definePhrases,
   findPhrases,
@@ -19,7 +20,7 @@ import {
 import type { Token } from '../text/tokens.js';
 
 const LITERAL_CONTEXTS = definePhrases(`
-  what, which, this, that, some, any, the, a, same, different, do, did, if, let`);
+  what, which, this, that, some, any, the, a, same, different, do, did, if, let, as, than, not`);
 
 /** Removes openers, forms of address, fillers and a dangling ending. */
 export function cleanSpeech(conversation: Conversation, tokens: Token[]): Token[] {
@@ -29,7 +30,7 @@ export function cleanSpeech(conversation: Conversation, tokens: Token[]): Token[
       : []
   );
   const statement = removeOpeners(removeSpans(tokens, vocatives));
-  return removeDanglingWords(removeOpeners(removeFillers(statement)));
+  return removeDanglingWords(removeOpeners(removeDisfluencies(removeFillers(statement))));
 }
 
 export function removeOpeners(tokens: Token[]): Token[] {

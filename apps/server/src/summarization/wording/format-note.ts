@@ -43,7 +43,11 @@ function convertNumbers(tokens: Token[]): Token[] {
     );
     if (!isNumberWord(run.at(-1)) || isAdjacent || isListed(run[0], MULTIPLIERS)) return run;
     const value = parseNumber(joinTokens(run));
-    if (value === null || (value < 10 && Number.isInteger(value))) return run;
+    const [next, afterNext] = runs.slice(index + 1, index + 3).flat();
+    const isFigure =
+      next?.word === 'percent' ||
+      (next?.word === 'to' && isNumberWord(afterNext) && !isListed(afterNext, UNITS));
+    if (value === null || (value < 10 && Number.isInteger(value) && !isFigure)) return run;
     return [createToken(value.toLocaleString('en-US'), 'NUM', run.at(-1)?.punctuation)];
   });
 }

@@ -1,4 +1,6 @@
 import { COORDINATORS, MODALS } from '../cues/grammar-cues.js';
+import { findAddressee, getName } from '../text/addressees.js';
+import type { Conversation, Sentence } from '../text/conversation.js';
 import { conjugateThirdPerson } from '../text/lexicon.js';
 import { definePhrases, isListed } from '../text/phrases.js';
 import { isVerb, type Token } from '../text/tokens.js';
@@ -11,9 +13,14 @@ export interface Party {
 
 type Pronouns = Record<'subject' | 'object' | 'possessive' | 'reflexive', string>;
 
-export const FIRST_PERSON = definePronouns('i', 'me', 'my', 'myself');
-export const FIRST_PERSON_PLURAL = definePronouns('we', 'us', 'our', 'ourselves');
-export const SECOND_PERSON = definePronouns('you', 'you', 'your', 'yourself');
+const FIRST_PERSON = { subject: 'i', object: 'me', possessive: 'my', reflexive: 'myself' };
+const SECOND_PERSON = { subject: 'you', object: 'you', possessive: 'your', reflexive: 'yourself' };
+
+/** The "we" of a customer or a candidate, which is "they" to the reader. */
+export const SPEAKER_GROUP: Party = {
+  pronouns: { subject: 'we', object: 'us', possessive: 'our', reflexive: 'ourselves' },
+  name: null,
+};
 
 const SINGULAR_BY_VERB = new Map([
   ['am', 'is'],
@@ -44,12 +51,17 @@ export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
     const name = party === firstParty ? null : party.name;
     firstParty ??= party;
     if (token.word === party.pronouns.reflexive) {
-      token.text = 'themselves';
+      const isEmphatic = index === result.length - 1 || result[index - 1]?.tag === 'NOUN';
+      token.text = isEmphatic && result[index - 1]?.tag !== 'ADP' ? '' : 'themselves';
     } else if (token.word === party.pronouns.possessive) {
       token.text = name ? `${name}'s` : 'their';
     } else if (isSubject(result, index, party.pronouns)) {
-      const isRepeated = lastSubject === party && isListed(result[index - 1], COORDINATORS);
-      rewriteSubject(result.slice(index), isRepeated ? '' : (name ?? (index === 0 ? '' : 'they')));
+      const isRepeated =
+        lastSubject === party &&
+        party !== SPEAKER_GROUP &&
+        isListed(result[index - 1], COORDINATORS);
+      const pronoun = index === 0 && party !== SPEAKER_GROUP ? '' : 'they';
+      rewriteSubject(result.slice(index), isRepeated ? '' : (name ?? pronoun));
       lastSubject = party;
     } else {
       token.text = name ?? 'them';
@@ -60,13 +72,14 @@ export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
   return startsWithCopula ? keptTokens.slice(1) : keptTokens;
 }
 
-function definePronouns(
-  subject: string,
-  object: string,
-  possessive: string,
-  reflexive: string
-): Pronouns {
-  return { subject, object, possessive, reflexive };
+export function getDialogueParties(
+  conversation: Conversation,
+  sentence: Sentence
+): [speaker: Party, addressee: Party] {
+  return [
+    { pronouns: FIRST_PERSON, name: getName(conversation, sentence.speaker) },
+    { pronouns: SECOND_PERSON, name: getName(conversation, findAddressee(conversation, sentence)) },
+  ];
 }
 
 function isSubject(tokens: Token[], index: number, { subject, object }: Pronouns): boolean {
