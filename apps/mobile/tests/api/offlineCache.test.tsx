@@ -13,6 +13,7 @@ import {
   createPage,
   createPagedHandler,
   otherUser,
+  recordCapture,
   renderApp,
   SESSION_TOKEN,
   startAppRuntime,
@@ -80,20 +81,35 @@ it('refetches the visible list on reconnecting', async () => {
   expect(await screen.findByText('Renamed')).toBeOnTheScreen();
 });
 
-it('evicts a stored transcript that is no longer readable on reconnecting', async () => {
-  const fakes = createFakes();
-  fakes.server.setResponse('GET /contexts/:id/segments', createPage([{ text: 'marzipan' }]));
-  await loadSegments((await startAppRuntime(fakes)).store);
-  await waitFor(() => expect(getStoredText(fakes)).toContain('marzipan'));
-  stopApp();
-  fakes.server.setResponse(
-    'GET /contexts/:id/segments',
-    createErrorResponse(404, 'context_not_found')
-  );
+describe('with a cached transcript that is no longer readable', () => {
+  async function cacheUnreadableTranscript() {
+    const fakes = createFakes();
+    fakes.server.setResponse('GET /contexts/:id/segments', createPage([{ text: 'marzipan' }]));
+    await loadSegments((await startAppRuntime(fakes)).store);
+    await waitFor(() => expect(getStoredText(fakes)).toContain('marzipan'));
+    fakes.server.setResponse(
+      'GET /contexts/:id/segments',
+      createErrorResponse(404, 'context_not_found')
+    );
+    return fakes;
+  }
 
-  await startAppRuntime(fakes);
+  it('evicts it on the next connection', async () => {
+    const fakes = await cacheUnreadableTranscript();
+    stopApp();
 
-  await waitFor(() => expect(getStoredText(fakes)).not.toContain('marzipan'));
+    await startAppRuntime(fakes);
+
+    await waitFor(() => expect(getStoredText(fakes)).not.toContain('marzipan'));
+  });
+
+  it('evicts it when the server invalidates transcripts', async () => {
+    const fakes = await cacheUnreadableTranscript();
+
+    fakes.socket.receiveEvent('cache:invalidate', { tags: ['Segments'] });
+
+    await waitFor(() => expect(getStoredText(fakes)).not.toContain('marzipan'));
+  });
 });
 
 it('clears the cache on sign-out', async () => {
@@ -161,6 +177,18 @@ describe('with 500 contexts and a 4 h transcript cached', () => {
     const { store } = await startAppRuntime(fakes);
 
     expect(selectSessionToken(store.getState())).toBe(SESSION_TOKEN);
+  });
+
+  it('keeps the upload queue on an offline start', async () => {
+    const fakes = createFakes();
+    await recordCapture(fakes, await renderApp(fakes));
+    stopApp();
+    await fillCache(fakes);
+    fakes.setOnline(false);
+
+    await renderApp(fakes);
+
+    expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
   });
 
   it('stores no value that Android would refuse to read', async () => {

@@ -13,13 +13,11 @@ import {
   Text,
   useToast,
 } from '../../src/design';
+import { pressButton } from '../support/actions';
 import { createDeferred } from '../support/responses';
 
 const renderInDesign = (element: ReactElement) =>
   render(<OverlayHost>{element}</OverlayHost>, { wrapper: DesignProvider });
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('FormSheet', () => {
   async function renderWithText(text: string, onSubmit = jest.fn().mockResolvedValue(undefined)) {

@@ -11,7 +11,9 @@ import {
   createPage,
   createPagedHandler,
   getCurrentRoute,
+  recordCapture,
   renderApp,
+  stopApp,
 } from '../support';
 
 async function renderHome(contexts: ContextListItem[]) {
@@ -121,6 +123,18 @@ it('refetches on pull to refresh', async () => {
   fireEvent(getHome().UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByText('Renamed')).toBeOnTheScreen();
+});
+
+it('shows a pending upload when the list has never loaded', async () => {
+  const fakes = createFakes();
+  fakes.server.setResponse('GET /contexts', createErrorResponse(500, 'internal_error'));
+  await recordCapture(fakes, await renderApp(fakes));
+  stopApp();
+  fakes.setOnline(false);
+
+  await renderApp(fakes);
+
+  expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
 });
 
 describe('paging', () => {

@@ -1,0 +1,42 @@
+import { api } from '../../src/api/api.generated';
+import { selectIsOffline } from '../../src/state/connectivitySlice';
+import { createDeferred, createErrorResponse, createFakes, startAppRuntime } from '../support';
+
+const RECONNECT_INTERVAL_MS = 5000;
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => jest.useRealTimers());
+
+it('goes offline when a request times out', async () => {
+  const fakes = createFakes();
+  fakes.server.setResponse('GET /me', () => createDeferred().promise);
+  const { store } = await startAppRuntime(fakes);
+
+  void store.dispatch(api.endpoints.getCurrentUser.initiate());
+  await jest.advanceTimersByTimeAsync(16_000);
+
+  expect(selectIsOffline(store.getState())).toBe(true);
+});
+
+it('goes online without user action when the server returns', async () => {
+  const fakes = createFakes();
+  fakes.server.setReachable(false);
+  const { store } = await startAppRuntime(fakes);
+  await store.dispatch(api.endpoints.getCurrentUser.initiate());
+
+  fakes.server.setReachable(true);
+  await jest.advanceTimersByTimeAsync(RECONNECT_INTERVAL_MS);
+
+  expect(selectIsOffline(store.getState())).toBe(false);
+});
+
+it('detects an expired session after the server ends the socket', async () => {
+  const fakes = createFakes();
+  const { store } = await startAppRuntime(fakes);
+  fakes.server.setResponse('GET /me', createErrorResponse(401, 'unauthorized'));
+
+  fakes.socket.disconnect();
+  await jest.advanceTimersByTimeAsync(RECONNECT_INTERVAL_MS);
+
+  expect(store.getState().auth).toMatchObject({ session: null, hasExpired: true });
+});
