@@ -15,9 +15,10 @@ import type { Approval, InboxItem, SharingCounts } from './sharing.schemas.js';
 type RequestRow<Item> = ContextListItem & Omit<Item, 'id' | 'context'> & { requestId: string };
 
 // In both conditions, $1 is the user's id and $2 the workspace's id.
-const AWAITS_USER = `share.owner_id = $1 AND share.workspace_id = $2 AND request.state = 'pending'`;
+const SHARED_BY_USER = 'share.owner_id = $1 AND share.workspace_id = $2';
 const SENT_TO_USER = `request.recipient_id = $1 AND context.workspace_id = $2 AND request.state = 'approved'`;
 
+/** Reads at most one page of each topic share's requests, however many are pending. */
 export async function listApprovals(
   { dataSource }: Dependencies,
   userId: string,
@@ -28,9 +29,15 @@ export async function listApprovals(
        page.created_at AS "createdAt", ${buildPersonJson('recipient')} AS recipient
      FROM (
        SELECT request.*, share.topic
-       FROM share_requests request JOIN topic_shares share ON share.id = request.topic_share_id
-       WHERE ${AWAITS_USER} AND ${buildMemberCondition('$2', '$1')}
-         AND ($3::timestamptz IS NULL OR (request.created_at, request.id) < ($3, $4))
+       FROM topic_shares share
+       CROSS JOIN LATERAL (
+         SELECT * FROM share_requests
+         WHERE topic_share_id = share.id AND state = 'pending'
+           AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
+         ORDER BY created_at DESC, id DESC
+         LIMIT $5
+       ) request
+       WHERE ${SHARED_BY_USER} AND ${buildMemberCondition('$2', '$1')}
        ORDER BY request.created_at DESC, request.id DESC
        LIMIT $5
      ) page
@@ -91,7 +98,7 @@ export async function getSharingCounts(
        (SELECT count(*)::integer FROM (
          SELECT FROM share_requests request
          JOIN topic_shares share ON share.id = request.topic_share_id
-         WHERE ${AWAITS_USER} LIMIT 100
+         WHERE ${SHARED_BY_USER} AND request.state = 'pending' LIMIT 100
        ) pending) AS "pendingCount",
        (SELECT count(*)::integer FROM (
          SELECT FROM share_requests request
