@@ -23,7 +23,7 @@ export function ContextShareList({ contextId }: ContextShareListProps): ReactEle
   if (currentData.items.length === 0) return null;
   return (
     <View>
-      <SectionLabel title="Who has this conversation" />
+      <SectionLabel title="Recipients of this one" />
       <Panel>
         {currentData.items.map(share =>
           share.state === 'approved' ? (

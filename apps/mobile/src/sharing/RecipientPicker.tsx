@@ -4,7 +4,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { Person } from '../api/api.generated';
 import { Avatar, createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../design';
 
-const OPTION_WIDTH = 76;
+const OPTION_WIDTH = 72;
 
 interface RecipientPickerProps {
   people: Person[];
@@ -22,6 +22,7 @@ export function RecipientPicker({
 
   function renderOption({ id, displayName, avatarColor }: Person): ReactElement {
     const isSelected = selectedIds.has(id);
+    const [firstName, ...otherNames] = displayName.split(' ');
     return (
       <Touchable
         role="checkbox"
@@ -38,15 +39,17 @@ export function RecipientPicker({
             </View>
           )}
         </View>
-        <Text
-          variant="caption"
-          weight="medium"
-          color={isSelected ? 'primary' : 'text'}
-          align="center"
-          numberOfLines={2}
-        >
-          {displayName}
-        </Text>
+        {[firstName, otherNames.join(' ')].map((line, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            weight="medium"
+            color={isSelected ? 'primary' : 'text'}
+            numberOfLines={1}
+          >
+            {line}
+          </Text>
+        ))}
       </Touchable>
     );
   }
@@ -73,8 +76,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   picker: { gap: 6 },
   list: { marginHorizontal: -spacing.gutter },
   listContent: { paddingHorizontal: spacing.sm },
-  option: { alignItems: 'center', gap: spacing.xs },
-  ring: { borderColor: colors.background, borderRadius: 19, borderWidth: 2, padding: 2 },
+  option: { alignItems: 'center', paddingHorizontal: 2 },
+  ring: {
+    borderColor: colors.background,
+    borderRadius: 19,
+    borderWidth: 2,
+    marginBottom: spacing.xs,
+    padding: 2,
+  },
   selectedRing: { borderColor: colors.primary },
   checkMark: {
     backgroundColor: colors.primary,

@@ -55,7 +55,7 @@ function describeActivity({ contextCount, lastContextAt }: Space, todayMs: numbe
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: 22, padding: spacing.lg, paddingRight: spacing.xs },
+  content: { flexGrow: 1, gap: 22, padding: spacing.lg, paddingRight: spacing.sm },
   texts: { gap: spacing.xs },
   menu: { position: 'absolute', right: spacing.xs, top: spacing.xs },
 });
