@@ -37,10 +37,10 @@ export async function readSpeechLanguage(recognizerDirectory: string): Promise<s
   return recognizerManifestSchema.parse(manifest).language;
 }
 
-/** Returns the manifest's `modelConfig` with absolute paths, after checking that they exist. */
-export async function readRecognizerConfig(
+/** Returns the manifest with absolute file paths, after checking that they exist. */
+export async function readRecognizerManifest(
   recognizerDirectory: string
-): Promise<RecognizerManifest['modelConfig']> {
+): Promise<RecognizerManifest> {
   const manifestPath = path.join(recognizerDirectory, RECOGNIZER_MANIFEST_FILE);
   assertModelFilesExist([manifestPath]);
 
@@ -53,5 +53,5 @@ export async function readRecognizerConfig(
   };
   const manifest: unknown = JSON.parse(await readFile(manifestPath, 'utf8'), resolveModelFile);
   assertModelFilesExist(filePaths);
-  return recognizerManifestSchema.parse(manifest).modelConfig;
+  return recognizerManifestSchema.parse(manifest);
 }

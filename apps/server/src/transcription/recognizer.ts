@@ -1,8 +1,10 @@
 import sherpaOnnx from 'sherpa-onnx-node';
 import { SAMPLE_RATE_HZ } from './audio-format.js';
-import { readRecognizerConfig } from './model-files.js';
+import { readRecognizerManifest } from './model-files.js';
 
 export interface Recognizer {
+  language: string;
+  /** Returns the words spoken in `samples`, separated by single spaces. */
   recognizeSpeech(samples: Float32Array): Promise<string>;
 }
 
@@ -10,17 +12,18 @@ export async function loadRecognizer(
   recognizerDirectory: string,
   threadCount: number
 ): Promise<Recognizer> {
-  const modelConfig = await readRecognizerConfig(recognizerDirectory);
+  const { language, modelConfig } = await readRecognizerManifest(recognizerDirectory);
   const recognizer = await sherpaOnnx.OfflineRecognizer.createAsync({
     modelConfig: { ...modelConfig, numThreads: threadCount },
   });
 
   return {
+    language,
     async recognizeSpeech(samples) {
       const stream = recognizer.createStream();
       stream.acceptWaveform({ samples, sampleRate: SAMPLE_RATE_HZ });
       const { text } = await recognizer.decodeAsync(stream);
-      return text.trim();
+      return text.replace(/[\s\p{Control}]+/gu, ' ').trim();
     },
   };
 }

@@ -19,9 +19,18 @@ export function sliceSamples(samples: Float32Array, span: TimeSpan): Float32Arra
   return samples.subarray(span.startMs * SAMPLES_PER_MS, span.endMs * SAMPLES_PER_MS);
 }
 
-/** Scales `samples` to -23 dBFS RMS, amplifying by at most 30 dB. */
+export function computeRms(samples: Float32Array): number {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index++) energy += samples[index]! ** 2;
+  return Math.sqrt(energy / samples.length);
+}
+
+/** Returns the factor that brings `samples` to -23 dBFS RMS, amplifying by at most 30 dB. */
+export function computeLoudnessGain(samples: Float32Array): number {
+  return Math.min(MAX_GAIN, TARGET_RMS / computeRms(samples));
+}
+
 export function normalizeLoudness(samples: Float32Array): Float32Array {
-  const rms = Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
-  const gain = Math.min(MAX_GAIN, TARGET_RMS / rms);
+  const gain = computeLoudnessGain(samples);
   return samples.map(sample => sample * gain);
 }

@@ -1,42 +1,62 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { computeMelSpectrogram, MEL_BAND_COUNT } from './mel-spectrogram.js';
-import { normalizeLoudness } from './samples.js';
-import { averageVectors, normalizeVector } from './vectors.js';
+import { computeMelSpectrogram, FRAME_MS, MEL_BAND_COUNT } from './mel-spectrogram.js';
+import { computeLoudnessGain, sliceSamples } from './samples.js';
+import { getDurationMs, type TimeSpan } from './time-span.js';
+import { EMBEDDING_SIZE, type VoiceSpan } from './voice.js';
 
 export interface SpeakerEncoder {
-  embedSpeech(samples: Float32Array): Promise<Float32Array>;
+  /** Returns the embeddings of overlapping windows that cover `region` of `samples`. */
+  embedWindows(samples: Float32Array, region: TimeSpan): Promise<VoiceSpan[]>;
 }
 
-const EMBEDDING_SIZE = 256;
-const MAX_WINDOW_FRAME_COUNT = 160;
+const WINDOW_MS = 1400;
+const HOP_MS = 450;
 
-export async function loadSpeakerEncoder(
-  modelPath: string,
-  threadCount: number
-): Promise<SpeakerEncoder> {
-  const session = await InferenceSession.create(modelPath, { intraOpNumThreads: threadCount });
+export async function loadSpeakerEncoder(modelPath: string): Promise<SpeakerEncoder> {
+  // Each LSTM step is too small to share between threads.
+  const session = await InferenceSession.create(modelPath, { intraOpNumThreads: 1 });
 
   return {
-    async embedSpeech(samples) {
-      const frames = computeMelSpectrogram(normalizeLoudness(samples));
-      const windowCount = Math.ceil(frames.length / MAX_WINDOW_FRAME_COUNT);
-      const frameCount = Math.floor(frames.length / windowCount);
-      const mels = new Float32Array(frameCount * windowCount * MEL_BAND_COUNT);
-      frames.slice(0, frameCount * windowCount).forEach((frame, index) => {
-        const row = (index % frameCount) * windowCount + Math.floor(index / frameCount);
-        mels.set(frame, row * MEL_BAND_COUNT);
-      });
-      const { embeddings } = await session.run({
-        mels: new Tensor(mels, [frameCount, windowCount, MEL_BAND_COUNT]),
-      });
-      const values = embeddings?.data as Float32Array;
-      return normalizeVector(
-        averageVectors(
-          Array.from({ length: windowCount }, (_, index) =>
-            values.subarray(index * EMBEDDING_SIZE, (index + 1) * EMBEDDING_SIZE)
-          )
-        )
-      );
+    async embedWindows(samples, region) {
+      const windows = planWindows(region);
+      const outputs = await session.run({ mels: createMelBatch(samples, region, windows) });
+      const embeddings = outputs.embeddings!.data as Float32Array;
+      return windows.map((window, index) => ({
+        ...window,
+        speechMs: getDurationMs(window),
+        embedding: embeddings.subarray(index * EMBEDDING_SIZE, (index + 1) * EMBEDDING_SIZE),
+      }));
     },
   };
+}
+
+/** Spreads windows of equal length evenly from the start of `region` to its end. */
+function planWindows(region: TimeSpan): TimeSpan[] {
+  const slackMs = getDurationMs(region) - WINDOW_MS;
+  const hopCount = Math.round(slackMs / HOP_MS);
+  if (hopCount <= 0) return [region];
+
+  return Array.from({ length: hopCount + 1 }, (_, index) => {
+    const startMs = region.startMs + Math.floor((index * slackMs) / hopCount);
+    return { startMs, endMs: startMs + WINDOW_MS };
+  });
+}
+
+/** Returns a [frame, window, band] tensor. The encoder needs each window at a standard loudness. */
+function createMelBatch(samples: Float32Array, region: TimeSpan, windows: TimeSpan[]): Tensor {
+  const frames = computeMelSpectrogram(sliceSamples(samples, region));
+  const frameCount = Math.floor(getDurationMs(windows[0]!) / FRAME_MS);
+  const batch = new Float32Array(frameCount * windows.length * MEL_BAND_COUNT);
+
+  windows.forEach((window, windowIndex) => {
+    const powerGain = computeLoudnessGain(sliceSamples(samples, window)) ** 2;
+    const firstFrame = Math.floor((window.startMs - region.startMs) / FRAME_MS);
+    frames.slice(firstFrame, firstFrame + frameCount).forEach((frame, frameIndex) => {
+      const offset = (frameIndex * windows.length + windowIndex) * MEL_BAND_COUNT;
+      for (let band = 0; band < MEL_BAND_COUNT; band++) {
+        batch[offset + band] = frame[band]! * powerGain;
+      }
+    });
+  });
+  return new Tensor(batch, [frameCount, windows.length, MEL_BAND_COUNT]);
 }

@@ -1,23 +1,24 @@
 import sherpaOnnx from 'sherpa-onnx-node';
 import { SAMPLE_RATE_HZ } from './audio-format.js';
 import { SAMPLES_PER_MS } from './samples.js';
-import type { TimeSpan } from './time-span.js';
+import { getDurationMs, type TimeSpan } from './time-span.js';
 
 export interface SpeechDetector {
   /** Returns the regions of `samples` that hold speech, in order and without overlap. */
   detectSpeech(samples: Float32Array): TimeSpan[];
 }
 
+const MIN_SPEECH_MS = 100;
 const WINDOW_SAMPLE_COUNT = 512;
 const BUFFER_SECONDS = 120;
 
 export function loadSpeechDetector(modelPath: string): SpeechDetector {
   const sileroVad = {
     model: modelPath,
-    threshold: 0.3,
+    threshold: 0.2,
     minSilenceDuration: 0.15,
-    minSpeechDuration: 0.1,
-    maxSpeechDuration: 8,
+    minSpeechDuration: MIN_SPEECH_MS / 1000,
+    maxSpeechDuration: 20,
     windowSize: WINDOW_SAMPLE_COUNT,
   };
   const vad = new sherpaOnnx.Vad(
@@ -42,7 +43,7 @@ export function loadSpeechDetector(modelPath: string): SpeechDetector {
         });
         vad.pop();
       }
-      return regions;
+      return regions.filter(region => getDurationMs(region) >= MIN_SPEECH_MS);
     },
   };
 }

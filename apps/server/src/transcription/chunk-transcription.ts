@@ -1,0 +1,72 @@
+import type { Recognizer } from './recognizer.js';
+import { decodePcm, normalizeLoudness, SAMPLES_PER_MS } from './samples.js';
+import { endsSentence } from './sentences.js';
+import { groupConsecutive } from './sequences.js';
+import type { SpeakerEncoder } from './speaker-encoder.js';
+import type { SpeechDetector } from './speech-detector.js';
+import { getExtent, joinTimedTexts } from './time-span.js';
+import type {
+  SpeechPiece,
+  TranscriptionInput,
+  TranscriptionResult,
+} from './transcription.types.js';
+import { recognizeUtterance } from './utterance-recognition.js';
+import { MAX_PAUSE_MS, planUtterances, type Utterance } from './utterances.js';
+import { findVoiceSpans } from './voice-changes.js';
+import { encodeVoiceFeatures, type VoiceSpan } from './voice.js';
+import type { AlignedWord } from './word-alignment.js';
+
+export interface SpeechModels {
+  detector: SpeechDetector;
+  encoder: SpeakerEncoder;
+  recognizer: Recognizer;
+}
+
+export async function transcribeChunk(
+  models: SpeechModels,
+  input: TranscriptionInput
+): Promise<TranscriptionResult> {
+  const samples = normalizeLoudness(decodePcm(input.pcm));
+  const durationMs = Math.floor(samples.length / SAMPLES_PER_MS);
+
+  const spans: VoiceSpan[] = [];
+  for (const region of models.detector.detectSpeech(samples)) {
+    spans.push(...(await findVoiceSpans(models.encoder, samples, region)));
+  }
+
+  const utterances = planUtterances(spans, { startMs: 0, endMs: durationMs });
+  const untilMs = input.isFinal ? durationMs : findCarryOverStart(utterances.at(-1), durationMs);
+
+  const pieces: SpeechPiece[] = [];
+  for (const utterance of utterances.filter(({ endMs }) => endMs <= untilMs)) {
+    const words = await recognizeUtterance(models.recognizer, samples, utterance);
+    pieces.push(...createPieces(words, input.startMs));
+  }
+  return { pieces, transcribedUntilMs: input.startMs + untilMs };
+}
+
+/** An utterance that the next chunk may continue carries over whole; so does a possible onset. */
+function findCarryOverStart(lastUtterance: Utterance | undefined, durationMs: number): number {
+  const tailStartMs = Math.max(0, durationMs - MAX_PAUSE_MS);
+  if (!lastUtterance) return tailStartMs;
+  const mayContinue = getExtent(lastUtterance.spans).endMs > tailStartMs;
+  return mayContinue ? lastUtterance.startMs : Math.max(tailStartMs, lastUtterance.endMs);
+}
+
+/** A piece ends at each pause, possible speaker change and full stop. */
+function createPieces(words: AlignedWord[], offsetMs: number): SpeechPiece[] {
+  const phrases = groupConsecutive(
+    words,
+    (previous, word) =>
+      previous.span === word.span && previous.endMs === word.startMs && !endsSentence(previous.text)
+  );
+  return phrases.map(phrase => {
+    const { startMs, endMs, text } = joinTimedTexts(phrase);
+    return {
+      startMs: offsetMs + startMs,
+      endMs: offsetMs + endMs,
+      text,
+      voiceFeatures: encodeVoiceFeatures(phrase[0]!.span.embedding),
+    };
+  });
+}
