@@ -8,6 +8,8 @@ import type { AskTarget } from './askTarget';
 
 const DEBOUNCE_MS = 180;
 const QUESTION_PATTERN = /^(?:wh(?:at|en|ere|ich|o|y)|how|summari[sz]e)\b|\?$/i;
+/** Matches for these would flash up at the start of every question. */
+const QUESTION_PREFIX_PATTERN = /^(?:[a-z]|ho|wh(?:a|er?|ic?)?)$/i;
 
 export interface KeywordMatches extends PagedList<SearchMatch> {
   titleMatches: TitleMatch[];
@@ -18,7 +20,8 @@ export function useKeywordMatches(
   { workspaceId, scope, scopeId }: AskTarget,
   draft: string
 ): KeywordMatches | null {
-  const keywords = QUESTION_PATTERN.test(draft.trim()) ? '' : draft.trim();
+  const text = draft.trim();
+  const keywords = QUESTION_PATTERN.test(text) || QUESTION_PREFIX_PATTERN.test(text) ? '' : text;
   const [query, setQuery] = useState('');
 
   useEffect(() => {

@@ -35,7 +35,7 @@ export async function findSources(
 ): Promise<FindingResult> {
   const readings = parseQuestion(request.question, now);
   const notFound = { query: readings[0], findings: [] };
-  if (isSmallTalk(request.question)) {
+  if (request.access.kind === 'agent' && isSmallTalk(request.question)) {
     return notFound;
   }
   const followUpResult = await findFollowUpSources(manager, request, readings[0]);

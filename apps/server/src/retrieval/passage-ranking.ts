@@ -1,11 +1,10 @@
 import type { EntityManager } from 'typeorm';
 
-import type { RetrievalScope } from './retrieval-scope.js';
+import { buildScopeCondition, type RetrievalScope } from './retrieval-scope.js';
 import { BM25_B, BM25_K1, SEGMENTS_PER_PASSAGE, SYNONYM_WEIGHT } from './retrieval.constants.js';
 import type { SegmentRange } from './retrieval.types.js';
 import { runQuery } from './run-query.js';
 import {
-  buildScopedContexts,
   MAX_PASSAGE_READ_COUNT,
   type ScopeStatistics,
   type TermStatistics,
@@ -37,14 +36,15 @@ export async function rankPassages(
   return runQuery<SegmentRange>(
     manager,
     bind => `
-      WITH ${buildScopedContexts(scope, bind)},
-      term AS (SELECT * FROM unnest(${bind(stems)}::text[], ${bind(weights)}::float[]) term(stem, weight)),
+      WITH term AS (SELECT * FROM unnest(${bind(stems)}::text[], ${bind(weights)}::float[]) term(stem, weight)),
       candidate AS (
         SELECT passage.context_id, passage.first_segment_index, passage.stems, passage.stem_count,
-          scoped.started_at, scoped.label_stems
-        FROM passages passage JOIN scoped ON scoped.id = passage.context_id
-        WHERE passage.stems @@ ${bind(candidateQuery)}::tsquery
-        ORDER BY scoped.started_at DESC LIMIT ${MAX_PASSAGE_READ_COUNT}
+          context.started_at, indexed.label_stems
+        FROM contexts context
+        JOIN indexed_contexts indexed ON indexed.context_id = context.id
+        JOIN passages passage ON passage.context_id = context.id
+        WHERE passage.stems @@ ${bind(candidateQuery)}::tsquery AND ${buildScopeCondition(scope, bind)}
+        ORDER BY context.started_at DESC LIMIT ${MAX_PASSAGE_READ_COUNT}
       ),
       scored AS (
         SELECT context_id, first_segment_index, started_at, (

@@ -3,6 +3,7 @@ import { In, type EntityManager } from 'typeorm';
 import { Segment } from '../database/entities/index.js';
 import { loadExcerpts } from './excerpts.js';
 import { rankPassages } from './passage-ranking.js';
+import { listPointMarkers } from './point-markers.js';
 import { listContextsWithPoints, type PointRequest } from './point-retrieval.js';
 import type { RetrievalScope } from './retrieval-scope.js';
 import type { Evidence, Excerpt } from './retrieval.types.js';
@@ -18,7 +19,8 @@ export async function retrieveEvidence(
   stems: string[],
   pointRequest: PointRequest | null
 ): Promise<Evidence> {
-  const cueStems = pointRequest?.cueStems ?? [];
+  const markers = pointRequest && stems.length > 0 ? listPointMarkers(pointRequest) : [];
+  const cueStems = [...markers, ...(pointRequest?.cueStems ?? [])];
   const expandedStems = [...new Set([...stems, ...stems.flatMap(listSynonyms), ...cueStems])];
   const statistics = await readScopeStatistics(manager, scope, expandedStems);
   const ranges = await rankPassages(manager, scope, stems, statistics);

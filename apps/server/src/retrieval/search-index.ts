@@ -2,12 +2,14 @@ import type { EntityManager } from 'typeorm';
 
 import { Context, IndexedContext, Passage, Speaker } from '../database/entities/index.js';
 import { insertRows } from '../database/insert-rows.js';
+import { listPointMarkers } from './point-markers.js';
 import { SEGMENTS_PER_PASSAGE } from './retrieval.constants.js';
+import type { PointFilter } from './retrieval.types.js';
 import { formatVector } from './text-search-syntax.js';
 import { listStems } from './text/stems.js';
 import { findIndexWords } from './text/words.js';
 
-interface IndexableSegment {
+interface IndexableSegment extends PointFilter {
   text: string;
   /** The texts of the points whose source is this segment. */
   pointText: string | null;
@@ -37,7 +39,9 @@ function listIndexableSegments(
   contextId: string
 ): Promise<IndexableSegment[]> {
   return manager.query(
-    `SELECT segment.text, string_agg(point.text, ' ') AS "pointText"
+    `SELECT segment.text, string_agg(point.text, ' ') AS "pointText",
+       array_remove(array_agg(point.kind::text), NULL) AS kinds,
+       array_remove(array_agg(point.section::text), NULL) AS sections
      FROM segments segment
      LEFT JOIN points point ON point.source_segment_id = segment.id AND point.context_id = $1
      WHERE segment.context_id = $1
@@ -50,7 +54,10 @@ function buildPassages(contextId: string, segments: IndexableSegment[]): Passage
   return Array.from({ length: Math.ceil(segments.length / SEGMENTS_PER_PASSAGE) }, (_, index) => {
     const firstSegmentIndex = index * SEGMENTS_PER_PASSAGE;
     const members = segments.slice(firstSegmentIndex, firstSegmentIndex + SEGMENTS_PER_PASSAGE);
-    const stems = members.flatMap(listSegmentStems);
+    const stems = members.flatMap(segment => [
+      ...listSegmentStems(segment),
+      ...listPointMarkers(segment),
+    ]);
     return {
       contextId,
       firstSegmentIndex,

@@ -89,7 +89,7 @@ describe('ids in a body', () => {
   it.for(bodyIds)("$operationId does not accept another team's $idName", async operation => {
     const { buildRequest, getForeignIds, droppedIdNames } = getCase(operation.operationId);
     const request = await buildRequest?.(sharedScenario);
-    const foreignId = (await getForeignIds?.(foreignScenario))[operation.idName];
+    const foreignId = (await getForeignIds?.(foreignScenario))?.[operation.idName];
     expect(foreignId, 'the value from getForeignIds').toBeDefined();
 
     const body = { ...request?.body, [operation.idName]: foreignId };

@@ -97,6 +97,32 @@ describe('questions about the summary', () => {
     expect(turn.answer).toContain('Theo lacks production credentials');
   });
 
+  it('finds a spoken blocker that did not become a point', async () => {
+    const user = await createUser();
+    const segments = parseSegments(
+      'Priya: No blockers here.',
+      "Theo: I'm stuck on the tax export."
+    );
+    await createReadyContext({ owner: user, segments });
+
+    const turn = await askQuestion(user, 'Who is blocked?');
+
+    expect(listQuotes(turn)).toEqual(["I'm stuck on the tax export."]);
+  });
+
+  it('finds a decision by the words of its edited text', async () => {
+    const user = await createUser();
+    const { points } = await createReadyContext({
+      owner: user,
+      decisions: [{ text: 'Lower the fee', segmentIndex: 0 }],
+    });
+    await user.api.patch(`/points/${points[0]?.id}`).send({ text: 'Offer a voucher' }).expect(200);
+
+    const turn = await askQuestion(user, 'What did we decide about vouchers?');
+
+    expect(turn.answer).toContain('Offer a voucher');
+  });
+
   it('summarizes the conversation that a day and a type identify', async () => {
     const turn = await askQuestion(owner, "Summarize today's standup");
 
@@ -139,7 +165,7 @@ describe('questions about the transcript', () => {
     'What did I promise Globex?',
     'What did Samir promise?',
     'How much is the set-up fee?',
-    'Thanks!',
+    'What did we decide 99999999999 days ago?',
     "'; & | ! (:*) \\ <0>",
   ])('answers %j with the not-found sentence', async question => {
     const turn = await askQuestion(owner, question);

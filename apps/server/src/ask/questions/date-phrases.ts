@@ -1,5 +1,5 @@
 import { casual as chrono } from 'chrono-node';
-import { DateTime } from 'luxon';
+import type { DateTime } from 'luxon';
 
 import type { DateRange } from './query.types.js';
 

@@ -48,6 +48,9 @@ export function parseQuestion(text: string, now: DateTime): [Query, ...Query[]] 
   };
 
   const filteredQuery = extractFilters(literalQuery, question, topicText, now);
+  if (subject?.kind === 'candidate') {
+    return [{ ...filteredQuery, contextType: 'interview' }, filteredQuery];
+  }
   const hasFilter = filteredQuery.terms.length < literalQuery.terms.length;
   return hasFilter && !isAboutSpeech ? [filteredQuery, literalQuery] : [filteredQuery];
 }

@@ -84,7 +84,8 @@ export function isEligible({ match, features }: ScoredSegment, query: Query): bo
     return false;
   }
   if (isListRequest(match, query) || (intent === 'commitments' && answerType !== 'date')) {
-    return features.hasIntentCue > 0 && !features.isQuestion && !isByOther;
+    const isOnTopic = match.topicTerms.length === 0 || features.segmentMatch > 0;
+    return isOnTopic && features.hasIntentCue > 0 && !features.isQuestion && !isByOther;
   }
   return features.passageMatch > 0;
 }
