@@ -1,12 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { workspaceSelected } from '../../src/state/workspaceSlice';
-import { getCurrentRoute, personalWorkspace, renderApp, stopApp, teamWorkspace } from '../support';
+import {
+  getCurrentRoute,
+  personalWorkspace,
+  pressButton,
+  renderApp,
+  stopApp,
+  teamWorkspace,
+} from '../support';
 import { createAudio, createSilence } from './support/audio';
 import {
   createCaptureFakes,
   emitAudio,
-  pressButton,
   renderRecording,
   type CaptureFakes,
 } from './support/screenActions';
@@ -101,7 +107,7 @@ describe('recording', () => {
 
     await pressButton('Minimize');
     fireEvent.press(await screen.findByRole('tab', { name: 'To-dos' }));
-    act(() => void store.dispatch(workspaceSelected(personalWorkspace.id)));
+    await act(() => Promise.resolve(store.dispatch(workspaceSelected(personalWorkspace.id))));
     await pressButton('Recording. Back to Capture');
     await screen.findByText(`In ${teamWorkspace.name}`);
     await pressButton('Stop');
@@ -169,5 +175,39 @@ describe('end', () => {
     await renderApp(fakes);
 
     expect(await screen.findByText('Your recording was recovered')).toBeOnTheScreen();
+  });
+});
+
+describe('pending upload on Context', () => {
+  it('uploads on Retry after a rejection', async () => {
+    fakes.fileUploader.uploadFile.mockResolvedValueOnce({ status: 413, body: '' });
+    await renderRecording(fakes);
+    await pressButton('Stop');
+    await screen.findByRole('heading', { name: 'Too large for the server' });
+
+    await pressButton('Retry');
+
+    await waitForFinishedContext();
+  });
+
+  it('offers the personal workspace when the membership has ended', async () => {
+    fakes.uploadServer.workspaceIds.delete(teamWorkspace.id);
+    await renderRecording(fakes);
+    await pressButton('Stop');
+
+    await pressButton('Move to personal workspace');
+
+    await waitForFinishedContext({ workspaceId: personalWorkspace.id });
+  });
+
+  it('deletes the audio while offline after a confirmation', async () => {
+    await renderRecording(fakes);
+    act(() => fakes.setOnline(false));
+    await pressButton('Stop');
+
+    await pressButton('Delete');
+    await pressButton('Delete recording');
+
+    await waitFor(() => expect(fakes.fileStore.files.size).toBe(0));
   });
 });

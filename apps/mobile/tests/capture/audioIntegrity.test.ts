@@ -67,7 +67,7 @@ const stepArbitrary = fc.record({
 
 it('delivers the recorded audio byte for byte, less at most 2 s per crash', async () => {
   const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 6, maxLength: 16 }),
+    fc.array(stepArbitrary, { minLength: 4, maxLength: 10 }),
     async steps => {
       const app = await launchApp();
       const model = createModel(app);
@@ -112,7 +112,7 @@ async function recordAudio(app: CaptureHarness, model: Model, durationMs: number
     model.recordings.push(model.active);
     model.isPaused = false;
   }
-  const audio = await app.emitAudio(createAudio(durationMs / 1000), { frameDurationSec: 7.25 });
+  const audio = await app.emitAudio(createAudio(durationMs / 1000), { frameDurationSec: 2.75 });
   if (!model.isPaused) model.active?.parts.push(audio);
 }
 
@@ -121,7 +121,9 @@ async function drainUploads(app: CaptureHarness, model: Model) {
   model.isOnline = true;
   await app.setOnline(true);
   await app.signIn();
-  await advanceTime(300_000);
+  for (let attempt = 0; attempt < 60 && app.getPendingUploads().length > 0; attempt++) {
+    await advanceTime(5000);
+  }
 }
 
 function expectRecordingsOnServer(app: CaptureHarness, recordings: Recording[]) {

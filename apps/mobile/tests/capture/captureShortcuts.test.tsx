@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getCurrentRoute, NOW, renderApp, stopApp } from '../support';
-import { createCaptureFakes, pressButton, renderRecording } from './support/screenActions';
+import { getCurrentRoute, NOW, pressButton, renderApp, stopApp } from '../support';
+import { createCaptureFakes, renderRecording } from './support/screenActions';
 
 const SIGN_IN_LABEL = 'Continue with your work account';
 

@@ -1,19 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createFakes, renderApp, type Fakes } from '../../support';
+import { createFakes, pressButton, renderApp, type Fakes } from '../../support';
 import { createAudio } from './audio';
 import { createFakeUploadServer } from './fakeUploadServer';
 
 export type CaptureFakes = ReturnType<typeof createCaptureFakes>;
 
+let frameTimer: ReturnType<typeof setInterval>;
+
+afterEach(() => clearInterval(frameTimer));
+
 export function createCaptureFakes(options?: { isSignedIn: boolean }) {
   const fakes = createFakes(options);
   fakes.server.setResponse('GET /server-info', { speechLanguage: 'English' });
+  // These tests run on real timers. Empty frames keep a slow test from causing an interruption.
+  frameTimer = setInterval(() => fakes.recorder.emitFrame(new Uint8Array()), 200);
   return { ...fakes, uploadServer: createFakeUploadServer(fakes) };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Renders the app, presses Capture, and records `durationSec` of audio. */
