@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
 import { getNextStatus, type CaptureEvent, type CaptureStatus } from './captureMachine';
 
 export type CaptureWarning = 'no_sound' | 'limit_near';

@@ -1,4 +1,6 @@
-import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RootState } from '../state/store';
 import type { CaptureManifest } from './manifest';
 
 const adapter = createEntityAdapter({
@@ -10,11 +12,14 @@ const adapter = createEntityAdapter({
 const manifestsSlice = createSlice({
   name: 'manifests',
   initialState: adapter.getInitialState(),
-  reducers: { manifestSaved: adapter.setOne, manifestRemoved: adapter.removeOne },
+  reducers: {
+    manifestSaved: (state, action: PayloadAction<CaptureManifest>) => adapter.setOne(state, action),
+    manifestRemoved: (state, action: PayloadAction<string>) => adapter.removeOne(state, action),
+  },
 });
 
 export const manifestsReducer = manifestsSlice.reducer;
 export const { manifestSaved, manifestRemoved } = manifestsSlice.actions;
 
 export const { selectAll: selectManifests, selectEntities: selectManifestsById } =
-  adapter.getSelectors(manifestsSlice.selectSlice);
+  adapter.getSelectors((state: RootState) => state.manifests);

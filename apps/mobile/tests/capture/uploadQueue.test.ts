@@ -135,7 +135,7 @@ describe('retry', () => {
 
   it.each([
     ['reconnection', () => app.setOnline(true)],
-    ['foregrounding', () => app.fakes.appLifecycle.setForeground(true)],
+    ['foregrounding', () => Promise.resolve(app.fakes.appLifecycle.setForeground(true))],
     ['relaunch', () => app.crashAndRelaunch()],
   ])('skips the delay on %s', async (_eventName, triggerEvent) => {
     failAllRequests(500);
