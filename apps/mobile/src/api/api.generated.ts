@@ -202,6 +202,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Spaces', 'Contexts'],
       }),
+      importContext: build.mutation<ImportContextApiResponse, ImportContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/import`,
+          method: 'POST',
+          body: queryArg.body,
+          params: {
+            workspaceId: queryArg.workspaceId,
+            fileName: queryArg.fileName,
+            startedAt: queryArg.startedAt,
+            timeZone: queryArg.timeZone,
+          },
+        }),
+        invalidatesTags: ['Contexts'],
+      }),
+      exportContext: build.query<ExportContextApiResponse, ExportContextApiArg>({
+        query: queryArg => ({
+          url: `/contexts/${encodeURIComponent(String(queryArg.id))}/export`,
+          params: {
+            format: queryArg.format,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
+        query: () => ({ url: `/me/export` }),
+        providesTags: [],
+      }),
       createContext: build.mutation<CreateContextApiResponse, CreateContextApiArg>({
         query: queryArg => ({ url: `/contexts`, method: 'POST', body: queryArg.newContext }),
         invalidatesTags: ['Contexts'],
@@ -799,6 +826,22 @@ export type DeleteSpaceApiResponse = unknown;
 export type DeleteSpaceApiArg = {
   id: string;
 };
+export type ImportContextApiResponse = /** status 200 Success */ Context;
+export type ImportContextApiArg = {
+  workspaceId: string;
+  /** Its extension selects audio or text */
+  fileName: string;
+  startedAt: string;
+  timeZone: string;
+  body: Blob;
+};
+export type ExportContextApiResponse = /** status 200 Success */ ExportedFile;
+export type ExportContextApiArg = {
+  id: string;
+  format: ExportFormat;
+};
+export type ExportAccountApiResponse = unknown;
+export type ExportAccountApiArg = void;
 export type CreateContextApiResponse = /** status 200 Success */ Context;
 export type CreateContextApiArg = {
   newContext: NewContext;
@@ -1162,6 +1205,7 @@ export type ClientEvents = {
     chatId: string;
   };
 };
+export type ExportFormat = 'recap' | 'markdown' | 'webvtt';
 export type NewContext = {
   id: string;
   workspaceId: string;
@@ -1464,6 +1508,11 @@ export type Context = {
   speakers: Speaker[];
   points: Point[];
 };
+export type ExportedFile = {
+  fileName: string;
+  mimeType: string;
+  content: string;
+};
 export type ContextListItem = {
   id: string;
   workspaceId: string;
@@ -1676,6 +1725,11 @@ export const {
   useCreateSpaceMutation,
   useRenameSpaceMutation,
   useDeleteSpaceMutation,
+  useImportContextMutation,
+  useExportContextQuery,
+  useLazyExportContextQuery,
+  useExportAccountQuery,
+  useLazyExportAccountQuery,
   useCreateContextMutation,
   useListContextsQuery,
   useLazyListContextsQuery,

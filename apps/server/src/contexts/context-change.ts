@@ -64,7 +64,7 @@ export async function announceTranscriptChange(
   transaction.emitEvent(readerIds, 'cache:invalidate', { tags: ['Segments'] });
 }
 
-export function assertContextReady(context: Context): void {
+export function assertContextReady(context: Pick<Context, 'id' | 'status'>): void {
   if (context.status !== 'ready') {
     const message = `context ${context.id} has status ${context.status}, expected ready`;
     throw new ConflictError('context_not_ready', message);

@@ -20,6 +20,12 @@ export interface RegenerationPayload extends ContextPayload {
 const STEP_LIMITS = { timeoutSeconds: 50, retryLimit: 1 };
 const SUMMARY_LIMITS = { ...STEP_LIMITS, languageModelTimeoutSeconds: 30 * 60 };
 
+export const decodeAudioQueue: Queue<ContextPayload> = {
+  name: 'decode-audio',
+  payloadSchema: z.object({ contextId: z.uuid() }),
+  ...STEP_LIMITS,
+};
+
 export const transcribeQueue: Queue<TranscriptionPayload> = {
   name: 'transcribe',
   payloadSchema: z.object({ contextId: z.uuid(), chunkIndex: z.int() }),

@@ -6,7 +6,7 @@ import { AudioChunk, type Context } from '../database/entities/index.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { getPendingStatus } from '../uploads/upload-state.js';
-import { summarizeQueue, transcribeQueue } from './processing.queues.js';
+import { decodeAudioQueue, summarizeQueue, transcribeQueue } from './processing.queues.js';
 
 /** Saves a locked context that is not ready, with the status that its fields imply. */
 export async function saveProgress(transaction: Transaction, context: Context): Promise<void> {
@@ -34,6 +34,9 @@ export async function resumeProcessing(transaction: Transaction, context: Contex
   context.failureReason = null;
   await saveProgress(transaction, context);
   await enqueueNextStep(transaction, context);
+  if (context.source === 'audio_import' && context.chunkCount === null) {
+    await transaction.enqueueJob(decodeAudioQueue, { contextId: context.id });
+  }
 }
 
 /** Marks the context failed if it still matches `where`, the state in which the step started. */

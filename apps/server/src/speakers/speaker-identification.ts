@@ -91,9 +91,14 @@ function findOwnerByName(
   );
 }
 
-/** The only speaker is not the owner when the conversation gives them another name. */
+/**
+ * The only voice is the owner's, unless the conversation gives it another name. A transcript
+ * without names has no voices, and says nothing about how many people spoke.
+ */
 function findOnlySpeaker(speakers: Speaker[]): Speaker | undefined {
-  return speakers.length === 1 ? speakers.find(speaker => !speaker.name) : undefined;
+  return speakers.length === 1
+    ? speakers.find(speaker => !speaker.name && speaker.embedding)
+    : undefined;
 }
 
 function findByName(speakers: Speaker[], name: string): Speaker | undefined {

@@ -11,7 +11,7 @@ import { countAudioBytes, getChunkKey, listAudioChunks } from '../storage/record
 import { deleteAudioQueue } from '../storage/storage.queues.js';
 import { BYTES_PER_MS, BYTES_PER_SAMPLE } from '../transcription/audio-format.js';
 import { assertNotDeleted, ContextDeletedError } from './tombstones.js';
-import { isUploadComplete } from './upload-state.js';
+import { assertCapture, isUploadComplete } from './upload-state.js';
 
 export async function uploadChunk(
   dependencies: Dependencies,
@@ -23,6 +23,7 @@ export async function uploadChunk(
   const { manager } = dependencies.dataSource;
   await assertNotDeleted(manager, userId, contextId);
   const context = await getOwnedContext(manager, userId, contextId);
+  assertCapture(context);
   assertPcm(body);
   await storeChunk(dependencies, context, chunkIndex, body);
 }

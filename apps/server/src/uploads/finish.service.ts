@@ -9,7 +9,7 @@ import { ConflictError } from '../http/errors.js';
 import { enqueueNextStep, resumeProcessing, saveProgress } from '../processing/progress.js';
 import { listAudioChunks } from '../storage/recorded-audio.js';
 import { assertNotDeleted } from './tombstones.js';
-import { canFinishPartially, listMissingChunkIndexes } from './upload-state.js';
+import { assertCapture, canFinishPartially, listMissingChunkIndexes } from './upload-state.js';
 
 export async function finishContext(
   dependencies: Dependencies,
@@ -20,6 +20,7 @@ export async function finishContext(
   await runTransaction(dependencies, async transaction => {
     await assertNotDeleted(transaction.manager, userId, contextId);
     const context = await lockOwnedContext(transaction.manager, userId, contextId);
+    assertCapture(context);
     await setChunkCount(transaction, context, chunkCount);
   });
   return getContext(dependencies, userId, contextId);

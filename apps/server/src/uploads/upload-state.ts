@@ -1,7 +1,16 @@
 import type { ContextStatus } from '../contexts/context.constants.js';
 import type { AudioChunk, Context } from '../database/entities/index.js';
+import { ConflictError } from '../http/errors.js';
 
 const PARTIAL_FINISH_DELAY_MS = 24 * 3_600_000;
+
+/** The server writes the chunks of an import itself. */
+export function assertCapture(context: Context): void {
+  if (context.source !== 'capture') {
+    const message = `context ${context.id} has source ${context.source}, expected capture`;
+    throw new ConflictError('not_a_capture', message);
+  }
+}
 
 export function isUploadComplete(context: Context): boolean {
   return context.hasTranscript || context.receivedChunkCount === context.chunkCount;
