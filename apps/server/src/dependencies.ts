@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
 
 import type { Config } from './config.js';
-import { createDataSource } from './database/data-source.js';
+import { connectDatabase } from './database/connect-database.js';
 import { connectJobQueue, type JobQueue } from './jobs/job-queue.js';
 import type { LanguageModel } from './language-model/language-model.types.js';
 import { createOpenAiCompatibleModel } from './language-model/openai-compatible-model.js';
@@ -31,7 +31,7 @@ export async function openDependencies(
   return {
     config,
     logger,
-    dataSource: await createDataSource(config.databaseUrl).initialize(),
+    dataSource: await connectDatabase(config.databaseUrl),
     storage: createAudioStorage(config),
     jobQueue: await connectJobQueue(config, logger),
     realtime: await connectRealtime(config.databaseUrl, logger),

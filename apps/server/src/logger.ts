@@ -12,5 +12,7 @@ export function serializeError(error: unknown): object {
     return { type: typeof error };
   }
   const code = 'code' in error ? error.code : undefined;
-  return { type: error.name, message: error.message, code, stack: error.stack };
+  // A storage error says only which key failed; its cause has the reason.
+  const cause = error.cause instanceof Error ? serializeError(error.cause) : undefined;
+  return { type: error.name, message: error.message, code, stack: error.stack, cause };
 }

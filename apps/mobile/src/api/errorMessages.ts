@@ -11,6 +11,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invite_not_found: 'That code is wrong, used or expired. Ask for a new one.',
   member_not_found: 'That person is no longer in this workspace.',
   rate_limited: 'Too many tries. Try again in 15 minutes.',
+  sign_up_not_allowed: 'This account can’t join. Sign in with your verified work email.',
   space_not_found: 'This Space no longer exists.',
   workspace_has_members: 'You still own a workspace with members. Hand it over or delete it first.',
   workspace_not_found: 'You’re no longer in this workspace.',

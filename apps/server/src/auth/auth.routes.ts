@@ -1,4 +1,5 @@
 import { User } from '../database/entities/index.js';
+import { createSignInLimiter } from '../http/request-limits.js';
 import { definePublicRoute, defineRoute, type Route } from '../http/route.js';
 import { createSessionSchema, sessionSchema, userSchema } from './auth.schemas.js';
 import { createSession, deleteSession } from './session.service.js';
@@ -12,6 +13,7 @@ export const authRoutes: Route[] = [
     tags: [],
     body: createSessionSchema,
     response: sessionSchema,
+    createMiddleware: ({ config }) => createSignInLimiter(config),
     handle: async (dependencies, { body }) =>
       createSession(dependencies, await dependencies.verifyIdentityToken(body.identityToken)),
   }),

@@ -1,5 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import { LessThan } from 'typeorm';
+
 import { Session } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
 import { UnauthorizedError } from '../http/errors.js';
@@ -60,4 +62,12 @@ export async function deleteSession(
 ): Promise<void> {
   await dataSource.manager.delete(Session, sessionId);
   realtime.disconnectSession(sessionId);
+}
+
+export async function deleteExpiredSessions(dependencies: Dependencies): Promise<void> {
+  const cutoff = new Date(dependencies.getNow().getTime() - SESSION_IDLE_TIMEOUT_MS);
+  const { manager } = dependencies.dataSource;
+  for (const session of await manager.findBy(Session, { lastUsedAt: LessThan(cutoff) })) {
+    await deleteSession(dependencies, session.id);
+  }
 }

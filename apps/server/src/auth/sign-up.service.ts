@@ -2,6 +2,7 @@ import type { EntityManager } from 'typeorm';
 
 import { Membership, User, Workspace } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../http/errors.js';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_HANDLE_LENGTH } from './auth.schemas.js';
 import { AVATAR_COLORS } from './avatar-colors.js';
 import type { Identity } from './identity.js';
@@ -9,7 +10,7 @@ import type { Identity } from './identity.js';
 const HANDLE_SUFFIX_LENGTH = 4;
 
 export async function findOrCreateUser(
-  { dataSource }: Dependencies,
+  { config, dataSource }: Dependencies,
   identity: Identity
 ): Promise<User> {
   const userKey = { issuer: identity.iss, subject: identity.sub };
@@ -17,11 +18,22 @@ export async function findOrCreateUser(
   if (user) {
     return user;
   }
+  if (config.signUpEmailDomains) {
+    assertVerifiedEmailDomain(identity, config.signUpEmailDomains);
+  }
   return dataSource.transaction(async manager => {
     // Sign-ups run one at a time, so concurrent calls share neither an identity nor a handle.
     await manager.query(`SELECT pg_advisory_xact_lock(hashtext('sign-up'))`);
     return (await manager.findOneBy(User, userKey)) ?? createUser(manager, identity);
   });
+}
+
+function assertVerifiedEmailDomain(identity: Identity, domains: string[]): void {
+  const email = identity.email_verified ? identity.email?.toLowerCase() : undefined;
+  if (!domains.some(domain => email?.endsWith(`@${domain}`))) {
+    const message = 'sign-up requires a verified email claim in one of SIGN_UP_EMAIL_DOMAINS';
+    throw new ApiError(403, 'sign_up_not_allowed', message);
+  }
 }
 
 async function createUser(manager: EntityManager, identity: Identity): Promise<User> {

@@ -1,5 +1,6 @@
 import { DataSource } from 'typeorm';
 
+import { CONNECT_TIMEOUT_MS } from './connection-pool.js';
 import * as entities from './entities/index.js';
 import { migrations } from './migrations/index.js';
 import { SnakeCaseNamingStrategy } from './naming-strategy.js';
@@ -14,6 +15,6 @@ export function createDataSource(databaseUrl: string): DataSource {
     // Selects gen_random_uuid(), which PostgreSQL has without the extension.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
-    connectTimeoutMS: 10_000,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
   });
 }

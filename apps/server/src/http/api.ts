@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type Server } from 'node:http';
 
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -9,18 +7,27 @@ import type { VerifyIdentityToken } from '../auth/identity.js';
 import type { Config } from '../config.js';
 import { closeDependencies, openDependencies, type Dependencies } from '../dependencies.js';
 import { acceptSockets } from '../realtime/accept-sockets.js';
-import type { Closable } from '../run-process.js';
+import { DRAIN_TIMEOUT_MS, type Closable } from '../run-process.js';
 import { handleError } from './error-handler.js';
 import { NotFoundError } from './errors.js';
+import { listenOnPort } from './listen.js';
 import { createRequestLogger } from './request-logger.js';
 import type { ApiDependencies } from './route.js';
 import { createRouter } from './router.js';
+
+const HTTP_TIMEOUTS_MS = {
+  // Exceeds the 60 s for which common proxies reuse an idle connection.
+  keepAliveTimeout: 65_000,
+  // The default of 5 minutes would abort a large import over a mobile network.
+  requestTimeout: 2 * 3_600_000,
+};
 
 export interface ApiOptions {
   config: Config;
   verifyIdentityToken: VerifyIdentityToken;
   /** Runs before the API's routes. */
   middleware?: RequestHandler[];
+  drainTimeoutMs?: number;
   overrides?: Partial<Dependencies>;
 }
 
@@ -32,20 +39,40 @@ export interface RunningApi extends Closable {
 export async function startApi(options: ApiOptions): Promise<RunningApi> {
   const { config, verifyIdentityToken, middleware = [], overrides } = options;
   const dependencies = { ...(await openDependencies(config, overrides)), verifyIdentityToken };
-  const httpServer = createServer(createApp(dependencies, middleware));
+  const httpServer = createServer(HTTP_TIMEOUTS_MS, createApp(dependencies, middleware));
   acceptSockets(dependencies, httpServer);
 
-  await once(httpServer.listen(config.port, config.host), 'listening');
-  const url = `http://${config.host}:${(httpServer.address() as AddressInfo).port}`;
+  const url = await listenOnPort(httpServer, config.host, config.port);
   dependencies.logger.info({ url }, 'API started');
 
-  // Closing the Socket.IO server also closes `httpServer` and waits for its open requests.
-  return { url, dependencies, close: () => closeDependencies(dependencies) };
+  return {
+    url,
+    dependencies,
+    close: () => closeApi(dependencies, httpServer, options.drainTimeoutMs),
+  };
+}
+
+/** Refuses new connections, and aborts the requests that are still active after `drainTimeoutMs`. */
+async function closeApi(
+  dependencies: Dependencies,
+  httpServer: Server,
+  drainTimeoutMs = DRAIN_TIMEOUT_MS
+): Promise<void> {
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 100);
+  const drainTimer = setTimeout(() => httpServer.closeAllConnections(), drainTimeoutMs);
+  try {
+    // Closing the Socket.IO server also closes `httpServer` and waits for its connections.
+    await closeDependencies(dependencies);
+  } finally {
+    clearInterval(idleTimer);
+    clearTimeout(drainTimer);
+  }
 }
 
 function createApp(dependencies: ApiDependencies, middleware: RequestHandler[]): Express {
   const app = express();
   app.disable('etag');
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.use(createRequestLogger(dependencies.logger), helmet(), forbidCaching, ...middleware);
   app.use(createRouter(dependencies));
   app.use(request => {

@@ -6,12 +6,15 @@ import { pinoHttp } from 'pino-http';
 
 import { serializeError } from '../logger.js';
 
+const REQUEST_ID_PATTERN = /^[\w-]{8,64}$/;
+
 /** Logs each request without its headers and query string, which hold tokens and user text. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
-    genReqId(_request, response) {
-      const requestId = randomUUID();
+    genReqId(request: Request, response) {
+      const proxyRequestId = request.get('X-Request-Id') ?? '';
+      const requestId = REQUEST_ID_PATTERN.test(proxyRequestId) ? proxyRequestId : randomUUID();
       response.setHeader('X-Request-Id', requestId);
       return requestId;
     },

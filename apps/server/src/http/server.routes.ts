@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { readSpeechLanguage } from '../transcription/model-files.js';
+import { checkHealth } from './health.js';
 import { definePublicRoute, defineRoute, type Route } from './route.js';
 
 export const serverRoutes: Route[] = [
@@ -11,10 +12,7 @@ export const serverRoutes: Route[] = [
     summary: 'Check that the API can reach its database',
     tags: ['Server'],
     response: z.object({ status: z.literal('ok') }),
-    async handle({ dataSource }) {
-      await dataSource.query('SELECT 1');
-      return { status: 'ok' as const };
-    },
+    handle: checkHealth,
   }),
   defineRoute({
     operationId: 'getServerInfo',

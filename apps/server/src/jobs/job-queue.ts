@@ -3,7 +3,14 @@ import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 
 import type { Config } from '../config.js';
+import { DRAIN_TIMEOUT_MS } from '../run-process.js';
 import type { EnqueueOptions, Queue } from './job.js';
+import { createPooledExecutor, createTransactionExecutor } from './sql-executors.js';
+
+const DEAD_LETTER_BATCH_SIZE = 20;
+const DEAD_LETTER_RETRY_DELAY_SECONDS = 2;
+
+export type PayloadHandler = (payload: object) => Promise<void>;
 
 export interface JobQueue {
   /** Inserts the job through `manager`, so that it commits or rolls back with the transaction. */
@@ -14,7 +21,17 @@ export interface JobQueue {
     options?: EnqueueOptions
   ) => Promise<void>;
   /** Runs the queue's jobs one at a time. */
-  consumeQueue: (queueName: string, handle: (payload: object) => Promise<void>) => Promise<void>;
+  consumeQueue: (queueName: string, handle: PayloadHandler) => Promise<void>;
+  /**
+   * Runs a dead-letter queue's due jobs inside the transaction of `manager`, so that a killed
+   * worker releases them at once, and repeats those that fail. As ordinary jobs, they would get a
+   * 15-minute timeout and could exhaust their retries.
+   */
+  runDeadLetters: (
+    manager: EntityManager,
+    queueName: string,
+    handle: PayloadHandler
+  ) => Promise<void>;
   /** Makes this process's consumer of the queue fetch now. */
   pollQueue: (queueName: string) => void;
   /** Waits for the active jobs. */
@@ -22,14 +39,16 @@ export interface JobQueue {
 }
 
 export async function connectJobQueue(config: Config, logger: Logger): Promise<JobQueue> {
+  const logError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'job queue error');
+  const pooledExecutor = createPooledExecutor(config.databaseUrl, logError);
   const boss = new PgBoss({
-    connectionString: config.databaseUrl,
-    max: 3,
+    db: pooledExecutor,
     migrate: false,
     schedule: false,
     maintenanceIntervalSeconds: 3,
   });
-  boss.on('error', error => logger.warn({ reason: error.message }, 'job queue error'));
+  boss.on('error', logError);
   await boss.start();
 
   const workerIdsByQueue = new Map<string, string>();
@@ -49,7 +68,7 @@ export async function connectJobQueue(config: Config, logger: Logger): Promise<J
         retryLimit: queue.retryLimit,
         retryDelay: 1,
         retryBackoff: true,
-        db: { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) },
+        db: createTransactionExecutor(manager),
       });
       if (jobId === null) {
         throw new Error(`queue ${queue.name} does not exist; run the migrate command`);
@@ -65,7 +84,20 @@ export async function connectJobQueue(config: Config, logger: Logger): Promise<J
       });
       workerIdsByQueue.set(queueName, workerId);
     },
+    async runDeadLetters(manager, queueName, handle) {
+      const db = createTransactionExecutor(manager);
+      const jobs = await boss.fetch<object>(queueName, { db, batchSize: DEAD_LETTER_BATCH_SIZE });
+      for (const { id, data } of jobs) {
+        await handle(data).catch(() =>
+          boss.send(queueName, data, { db, startAfter: DEAD_LETTER_RETRY_DELAY_SECONDS })
+        );
+        await boss.complete(queueName, id, {}, { db });
+      }
+    },
     pollQueue,
-    close: () => boss.stop(),
+    async close() {
+      await boss.stop({ timeout: DRAIN_TIMEOUT_MS });
+      await pooledExecutor.close();
+    },
   };
 }

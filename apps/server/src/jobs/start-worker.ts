@@ -1,13 +1,19 @@
+import { deleteExpiredSessions } from '../auth/session.service.js';
 import type { Config } from '../config.js';
 import { closeDependencies, openDependencies, type Dependencies } from '../dependencies.js';
 import { addInferenceTimeout, INFERENCE_TIMEOUT_MS } from '../processing/inference-timeout.js';
 import type { Closable } from '../run-process.js';
+import { deleteExpiredAudio } from '../storage/audio-retention.js';
 import { createBuiltInSummarizer } from '../summarization/built-in-summarizer.js';
 import { createLanguageModelSummarizer } from '../summarization/language-model-summarizer.js';
 import type { Summarizer } from '../summarization/summarization.types.js';
 import type { Transcriber } from '../transcription/transcription.types.js';
-import { getDeadLetterName, type JobHandler, type WorkerDependencies } from './job.js';
-import { jobs } from './jobs.js';
+import { consumeJobs } from './consume-jobs.js';
+import type { WorkerDependencies } from './job.js';
+import { repeatTask } from './repeat-task.js';
+import { startHealthServer } from './worker-health.js';
+
+const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
 export interface WorkerOptions {
   config: Config;
@@ -21,12 +27,14 @@ export interface WorkerOptions {
 
 export interface RunningWorker extends Closable {
   dependencies: WorkerDependencies;
+  /** Set when `config.workerHealthPort` is. */
+  url: string | undefined;
 }
 
 export async function startWorker(options: WorkerOptions): Promise<RunningWorker> {
   const { inferenceTimeoutMs = INFERENCE_TIMEOUT_MS } = options;
   const baseDependencies = await openDependencies(options.config, options.overrides);
-  const { logger, realtime, jobQueue } = baseDependencies;
+  const { logger } = baseDependencies;
   const dependencies: WorkerDependencies = {
     ...baseDependencies,
     summarizer: options.summarizer ?? createSummarizer(baseDependencies),
@@ -36,34 +44,25 @@ export async function startWorker(options: WorkerOptions): Promise<RunningWorker
     }),
   };
 
-  for (const { queue, handle, handleFailure } of jobs) {
-    await consumeJobs(dependencies, queue.name, handle);
-    if (handleFailure) {
-      await consumeJobs(dependencies, getDeadLetterName(queue), handleFailure);
-    }
-  }
-  realtime.onJobAnnounced(jobQueue.pollQueue);
-  logger.info('worker started');
+  const healthServer = await startHealthServer(dependencies);
+  const tasks = [
+    await consumeJobs(dependencies),
+    repeatTask(dependencies, CLEANUP_INTERVAL_MS, deleteExpiredAudio),
+    repeatTask(dependencies, CLEANUP_INTERVAL_MS, deleteExpiredSessions),
+  ];
+  logger.info({ url: healthServer?.url }, 'worker started');
 
-  return { dependencies, close: () => closeDependencies(dependencies) };
+  return {
+    dependencies,
+    url: healthServer?.url,
+    async close() {
+      await healthServer?.close();
+      await Promise.all(tasks.map(task => task.close()));
+      await closeDependencies(dependencies);
+    },
+  };
 }
 
 function createSummarizer({ languageModel }: Dependencies): Summarizer {
   return languageModel ? createLanguageModelSummarizer(languageModel) : createBuiltInSummarizer();
-}
-
-function consumeJobs(
-  dependencies: WorkerDependencies,
-  queueName: string,
-  handle: JobHandler<object>
-): Promise<void> {
-  return dependencies.jobQueue.consumeQueue(queueName, async payload => {
-    try {
-      await handle(dependencies, payload);
-    } catch (error) {
-      dependencies.logger.error({ err: error, queueName, payload }, 'job failed');
-      // pg-boss stores the thrown error, and the original can hold transcript text.
-      throw new Error(`${queueName} job failed; the worker log has the cause`);
-    }
-  });
 }

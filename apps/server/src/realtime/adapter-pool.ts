@@ -1,26 +1,37 @@
-import { once } from 'node:events';
+import { EventEmitter } from 'node:events';
 
-import pg from 'pg';
+import type pg from 'pg';
+
+import { createPool } from '../database/connection-pool.js';
+
+export interface AdapterPool {
+  pool: pg.Pool;
+  /** Emits `listening` each time that the adapter has run LISTEN on a new connection. */
+  listenerEvents: EventEmitter;
+}
 
 /** Creates the connection pool of the Socket.IO adapter. */
-export function createAdapterPool(databaseUrl: string, onError: (error: Error) => void): pg.Pool {
+export function createAdapterPool(
+  databaseUrl: string,
+  onError: (error: Error) => void
+): AdapterPool {
   // One connection listens and one publishes, so events leave a process in the order emitted.
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
+  const pool = createPool(databaseUrl, 2, onError);
+  const listenerEvents = new EventEmitter();
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', client => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));
-  // Without the error listeners, a dropped connection is an uncaught exception.
-  pool.on('error', onError);
   pool.on('connect', client => {
-    client.on('error', onError);
+    client.on('drain', () => isListener(client) && listenerEvents.emit('listening'));
     // The adapter replaces a dropped listener without releasing it, which would exhaust the pool.
-    client.on('end', () => acquiredClients.has(client) && client.release(true));
+    client.on(
+      'end',
+      () => isListener(client) && acquiredClients.has(client) && client.release(true)
+    );
   });
-  return pool;
+  return { pool, listenerEvents };
 }
 
-/** Resolves once the adapter's first connection has run its LISTEN statement. */
-export async function waitUntilListening(pool: pg.Pool): Promise<void> {
-  const [listener] = (await once(pool, 'acquire')) as [pg.PoolClient];
-  await once(listener, 'drain');
+function isListener(client: pg.PoolClient): boolean {
+  return client.listenerCount('notification') > 0;
 }

@@ -1,8 +1,11 @@
+import { once } from 'node:events';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 
-import { createAdapterPool, waitUntilListening } from './adapter-pool.js';
+import { closePool } from '../database/connection-pool.js';
+import { createAdapterPool } from './adapter-pool.js';
 import type { ServerEvents } from './event.schemas.js';
 
 const JOB_EVENT = 'job:enqueued';
@@ -27,12 +30,15 @@ export interface Realtime {
 
 export async function connectRealtime(databaseUrl: string, logger: Logger): Promise<Realtime> {
   const logError = (error: Error): void => logger.warn({ err: error }, 'realtime adapter error');
-  const pool = createAdapterPool(databaseUrl, logError);
+  const { pool, listenerEvents } = createAdapterPool(databaseUrl, logError);
   const io = new Server({
     adapter: createAdapter(pool, { errorHandler: logError }),
     serveClient: false,
   });
-  await waitUntilListening(pool);
+  await once(listenerEvents, 'listening');
+  // Events sent while the listener was disconnected are lost. A client whose transport closes
+  // reconnects, authenticates again and refetches.
+  listenerEvents.on('listening', () => io.sockets.sockets.forEach(socket => socket.conn.close()));
 
   return {
     io,
@@ -49,7 +55,7 @@ export async function connectRealtime(databaseUrl: string, logger: Logger): Prom
     async close() {
       // `io.close` throws for a server that only emits and was never attached, as in a worker.
       await (io.engine ? io.close() : io.sockets.adapter.close());
-      await pool.end();
+      await closePool(pool);
     },
   };
 }

@@ -34,6 +34,11 @@ export async function* readAudioRange(
     const sliceEnd = Math.min(endByte - chunkOffset, chunk.byteCount);
     if (sliceStart < sliceEnd) {
       const bytes = await storage.getBytes(getChunkKey(context, chunk));
+      if (bytes.length !== chunk.byteCount) {
+        throw new Error(
+          `chunkIndex ${chunk.index} has ${bytes.length} stored bytes, expected ${chunk.byteCount}`
+        );
+      }
       yield bytes.subarray(sliceStart, sliceEnd);
     }
     chunkOffset += chunk.byteCount;

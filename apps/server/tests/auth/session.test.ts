@@ -35,6 +35,17 @@ describe('a session', () => {
     expect((await user.api.get('/me')).status).toBe(200);
   });
 
+  it('is deleted by a worker once it has expired', async () => {
+    const user = await createUser();
+    await server.stopWorker();
+    server.setClockOffset(30 * DAY_MS + 1);
+    await createUser({ handle: user.handle });
+
+    await server.startWorker();
+
+    await expect.poll(() => server.manager.countBy(Session, { userId: user.id })).toBe(1);
+  });
+
   it('is required in the socket handshake', async () => {
     await expect(connectSocket({ sessionToken: 'unknown' })).rejects.toThrow('unauthorized');
   });

@@ -11,7 +11,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/database-admin.js';
 import { startDevApi } from '../../dev/dev-api.js';
-import { readDevEnvironment } from '../../dev/environment.js';
+import { DISABLED_RATE_LIMITS, readDevEnvironment } from '../../dev/environment.js';
 import { parseConfig, type Config, type Environment } from '../../src/config.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { RunningApi } from '../../src/http/api.js';
@@ -57,6 +57,7 @@ class TestServer {
       SIGNING_SECRET: randomBytes(32).toString('hex'),
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       PORT: '0',
+      ...DISABLED_RATE_LIMITS,
       ...this.options.environment,
     });
     await createMissingDatabase(this.config.databaseUrl, inject('templateDatabaseName'));
