@@ -12,6 +12,7 @@ import {
 
 /** The preview's recorder delivers this many seconds of audio per second. */
 const AUDIO_SPEED = 10;
+const LONGEST_SAMPLE_SEC = 32;
 
 let user: TestUser;
 
@@ -67,7 +68,7 @@ test('acceptance 4: the duration excludes a pause of 30 s', async ({ page }) => 
 for (const sampleName of ['standup-one-voice', 'standup-two-voices']) {
   test(`acceptance 5: ${sampleName} becomes a standup with the user’s todo`, async ({ page }) => {
     await startCapture(page, sampleName);
-    await waitForElapsedSec(page, 25);
+    await waitForElapsedSec(page, LONGEST_SAMPLE_SEC);
 
     await pressButton(page, 'Stop');
 
@@ -85,7 +86,7 @@ for (const sampleName of ['standup-one-voice', 'standup-two-voices']) {
 test('uploads a capture made offline after reconnecting', async ({ page, context }) => {
   await startCapture(page, 'standup-one-voice');
   await context.setOffline(true);
-  await waitForElapsedSec(page, 15);
+  await waitForElapsedSec(page, LONGEST_SAMPLE_SEC);
   await pressButton(page, 'Stop');
   await expect(page.getByRole('heading', { name: 'Waiting for connection' })).toBeVisible();
 
@@ -96,7 +97,7 @@ test('uploads a capture made offline after reconnecting', async ({ page, context
 
 test('recovers a capture after the app is killed', async ({ page }) => {
   await startCapture(page, 'standup-one-voice');
-  await waitForElapsedSec(page, 25);
+  await waitForElapsedSec(page, LONGEST_SAMPLE_SEC);
 
   await page.reload();
 
