@@ -5,14 +5,23 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   chat_not_found: 'This chat is no longer available.',
   context_deleted: 'This conversation was deleted.',
   context_not_found: 'This conversation is no longer available.',
+  empty_file: 'That file is empty.',
+  ffmpeg_missing: 'Your server needs ffmpeg to import audio. Tell whoever runs it.',
+  file_too_large: 'That file is too large. The limit is 500 MB for audio and 5 MB for text.',
+  file_too_long: 'That conversation is longer than 4 hours. Split it and import the parts.',
   handle_not_found: 'Nobody has that handle. Check it, or give them an invite code.',
   handle_taken: 'That handle is taken. Try another.',
+  invalid_audio: 'That file is damaged, or isn’t audio that Saidso can read.',
+  invalid_cue: 'Some of that file’s subtitle times are damaged. Export it again.',
+  invalid_encoding: 'Saidso can’t read that file’s text. Save it as UTF-8 and try again.',
+  invalid_transcript: 'We found no conversation in that file. Each line should read “Name: text”.',
   invitation_not_found: 'This invitation is no longer open.',
   invite_not_found: 'That code is wrong, used or expired. Ask for a new one.',
   member_not_found: 'That person is no longer in this workspace.',
   rate_limited: 'Too many tries. Try again in 15 minutes.',
   sign_up_not_allowed: 'This account can’t join. Sign in with your verified work email.',
   space_not_found: 'This Space no longer exists.',
+  unsupported_file_type: 'Saidso can’t import that kind of file.',
   workspace_has_members: 'You still own a workspace with members. Hand it over or delete it first.',
   workspace_not_found: 'You’re no longer in this workspace.',
 };
@@ -35,8 +44,12 @@ export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (isConnectionError(error)) return 'Can’t reach Saidso. Check your connection and try again.';
   return (
-    MESSAGES_BY_CODE[getErrorCode(error) ?? ''] ??
+    describeErrorCode(getErrorCode(error) ?? '') ??
     MESSAGES_BY_STATUS[getErrorStatus(error) ?? 0] ??
     'Something went wrong. Try again in a moment.'
   );
+}
+
+export function describeErrorCode(code: string): string | undefined {
+  return MESSAGES_BY_CODE[code];
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Context } from '../../api/api.generated';
-import { IconButton } from '../../design';
+import type { Context, ExportedFile, ExportFormat } from '../../api/api.generated';
+import { ActionSheet, IconButton, useErrorToast, useToast, type SheetAction } from '../../design';
+import { useDownloadContextMutation } from '../../exports/exportApi';
 import { ShareSheet } from '../../sharing/ShareSheet';
+import { useDependencies } from '../../state/hooks';
 import { useOverlays } from '../../state/useOverlays';
 import { useIsOwner } from '../useIsOwner';
 
@@ -10,14 +12,59 @@ interface ShareMenuProps {
   context: Context;
 }
 
-export function ShareMenu({ context }: ShareMenuProps): ReactElement | null {
-  const { openOverlay, getOverlayProps } = useOverlays<'topic'>();
+export function ShareMenu({ context }: ShareMenuProps): ReactElement {
+  const { clipboard, shareSheet } = useDependencies();
+  const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'topic'>();
+  const [downloadContext, { isLoading }] = useDownloadContextMutation();
+  const showToast = useToast();
+  const showError = useErrorToast();
   const isOwner = useIsOwner(context);
-  if (!isOwner) return null;
+
+  function exportAs(format: ExportFormat, deliverFile: (file: ExportedFile) => unknown): void {
+    downloadContext({ id: context.id, format }).unwrap().then(deliverFile).catch(showError);
+  }
+  function copyText({ content }: ExportedFile): void {
+    clipboard.writeText(content);
+    showToast({ message: 'Copied', icon: 'check' });
+  }
+  const shareText = ({ content }: ExportedFile): Promise<void> => shareSheet.shareText(content);
+  const shareFile = (file: ExportedFile): Promise<void> => shareSheet.shareFile(file);
+
+  const topicAction: SheetAction = {
+    label: 'Share topic',
+    detail: 'With a teammate in Saidso',
+    icon: 'account-multiple-outline',
+    onPress: () => openOverlay('topic'),
+  };
+  const exportActions: SheetAction[] = [
+    { label: 'Send recap', icon: 'send-outline', onPress: () => exportAs('recap', shareText) },
+    { label: 'Copy recap', icon: 'content-copy', onPress: () => exportAs('recap', copyText) },
+    {
+      label: 'Transcript as Markdown',
+      icon: 'text-box-outline',
+      onPress: () => exportAs('markdown', shareFile),
+    },
+    {
+      label: 'Transcript as WebVTT',
+      icon: 'subtitles-outline',
+      onPress: () => exportAs('webvtt', shareFile),
+    },
+  ];
+
   return (
     <>
-      <IconButton icon="export-variant" label="Share topic" onPress={() => openOverlay('topic')} />
-      <ShareSheet {...getOverlayProps('topic')} context={context} />
+      <IconButton
+        icon="export-variant"
+        label="Share"
+        isLoading={isLoading}
+        onPress={() => openOverlay('menu')}
+      />
+      <ActionSheet
+        {...getOverlayProps('menu')}
+        title="Share"
+        actions={isOwner ? [topicAction, ...exportActions] : exportActions}
+      />
+      {isOwner && <ShareSheet {...getOverlayProps('topic')} context={context} />}
     </>
   );
 }
