@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { BYTES_PER_MS } from '../../src/transcription/audio-format.js';
@@ -8,19 +6,14 @@ import { listSegments, uploadCapture, waitForStatus } from '../support/contexts.
 import { useTestServer } from '../support/test-server.js';
 import { listTodos } from '../support/todos.js';
 import { createUser, type TestUser } from '../support/users.js';
+import { readFixture } from '../transcription/audio.js';
 
-const WAV_HEADER_BYTES = 44;
 const server = useTestServer();
 
 beforeAll(async () => {
   await server.stopWorker();
   await server.startWorker({ transcriber: await loadTranscriber(server.config.speech) });
 });
-
-function readFixture(name: string) {
-  const wav = readFileSync(new URL(`../fixtures/audio/${name}.wav`, import.meta.url));
-  return wav.subarray(WAV_HEADER_BYTES);
-}
 
 async function processChunks(owner: TestUser, chunks: Buffer[]) {
   return waitForStatus(owner, await uploadCapture({ owner, chunks }), 'ready');
