@@ -5,7 +5,8 @@ import { startHeadlessChat } from './support/headless-chat';
 import { startServer } from './support/server';
 
 test('delivers 1,000 messages once and in order through disconnections and a restart', async () => {
-  test.slow();
+  // The test starts a server twice.
+  test.setTimeout(600_000);
   const { maya, theo, chatId } = await createDirectChat();
   const bodies = createBodies(1000);
   const port = await probePort(0);
