@@ -3,14 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { createSocketClient } from '../../apps/mobile/src/api/socketClient';
-import { createUser, SERVER_URL, type TestUser } from './api';
+import { SERVER_URL, type TestUser } from './api';
+import { createTeam } from './teams';
 
 /** A new workspace in which Maya and Theo share a chat. */
 export async function createDirectChat() {
-  const [maya, theo] = await Promise.all([createUser('Maya Okafor'), createUser('Theo Lind')]);
-  const workspaceId: string = (await maya.api.post('/workspaces', { name: 'Northwind' })).id;
-  await maya.api.post(`/workspaces/${workspaceId}/invitees`, { handle: theo.handle });
-  await theo.api.post(`/workspaces/${workspaceId}/invitation/accept`);
+  const { maya, theo, workspaceId } = await createTeam();
   const chat = await maya.api.post('/chats', { workspaceId, participantIds: [theo.id] });
   return { maya, theo, workspaceId, chatId: chat.id as string };
 }
