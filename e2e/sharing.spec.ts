@@ -41,7 +41,14 @@ test('revoking a share clears the screen on which the recipient is reading it', 
   await theoPage.getByText('Shared by Maya Okafor').waitFor();
   await signIn(page, maya);
 
-  await pressButtons(page, /^Pricing call/, 'Share topic', 'Revoke for Theo Lind', 'Revoke');
+  await pressButtons(
+    page,
+    /^Pricing call/,
+    'Share',
+    /^Share topic/,
+    'Revoke for Theo Lind',
+    'Revoke'
+  );
 
   await expect(theoPage.getByRole('heading', { name: 'No longer available' })).toBeVisible();
   await expect(theoPage.getByRole('heading', { name: 'Pricing call' })).toBeHidden();

@@ -15,7 +15,8 @@ async function chooseRecipient() {
   fakes.server.setResponse(SHARE_TOPIC, {});
   fakes.server.setResponse(SEND_CONTEXT);
   await renderApp(fakes, 'Context', { contextId: context.id });
-  await pressButton('Share topic');
+  await pressButton('Share');
+  await pressButton(/^Share topic/);
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Theo Lind' }));
   return fakes.server;
 }
