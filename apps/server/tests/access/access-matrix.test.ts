@@ -32,14 +32,6 @@ const READABLE_SECRETS: Partial<Record<Caller, string[]>> = {
   recipient: [SECRETS.shared],
 };
 
-/** Used by the requests that change nothing: reads, and writes that are refused. */
-let sharedScenario: Scenario;
-let foreignScenario: Scenario;
-
-beforeAll(async () => {
-  [sharedScenario, foreignScenario] = await Promise.all([createScenario(), createScenario()]);
-});
-
 function getCase(operationId: string) {
   const accessCase = cases[operationId];
   if (!accessCase) {
@@ -67,7 +59,7 @@ it('has one case for each operation in openapi.json', () => {
 
 it.for(operations)('$operationId serves only its allowed callers', async operation => {
   const accessCase = getCase(operation.operationId);
-  const scenario = operation.method === 'get' ? sharedScenario : await createScenario();
+  const scenario = await createScenario();
   const request = (await accessCase.buildRequest?.(scenario)) ?? {};
 
   for (const caller of CALLERS) {
@@ -85,6 +77,14 @@ describe('ids in a body', () => {
   const bodyIds = operations.flatMap(operation =>
     operation.bodyIdNames.map(idName => ({ ...operation, idName }))
   );
+
+  // These requests are refused, so they can share their data.
+  let sharedScenario: Scenario;
+  let foreignScenario: Scenario;
+
+  beforeAll(async () => {
+    [sharedScenario, foreignScenario] = await Promise.all([createScenario(), createScenario()]);
+  });
 
   it.for(bodyIds)("$operationId does not accept another team's $idName", async operation => {
     const { buildRequest, getForeignIds, droppedIdNames } = getCase(operation.operationId);
