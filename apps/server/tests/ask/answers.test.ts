@@ -162,6 +162,7 @@ describe('questions about the transcript', () => {
   it.each([
     'What is the wifi password?',
     'What did we decide about parking?',
+    'What did we decide about the name?',
     'What did I promise Globex?',
     'What did Samir promise?',
     'How much is the set-up fee?',

@@ -6,6 +6,7 @@ import { GENERIC_STEMS } from './question-cues.js';
 
 const MAX_TERM_COUNT = 16;
 const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}s?|${MONTH})$`, 'i');
+const TOPIC_OPENING = /\babout (?:the|our|my|their) $/i;
 const FOCUS_OPENING = /\b(?:which|what|how many|how much)(?: other)? $/i;
 
 /** `topicText` is `question` with its cue words blanked out, so the two share offsets. */
@@ -14,7 +15,10 @@ export function listQueryTerms(question: string, topicText: string): QueryTerm[]
   const focusWord = findFocusWord(question, words);
   const terms = words.map((word): QueryTerm => {
     if (isName(question, word)) return { stem: word.value, role: 'name' };
-    if (GENERIC_STEMS.has(word.value)) return { stem: word.value, role: 'generic' };
+    // In "What did we decide about the plan?", a generic word is the whole topic.
+    const isWholeTopic = word === words.at(-1) && TOPIC_OPENING.test(question.slice(0, word.start));
+    if (GENERIC_STEMS.has(word.value) && !isWholeTopic)
+      return { stem: word.value, role: 'generic' };
     return { stem: word.value, role: word === focusWord ? 'focus' : 'topic' };
   });
   return mergeTerms(terms);

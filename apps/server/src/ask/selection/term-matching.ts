@@ -71,7 +71,7 @@ function matchExcerpt(
   const { title, topicTags, spaceName, speakers } = excerpt;
   const titleStems = listStems([title, spaceName, ...topicTags].join(' '));
   const speakerStems = speakers.map(speaker => listStems(speaker.name));
-  const stemsByIndex = listSegmentStems(excerpt, speakerStems.flat());
+  const stemsByIndex = collectStemsByIndex(excerpt, speakerStems.flat());
   const terms = query.terms.map(({ stem, role }): MatchedTerm => {
     const isSpeakerName = speakerStems.some(stems =>
       role === 'name' ? stems.includes(stem) : stems[0] === stem
@@ -101,7 +101,7 @@ function isTopicTerm({ role, isLabel, isSpeakerName }: MatchedTerm): boolean {
 }
 
 /** A point adds its words to its segment, except the names that replaced "I" and "you". */
-function listSegmentStems(
+function collectStemsByIndex(
   { segments, points }: Excerpt,
   speakerStems: string[]
 ): Map<number, Set<string>> {

@@ -1,8 +1,11 @@
 import type { ExcerptPoint } from '../../retrieval/retrieval.types.js';
 import type { Intent } from '../questions/query.types.js';
+import { MAX_POINT_COUNT } from '../selection/select-points.js';
 import type { Finding } from '../selection/selection.types.js';
 import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
 import { emphasize, joinRichText, type RichText } from './rich-text.js';
+
+const CUT_NOTE = `These are the latest ${MAX_POINT_COUNT}. Add a topic or a date to find others.`;
 
 const HEADINGS: Partial<Record<Intent, string>> = {
   decisions: 'Decided',
@@ -19,7 +22,7 @@ export function wordPoints(findings: Finding[], input: WordingInput): RichText {
   const stated = findings.filter(finding => !finding.isSupporting);
   const headings = stated.map(finding => writeHeading(finding, input));
   const distinctHeadings = [...new Set(headings)];
-  if (distinctHeadings.length === stated.length) {
+  if (distinctHeadings.length === stated.length && stated.length < MAX_POINT_COUNT) {
     const sentences = stated.map((finding, index) =>
       joinRichText([`${headings[index]}: `, writeItem(finding, index === 0, input), '.'])
     );
@@ -32,7 +35,8 @@ export function wordPoints(findings: Finding[], input: WordingInput): RichText {
       .map(finding => joinRichText(['• ', writeItem(finding, false, input)]));
     return joinRichText([emphasize(`${heading}:`), ...items], '\n');
   });
-  return joinRichText(lists, '\n\n');
+  const mayBeCut = stated.length === MAX_POINT_COUNT && input.query.intent !== 'summary';
+  return joinRichText(mayBeCut ? [...lists, CUT_NOTE] : lists, '\n\n');
 }
 
 function writeHeading({ excerpt, point }: Finding, { query, access, now }: WordingInput): string {
