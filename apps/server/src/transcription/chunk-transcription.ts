@@ -12,7 +12,7 @@ import type {
 } from './transcription.types.js';
 import { recognizeUtterance } from './utterance-recognition.js';
 import { MAX_PAUSE_MS, planUtterances, type Utterance } from './utterances.js';
-import { findVoiceSpans } from './voice-changes.js';
+import { splitAtVoiceChanges } from './voice-changes.js';
 import { encodeVoiceFeatures, type VoiceSpan } from './voice.js';
 import type { AlignedWord } from './word-alignment.js';
 
@@ -31,7 +31,8 @@ export async function transcribeChunk(
 
   const spans: VoiceSpan[] = [];
   for (const region of models.detector.detectSpeech(samples)) {
-    spans.push(...(await findVoiceSpans(models.encoder, samples, region)));
+    const windows = await models.encoder.embedWindows(samples, region);
+    spans.push(...splitAtVoiceChanges(samples, region, windows));
   }
 
   const utterances = planUtterances(spans, { startMs: 0, endMs: durationMs });

@@ -13,7 +13,7 @@ declare module 'sherpa-onnx-node' {
     numThreads: number;
   }
 
-  class Vad {
+  export class Vad {
     constructor(config: VadConfig, bufferSizeInSeconds: number);
     acceptWaveform(samples: Float32Array): void;
     flush(): void;
@@ -27,7 +27,7 @@ declare module 'sherpa-onnx-node' {
     acceptWaveform(waveform: { samples: Float32Array; sampleRate: number }): void;
   }
 
-  class OfflineRecognizer {
+  export class OfflineRecognizer {
     static createAsync(config: { modelConfig: object }): Promise<OfflineRecognizer>;
     createStream(): OfflineStream;
     decodeAsync(stream: OfflineStream): Promise<{ text: string }>;

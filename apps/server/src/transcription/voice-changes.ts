@@ -1,6 +1,5 @@
 import { computeRms, sliceSamples } from './samples.js';
 import { findMaxIndex, mapAdjacentPairs } from './sequences.js';
-import type { SpeakerEncoder } from './speaker-encoder.js';
 import { getDurationMs, getExtent, type TimeSpan } from './time-span.js';
 import { measureVoiceDistance, poolVoices, type Voice, type VoiceSpan } from './voice.js';
 
@@ -8,52 +7,29 @@ const MAX_SPAN_MS = 6000;
 /** Windows compared on each side of a candidate change. */
 const CONTEXT_WINDOW_COUNT = 8;
 /** A window that reaches further across the candidate belongs to neither side. */
-const MAX_CONTEXT_OVERHANG_MS = 500;
+const MAX_OVERHANG_MS = 500;
 const CUT_SEARCH_RADIUS_MS = 300;
 const CUT_SEARCH_STEP_MS = 20;
 const MIN_SPAN_MS = 100;
-/** A window that reaches further outside a span may hold another voice. */
-const MAX_INNER_OVERHANG_MS = 200;
 
 /**
- * Splits a speech region wherever neighbouring embeddings diverge. It splits too often rather than
- * too rarely, because diarization rejoins the spans of one speaker.
+ * Splits a speech region wherever the embeddings of its `windows` diverge. It splits too often
+ * rather than too rarely, because diarization rejoins spans of one speaker.
  */
-export async function findVoiceSpans(
-  encoder: SpeakerEncoder,
-  samples: Float32Array,
-  region: TimeSpan
-): Promise<VoiceSpan[]> {
-  const windows = await encoder.embedWindows(samples, region);
-  const voiceSpans: VoiceSpan[] = [];
-  for (const span of splitAtVoiceChanges(samples, region, windows)) {
-    const innerWindows = selectWindows(windows, span, MAX_INNER_OVERHANG_MS);
-    const { embedding } = poolVoices(
-      innerWindows.length > 0 ? innerWindows : await encoder.embedWindows(samples, span)
-    );
-    voiceSpans.push({ ...span, embedding, speechMs: getDurationMs(span) });
-  }
-  return voiceSpans;
-}
-
-function selectWindows(windows: VoiceSpan[], span: TimeSpan, maxOverhangMs: number): VoiceSpan[] {
-  return windows.filter(
-    window => Math.max(span.startMs - window.startMs, window.endMs - span.endMs) <= maxOverhangMs
-  );
-}
-
-function splitAtVoiceChanges(
+export function splitAtVoiceChanges(
   samples: Float32Array,
   region: TimeSpan,
   windows: VoiceSpan[]
-): TimeSpan[] {
+): VoiceSpan[] {
   const candidateTimesMs = mapAdjacentPairs(windows, (previous, next) =>
     Math.round((previous.startMs + next.endMs) / 2)
   );
   const distances = candidateTimesMs.map(timeMs => measureChange(region, windows, timeMs));
   const changeIndex = findMaxIndex(distances);
   const hasChange = distances.some(distance => distance > 0);
-  if (!hasChange && getDurationMs(region) <= MAX_SPAN_MS) return [region];
+  if (!hasChange && getDurationMs(region) <= MAX_SPAN_MS) {
+    return [{ ...region, ...poolVoices(windows), speechMs: getDurationMs(region) }];
+  }
 
   const cutMs = findQuietestTime(samples, candidateTimesMs[changeIndex]!);
   return [
@@ -63,12 +39,8 @@ function splitAtVoiceChanges(
 }
 
 function measureChange(region: TimeSpan, windows: VoiceSpan[], timeMs: number): number {
-  const before = selectWindows(windows, { startMs: 0, endMs: timeMs }, MAX_CONTEXT_OVERHANG_MS);
-  const after = selectWindows(
-    windows,
-    { startMs: timeMs, endMs: Infinity },
-    MAX_CONTEXT_OVERHANG_MS
-  );
+  const before = windows.filter(window => window.endMs <= timeMs + MAX_OVERHANG_MS);
+  const after = windows.filter(window => window.startMs >= timeMs - MAX_OVERHANG_MS);
   const marginMs = Math.min(timeMs - region.startMs, region.endMs - timeMs) - CUT_SEARCH_RADIUS_MS;
   if (before.length === 0 || after.length === 0 || marginMs < MIN_SPAN_MS) return -Infinity;
 
