@@ -1299,6 +1299,7 @@ export type CacheTag =
   | 'Workspaces';
 export type CacheInvalidation = {
   tags: CacheTag[];
+  contextId?: string;
 };
 export type PushMessage = {
   kind:

@@ -24,7 +24,7 @@ export function editContext<Result>(
     const context = await lockOwnedContext(transaction.manager, userId, contextId);
     const result = await edit(transaction, context);
     await syncTodos(transaction, contextId);
-    await announceContextChange(transaction, contextId);
+    await invalidateReaderCaches(transaction, contextId);
     return result;
   });
 }
@@ -41,17 +41,17 @@ export function editTranscript<Result>(
     const result = await edit(transaction, context);
     await indexContext(transaction.manager, contextId);
     await announceTranscriptChange(transaction, contextId);
+    await announceCitationChange(transaction, contextId);
     return result;
   });
 }
 
-/** Invalidates the caches of the context's current readers; call it before removing their access. */
+/** Tells the context's readers and the viewers of its quotes; call it before removing access. */
 export async function announceContextChange(
   transaction: Transaction,
   contextId: string
 ): Promise<void> {
-  const readerIds = await listReaderIds(transaction.manager, contextId);
-  transaction.emitEvent(readerIds, 'cache:invalidate', { tags: CONTEXT_TAGS });
+  await invalidateReaderCaches(transaction, contextId);
   await announceCitationChange(transaction, contextId);
 }
 
@@ -61,7 +61,7 @@ export async function announceTranscriptChange(
   contextId: string
 ): Promise<void> {
   const readerIds = await listReaderIds(transaction.manager, contextId);
-  transaction.emitEvent(readerIds, 'cache:invalidate', { tags: ['Segments'] });
+  transaction.emitEvent(readerIds, 'cache:invalidate', { tags: ['Segments'], contextId });
 }
 
 export function assertContextReady(context: Pick<Context, 'id' | 'status'>): void {
@@ -69,4 +69,9 @@ export function assertContextReady(context: Pick<Context, 'id' | 'status'>): voi
     const message = `context ${context.id} has status ${context.status}, expected ready`;
     throw new ConflictError('context_not_ready', message);
   }
+}
+
+async function invalidateReaderCaches(transaction: Transaction, contextId: string): Promise<void> {
+  const readerIds = await listReaderIds(transaction.manager, contextId);
+  transaction.emitEvent(readerIds, 'cache:invalidate', { tags: CONTEXT_TAGS });
 }

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { assertSpaceInWorkspace } from '../authorization/workspace-access.js';
+import { announceCitationChange } from '../citations/citation-events.js';
 import { Context } from '../database/entities/index.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
@@ -54,6 +55,9 @@ async function applyChanges(
 
   if (context.status === 'ready' && (title || topicTags)) {
     await indexContext(manager, context.id);
+  }
+  if (title || type || isPrivate !== undefined) {
+    await announceCitationChange(transaction, context.id);
   }
   if (topicTags) {
     await createMatchingShareRequests(transaction, context);

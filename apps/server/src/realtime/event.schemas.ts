@@ -22,7 +22,7 @@ const notificationSchema = z
   .meta({ id: 'PushMessage' });
 
 const cacheInvalidationSchema = z
-  .object({ tags: z.array(cacheTagSchema) })
+  .object({ tags: z.array(cacheTagSchema), contextId: z.uuid().optional() })
   .meta({ id: 'CacheInvalidation' });
 
 /** The payload of each event that the server emits, by event name. */
