@@ -50,8 +50,13 @@ export function selectRetainedEntries(entries: CacheEntry[]): CacheEntry[] {
   return retainedEntries;
 }
 
-function isSingleResource({ args }: CacheEntry): boolean {
-  return typeof args === 'object' && args !== null && 'id' in args;
+/** Undefined for the lists of a workspace or an account. */
+export function getResourceId({ args }: Pick<CacheEntry, 'args'>): unknown {
+  return typeof args === 'object' && args !== null && 'id' in args ? args.id : undefined;
+}
+
+function isSingleResource(entry: CacheEntry): boolean {
+  return getResourceId(entry) !== undefined;
 }
 
 function isPagedData(data: unknown): data is PagedData {

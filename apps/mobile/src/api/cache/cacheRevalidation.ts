@@ -1,16 +1,18 @@
 import { selectUserId } from '../../auth/authSlice';
 import { createSerialQueue } from '../../state/serialQueue';
 import { createService, type Service, type ServiceContext } from '../../state/service';
-import type { CacheTag } from '../api.generated';
+import type { CacheInvalidation } from '../api.generated';
+import type { CacheEntry } from './cacheLimits';
+import { isStaleAfterInvalidation, isStaleAfterReconnection } from './cacheStaleness';
 import type { CacheStorage } from './cacheStorage';
 import { hasEndpoint, refetchQuery } from './untypedEndpoints';
 
-/** The server invalidates these when transcript text is changed, deleted or no longer shared. */
-const QUOTED_TEXT_TAGS: CacheTag[] = ['Ask', 'Messages', 'Segments'];
-const DEBOUNCE_MS = 3000;
+const BATCH_DELAY_MS = 3000;
+
+type StalenessCheck = (entry: CacheEntry, entries: CacheEntry[]) => boolean;
 
 /**
- * Refetches the stored queries, one at a time, on each connection and after quoted text changes.
+ * Refetches stale stored queries, one at a time, on each connection and after quoted text changes.
  * The cache service then replaces or evicts whatever the user can no longer read, including
  * results that no screen is showing.
  */
@@ -19,36 +21,48 @@ export function startCacheRevalidation(
   storage: CacheStorage
 ): Service {
   const enqueue = createSerialQueue();
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  const batchedChecks: StalenessCheck[] = [];
+  let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function revalidateEntries(userId: string, staleAtMs: number): Promise<void> {
+  /** Excludes the entries requested from now on. RTK Query stamps requests with `Date.now()`. */
+  function excludeLaterRequests(isStale: StalenessCheck): StalenessCheck {
+    const staleAtMs = Date.now();
+    return (entry, entries) => {
+      const requestedAtMs = store.getState().api.queries[entry.cacheKey]?.startedTimeStamp ?? 0;
+      return requestedAtMs < staleAtMs && isStale(entry, entries);
+    };
+  }
+
+  async function revalidateEntries(userId: string, checks: StalenessCheck[]): Promise<void> {
     // Oldest first, so that rewriting the entries preserves their order.
-    for (const entry of (await storage.listEntries(userId)).reverse()) {
-      const state = store.getState();
-      if (selectUserId(state) !== userId || !socket.isConnected()) return;
+    const entries = (await storage.listEntries(userId)).reverse();
+    for (const entry of entries) {
+      if (selectUserId(store.getState()) !== userId || !socket.isConnected()) return;
 
-      const requestedAtMs = state.api.queries[entry.cacheKey]?.startedTimeStamp ?? 0;
       if (!hasEndpoint(entry)) await storage.deleteData(userId, entry.cacheKey);
-      else if (requestedAtMs < staleAtMs) await refetchQuery(store, entry);
+      else if (checks.some(isStale => isStale(entry, entries))) await refetchQuery(store, entry);
     }
   }
 
-  /** `staleAtMs` comes from `Date.now()`, with which RTK Query stamps its requests. */
-  function enqueueRevalidation(staleAtMs: number): void {
+  function enqueueRevalidation(checks: StalenessCheck[]): void {
     const userId = selectUserId(store.getState());
-    if (userId !== null) enqueue(() => revalidateEntries(userId, staleAtMs)).catch(reportError);
+    if (userId !== null) enqueue(() => revalidateEntries(userId, checks)).catch(reportError);
+  }
+
+  function batchInvalidation(invalidation: CacheInvalidation): void {
+    if (batchedChecks.length === 0) {
+      batchTimer = setTimeout(() => enqueueRevalidation(batchedChecks.splice(0)), BATCH_DELAY_MS);
+    }
+    batchedChecks.push(
+      excludeLaterRequests(entry => isStaleAfterInvalidation(entry, invalidation))
+    );
   }
 
   return createService([
     socket.onConnectionChange(isConnected => {
-      if (isConnected) enqueueRevalidation(Date.now());
+      if (isConnected) enqueueRevalidation([excludeLaterRequests(isStaleAfterReconnection)]);
     }),
-    socket.onEvent('cache:invalidate', ({ tags }) => {
-      if (!tags.some(tag => QUOTED_TEXT_TAGS.includes(tag))) return;
-      const staleAtMs = Date.now();
-      clearTimeout(debounceTimer);
-      debounceTimer = setTimeout(() => enqueueRevalidation(staleAtMs), DEBOUNCE_MS);
-    }),
-    () => clearTimeout(debounceTimer),
+    socket.onEvent('cache:invalidate', batchInvalidation),
+    () => clearTimeout(batchTimer),
   ]);
 }

@@ -6,6 +6,7 @@ import type { RootState } from '../../state/store';
 import { watchState } from '../../state/watchState';
 import { api } from '../api.generated';
 import { isGoneError } from '../errors';
+import { getResourceId } from './cacheLimits';
 import { startCacheRevalidation } from './cacheRevalidation';
 import { createCacheStorage, type CachedQuery } from './cacheStorage';
 import { replaceQueryData } from './untypedEndpoints';
@@ -34,6 +35,16 @@ export function startCacheService(context: ServiceContext): Service {
     }
   }
 
+  /** Deletes the query's result and every other result for the same id, such as a transcript. */
+  async function evictResource(userId: string, query: CachedQuery): Promise<void> {
+    await storage.deleteData(userId, query.cacheKey);
+    const resourceId = getResourceId(query);
+    if (resourceId === undefined) return;
+    for (const entry of await storage.listEntries(userId)) {
+      if (getResourceId(entry) === resourceId) await storage.deleteData(userId, entry.cacheKey);
+    }
+  }
+
   async function syncQuery(
     cacheKey: string,
     current: QueryState,
@@ -46,7 +57,7 @@ export function startCacheService(context: ServiceContext): Service {
     const query = { cacheKey, endpointName, args };
     if (current.status === QueryStatus.rejected && isGoneError(current.error)) {
       if (data !== undefined) replaceQueryData(store, query, undefined);
-      await storage.deleteData(userId, cacheKey);
+      await evictResource(userId, query);
     } else if (data !== undefined && data !== previous?.data) {
       await storage.writeData(userId, query, data);
     } else if (previous === undefined) {
