@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { CaptureBar } from './capture/CaptureBar';
 import {
   createNavigationTheme,
   DesignProvider,
@@ -23,7 +24,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <DesignProvider>
-          <ErrorBoundary onError={runtime.dependencies.reportError}>
+          <ErrorBoundary onError={runtime.dependencies.reportError} fallbackFooter={<CaptureBar />}>
             <ScreenProviders>{children}</ScreenProviders>
           </ErrorBoundary>
         </DesignProvider>

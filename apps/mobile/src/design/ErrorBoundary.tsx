@@ -6,6 +6,8 @@ import { Screen } from './Screen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
   onError: (error: unknown) => void;
+  /** Shown below the error message. */
+  fallbackFooter?: ReactNode;
 }
 
 interface ErrorBoundaryState {
@@ -37,6 +39,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
             <Button label="Back to Home" onPress={() => this.setState({ hasError: false })} />
           }
         />
+        {this.props.fallbackFooter}
       </Screen>
     );
   }
