@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
+import { InlineError } from './InlineError';
 import { ListRow } from './ListRow';
 import { Panel } from './Panel';
+import { Spinner } from './Spinner';
+import { useSubmission } from './useSubmission';
 
 export interface SheetAction {
   /** Needed only when labels can repeat. */
@@ -16,7 +19,8 @@ export interface SheetAction {
   /** Marks the current option of a picker. */
   isSelected?: boolean;
   isDestructive?: boolean;
-  onPress: () => void;
+  /** A returned promise is awaited: the sheet closes when it resolves, and shows a rejection. */
+  onPress: () => unknown;
 }
 
 interface ActionSheetProps extends SheetProps {
@@ -24,31 +28,53 @@ interface ActionSheetProps extends SheetProps {
   footer?: ReactNode;
 }
 
-/** A menu or a picker. A press calls `onClose`, then the action's `onPress`. */
+/** A menu or a picker. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  return (
+    <BottomSheet {...sheetProps}>
+      {actions.length > 0 && <ActionList actions={actions} onClose={sheetProps.onClose} />}
+    </BottomSheet>
+  );
+}
+
+function ActionList({
+  actions,
+  onClose,
+}: Pick<ActionSheetProps, 'actions' | 'onClose'>): ReactElement {
+  const { isSubmitting, errorMessage, submit } = useSubmission();
+  const [pressedKey, setPressedKey] = useState<string>();
+
   function renderAction(action: SheetAction): ReactElement {
-    const { label, icon, isSelected, isDestructive } = action;
+    const { label, key = label, icon, isSelected, isDestructive } = action;
     const iconColor = isDestructive ? 'error' : 'textSecondary';
+    const isPending = isSubmitting && key === pressedKey;
+    const checkMark = isSelected && <Icon name="check" size={22} color="primary" />;
+
+    async function runAndClose(): Promise<void> {
+      setPressedKey(key);
+      await action.onPress();
+      onClose();
+    }
+
     return (
       <ListRow
-        key={action.key ?? label}
+        key={key}
         title={label}
         titleColor={isDestructive ? 'error' : 'text'}
         detail={action.detail}
         leading={action.leading ?? (icon && <Icon name={icon} size={22} color={iconColor} />)}
-        trailing={isSelected && <Icon name="check" size={22} color="primary" />}
+        trailing={isPending ? <Spinner /> : checkMark}
         aria-selected={isSelected}
-        onPress={() => {
-          sheetProps.onClose();
-          action.onPress();
-        }}
+        aria-busy={isPending}
+        onPress={() => submit(runAndClose)}
       />
     );
   }
 
   return (
-    <BottomSheet {...sheetProps}>
-      {actions.length > 0 && <Panel>{actions.map(renderAction)}</Panel>}
-    </BottomSheet>
+    <>
+      <InlineError message={errorMessage} />
+      <Panel>{actions.map(renderAction)}</Panel>
+    </>
   );
 }

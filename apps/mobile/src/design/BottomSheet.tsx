@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -60,13 +61,9 @@ export function BottomSheet({
             </Text>
           )}
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
       </Animated.View>
     );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
@@ -14,6 +15,7 @@ interface ChipProps {
   variant?: 'outlined' | 'tonal';
   icon?: IconName;
   trailingIcon?: IconName;
+  isLoading?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   variant = 'outlined',
   icon,
   trailingIcon,
+  isLoading = false,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -40,13 +43,19 @@ export function Chip({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      {isLoading && <Spinner />}
+      {trailingIcon && !isLoading && <Icon name={trailingIcon} size={16} color={color} />}
     </View>
   );
 
   if (!onPress) return pill;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       {pill}
     </Touchable>
   );

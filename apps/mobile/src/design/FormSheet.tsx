@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { BottomSheet, type SheetProps } from './BottomSheet';
+import type { SheetProps } from './BottomSheet';
 import { Button } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DraftSheet } from './DraftSheet';
 import { TextField } from './TextField';
 import { useSubmission } from './useSubmission';
 
@@ -28,30 +28,12 @@ export function FormSheet({
   description,
   ...fieldProps
 }: SheetProps & FieldProps): ReactElement {
-  const [isDirty, setIsDirty] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
   return (
-    <>
-      <BottomSheet
-        isVisible={isVisible}
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-        title={title}
-        description={description}
-      >
-        <FieldForm {...fieldProps} onDirtyChange={setIsDirty} onSubmitted={onClose} />
-      </BottomSheet>
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        title="Discard what you typed?"
-        message="It hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-      />
-    </>
+    <DraftSheet isVisible={isVisible} onClose={onClose} title={title} description={description}>
+      {onDirtyChange => (
+        <FieldForm {...fieldProps} onDirtyChange={onDirtyChange} onSubmitted={onClose} />
+      )}
+    </DraftSheet>
   );
 }
 

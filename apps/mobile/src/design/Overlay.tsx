@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   BackHandler,
@@ -45,14 +45,16 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
 
+  // The latest listener runs first, so subscribing once lets Back close the topmost overlay.
+  const requestClose = useEffectEvent(onClose);
   useEffect(() => {
     if (!isVisible || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isVisible, onClose]);
+  }, [isVisible]);
 
   if (!isPresent) return null;
   return (

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { PanelItem } from './Panel';
@@ -40,8 +41,11 @@ export function PanelList<Item>({
   bottomPadding = spacing.xl,
 }: PanelListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<SectionList<Item, PanelSection<Item>>>(null);
+  useScrollToTop(listRef);
   return (
     <SectionList<Item, PanelSection<Item>>
+      ref={listRef}
       sections={sections}
       keyExtractor={getKey}
       renderSectionHeader={({ section: { title, titleColor } }) =>

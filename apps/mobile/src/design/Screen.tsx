@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
@@ -31,11 +32,10 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps): ReactElement {
+}: FormScrollViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       {...scrollViewProps}
       contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
     />

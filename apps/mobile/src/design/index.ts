@@ -10,6 +10,7 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { conversationTypeStyles } from './conversationTypes';
 export { CountBadge } from './CountBadge';
 export { DesignProvider } from './DesignProvider';
+export { DraftSheet } from './DraftSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
@@ -63,6 +64,7 @@ export {
 export { Touchable } from './Touchable';
 export { typography, type TextVariant } from './typography';
 export { useErrorToast } from './useErrorToast';
+export { useIsMountedRef } from './useIsMountedRef';
 export { useRefreshControl } from './useRefreshControl';
 export { useSubmission } from './useSubmission';
 export { Waveform } from './Waveform';

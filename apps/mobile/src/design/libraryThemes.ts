@@ -25,7 +25,8 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       onBackground: text,
       onSurface: text,
       surfaceVariant: colors.fill,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar dims this colour further for its month and weekday names.
+      onSurfaceVariant: text,
       outline: colors.textSecondary,
       outlineVariant: colors.border,
       inverseOnSurface: colors.onInverseSurface,

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 
 import { describeError } from '../api/errorMessages';
+import { useErrorToast } from './useErrorToast';
+import { useIsMountedRef } from './useIsMountedRef';
 
 interface Submission {
   isSubmitting: boolean;
@@ -11,11 +13,13 @@ interface Submission {
   clearError: () => void;
 }
 
-/** The progress and failure of a write that the user started. */
+/** The progress and failure of a write that the user started. After unmount, a failure is a toast. */
 export function useSubmission(): Submission {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const showError = useErrorToast();
   const isPending = useRef(false);
+  const isMounted = useIsMountedRef();
 
   async function runWrite(write: () => Promise<unknown>): Promise<void> {
     if (isPending.current) return;
@@ -25,7 +29,8 @@ export function useSubmission(): Submission {
     try {
       await write();
     } catch (error) {
-      setErrorMessage(describeError(error));
+      if (isMounted.current) setErrorMessage(describeError(error));
+      else showError(error);
     } finally {
       isPending.current = false;
       setIsSubmitting(false);

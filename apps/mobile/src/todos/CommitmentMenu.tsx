@@ -4,14 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Point } from '../api/api.generated';
 import { MAX_POINT_LENGTH, useSavePoint } from '../contexts/contextEdits';
 import { RemovePointDialog } from '../contexts/editing/RemovePointDialog';
-import {
-  ActionSheet,
-  FormSheet,
-  IconButton,
-  spacing,
-  useErrorToast,
-  type SheetAction,
-} from '../design';
+import { ActionSheet, FormSheet, IconButton, spacing, type SheetAction } from '../design';
 import { useOverlays } from '../state/useOverlays';
 import { DueDateSheet } from './DueDateSheet';
 
@@ -31,7 +24,6 @@ export function CommitmentMenu({
 }: CommitmentMenuProps): ReactElement {
   const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'text' | 'dueDate' | 'remove'>();
   const savePoint = useSavePoint();
-  const showError = useErrorToast();
 
   const actions: SheetAction[] = [
     { label: 'Show the source line', icon: 'format-quote-close', onPress: onOpenSource },
@@ -45,7 +37,11 @@ export function CommitmentMenu({
   }
   if (isEditable) {
     actions.push(
-      { label: 'Set a due date', icon: 'calendar-outline', onPress: () => openOverlay('dueDate') },
+      {
+        label: commitment.dueDate ? 'Change the due date' : 'Set a due date',
+        icon: 'calendar-outline',
+        onPress: () => openOverlay('dueDate'),
+      },
       { label: 'Edit', icon: 'pencil-outline', onPress: () => openOverlay('text') },
       {
         label: 'Remove',
@@ -69,7 +65,7 @@ export function CommitmentMenu({
       <DueDateSheet
         {...getOverlayProps('dueDate')}
         dueDate={commitment.dueDate}
-        onSelect={dueDate => void savePoint(commitment.id, { dueDate }).catch(showError)}
+        onSelect={dueDate => savePoint(commitment.id, { dueDate })}
       />
       <FormSheet
         {...getOverlayProps('text')}

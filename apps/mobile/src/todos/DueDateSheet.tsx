@@ -1,17 +1,14 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import { BottomSheet, Chip, Panel, spacing } from '../design';
-import type { OverlayProps } from '../state/useOverlays';
+import { ActionSheet, type SheetAction } from '../design';
+import { useOverlays, type OverlayProps } from '../state/useOverlays';
 import { useTodayMs } from '../state/useTodayMs';
-
-registerTranslation('en', en);
+import { CalendarSheet } from './CalendarSheet';
 
 interface DueDateSheetProps extends OverlayProps {
   dueDate: string | null;
-  onSelect: (dueDate: string | null) => void;
+  onSelect: (dueDate: string | null) => Promise<void>;
 }
 
 export function DueDateSheet({
@@ -19,38 +16,42 @@ export function DueDateSheet({
   onSelect,
   ...sheetProps
 }: DueDateSheetProps): ReactElement {
+  const { openOverlay, getOverlayProps } = useOverlays<'calendar'>();
   const today = DateTime.fromMillis(useTodayMs());
-  const calendarHeight = Math.min(420, useWindowDimensions().height * 0.61);
+  const shortcuts = [
+    { label: 'Today', icon: 'calendar-today-outline', date: today },
+    { label: 'Tomorrow', icon: 'weather-sunset-up', date: today.plus({ days: 1 }) },
+    {
+      label: 'Next week',
+      icon: 'calendar-arrow-right',
+      date: today.plus({ weeks: 1 }).startOf('week'),
+    },
+  ] as const;
 
-  function selectDate(date: DateTime | null): void {
-    sheetProps.onClose();
-    onSelect(date && date.toISODate());
-  }
-
-  // The calendar holds a list of its own, so it stays outside the sheet's scroll view.
-  const calendar = (
-    <Panel style={{ height: calendarHeight }}>
-      <Calendar
-        locale="en"
-        mode="single"
-        startWeekOnMonday
-        date={dueDate ? DateTime.fromISO(dueDate).toJSDate() : undefined}
-        onChange={({ date }) => selectDate(date ? DateTime.fromJSDate(date) : null)}
-      />
-    </Panel>
-  );
+  const actions: SheetAction[] = [
+    ...shortcuts.map(({ date, ...shortcut }) => ({
+      ...shortcut,
+      detail: date.toLocaleString({ weekday: 'long', day: 'numeric', month: 'short' }),
+      isSelected: date.toISODate() === dueDate,
+      onPress: () => onSelect(date.toISODate()),
+    })),
+    {
+      label: 'Pick a date',
+      icon: 'calendar-month-outline',
+      onPress: () => openOverlay('calendar'),
+    },
+    {
+      label: 'No date',
+      icon: 'calendar-remove-outline',
+      isSelected: dueDate === null,
+      onPress: () => onSelect(null),
+    },
+  ];
 
   return (
-    <BottomSheet {...sheetProps} title="Due date" footer={calendar}>
-      <View style={styles.shortcuts}>
-        <Chip label="Today" onPress={() => selectDate(today)} />
-        <Chip label="Tomorrow" onPress={() => selectDate(today.plus({ days: 1 }))} />
-        <Chip label="No date" onPress={() => selectDate(null)} />
-      </View>
-    </BottomSheet>
+    <>
+      <ActionSheet {...sheetProps} title="Due date" actions={actions} />
+      <CalendarSheet {...getOverlayProps('calendar')} isoDate={dueDate} onSelect={onSelect} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-});

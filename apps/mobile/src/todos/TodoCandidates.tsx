@@ -74,6 +74,7 @@ function CandidatePanel({ candidate }: { candidate: TodoCandidate }): ReactEleme
         label="None are mine"
         variant="mutedText"
         size="small"
+        isLoading={isLoading && originalArgs?.body.speakerId === null}
         onPress={() => confirmSpeaker(null)}
       />
     </Panel>

@@ -1,8 +1,9 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import {
+  ActionSheet,
   BottomSheet,
   Button,
   ConfirmDialog,
@@ -59,6 +60,57 @@ describe('FormSheet', () => {
 
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('ActionSheet', () => {
+  async function pressPendingAction() {
+    const write = createDeferred();
+    function Menu() {
+      const [isVisible, setIsVisible] = useState(true);
+      const actions = [{ label: 'Interview', onPress: () => write.promise }];
+      return (
+        <ActionSheet title="Type" onClose={() => setIsVisible(false)} {...{ actions, isVisible }} />
+      );
+    }
+    renderInDesign(<Menu />);
+    await pressButton('Interview');
+    return write;
+  }
+
+  const waitUntilClosed = () =>
+    waitFor(() => expect(screen.queryByText('Type', { includeHiddenElements: true })).toBeNull());
+
+  it('marks an action busy while its write is pending', async () => {
+    await pressPendingAction();
+
+    expect(screen.getByRole('button', { name: /Interview/ })).toBeBusy();
+  });
+
+  it('closes when the write succeeds', async () => {
+    const write = await pressPendingAction();
+
+    write.resolve(undefined);
+
+    await waitUntilClosed();
+  });
+
+  it('stays open with the error when the write fails', async () => {
+    const write = await pressPendingAction();
+
+    write.reject({ status: 'FETCH_ERROR' });
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Can’t reach Saidso/);
+  });
+
+  it('shows a toast when the write fails after a dismissal', async () => {
+    const write = await pressPendingAction();
+    await pressButton('Close');
+    await waitUntilClosed();
+
+    write.reject({ status: 'FETCH_ERROR' });
+
+    expect(await screen.findByText(/Can’t reach Saidso/)).toBeOnTheScreen();
   });
 });
 

@@ -13,11 +13,13 @@ export function createPagedHandler<Item>(items: Item[]) {
   };
 }
 
-/** A promise that the test resolves, to hold back a response. */
+/** A promise that the test settles, to hold back a response. */
 export function createDeferred<Value = unknown>() {
   let resolve: (value: Value) => void = () => undefined;
-  const promise = new Promise<Value>(resolvePromise => {
+  let reject: (reason: unknown) => void = () => undefined;
+  const promise = new Promise<Value>((resolvePromise, rejectPromise) => {
     resolve = resolvePromise;
+    reject = rejectPromise;
   });
-  return { promise, resolve };
+  return { promise, resolve, reject };
 }

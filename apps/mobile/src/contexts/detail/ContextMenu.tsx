@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { Context, ContextChanges, ConversationType } from '../../api/api.generated';
+import type { Context, ConversationType } from '../../api/api.generated';
 import {
   ActionSheet,
   conversationTypeStyles,
   IconButton,
   IconTile,
-  useErrorToast,
   type SheetAction,
 } from '../../design';
 import { SpacePickerSheet } from '../../spaces/SpacePickerSheet';
@@ -30,12 +29,9 @@ export function ContextMenu({ context }: ContextMenuProps): ReactElement | null 
   const navigation = useNavigation();
   const { openOverlay, getOverlayProps } = useOverlays<SheetName>();
   const saveContext = useSaveContext(context.id);
-  const showError = useErrorToast();
   const isOwner = useIsOwner(context);
   if (!isOwner) return null;
 
-  const applyChanges = (changes: ContextChanges): void =>
-    void saveContext(changes).catch(showError);
   const menuActions: SheetAction[] = [
     { label: 'Move to Space', icon: 'folder-outline', onPress: () => openOverlay('space') },
     { label: 'Change type', icon: 'shape-outline', onPress: () => openOverlay('type') },
@@ -58,7 +54,7 @@ export function ContextMenu({ context }: ContextMenuProps): ReactElement | null 
       label,
       leading: <IconTile icon={icon} color={color} size={32} />,
       isSelected: type === context.type,
-      onPress: () => applyChanges({ type }),
+      onPress: () => saveContext({ type }),
     };
   });
 
@@ -77,7 +73,7 @@ export function ContextMenu({ context }: ContextMenuProps): ReactElement | null 
         title="Move to Space"
         workspaceId={context.workspaceId}
         selectedSpaceId={context.spaceId}
-        onSelect={spaceId => applyChanges({ spaceId })}
+        onSelect={spaceId => saveContext({ spaceId })}
       />
       <MoveToWorkspaceSheet
         {...getOverlayProps('workspace')}

@@ -1,7 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useReplaceTextMutation } from '../../api/api.generated';
-import { BottomSheet, Button, formatCount, TextField, useSubmission, useToast } from '../../design';
+import { UserFacingError } from '../../api/errorMessages';
+import {
+  Button,
+  DraftSheet,
+  formatCount,
+  InlineError,
+  TextField,
+  useSubmission,
+  useToast,
+} from '../../design';
 import type { OverlayProps } from '../../state/useOverlays';
 
 const fieldProps = { autoCapitalize: 'words', autoCorrect: false, maxLength: 60 } as const;
@@ -16,37 +26,47 @@ export function ReplaceTextSheet({
   contextId,
 }: ReplaceTextSheetProps): ReactElement {
   return (
-    <BottomSheet
+    <DraftSheet
       isVisible={isVisible}
       onClose={onClose}
       title="Fix a misheard name"
       description="It changes everywhere in this conversation."
     >
-      <ReplacementForm contextId={contextId} onClose={onClose} />
-    </BottomSheet>
+      {onDirtyChange => (
+        <ReplacementForm contextId={contextId} onDirtyChange={onDirtyChange} onReplaced={onClose} />
+      )}
+    </DraftSheet>
   );
+}
+
+interface ReplacementFormProps {
+  contextId: string;
+  onDirtyChange: (isDirty: boolean) => void;
+  onReplaced: () => void;
 }
 
 function ReplacementForm({
   contextId,
-  onClose,
-}: Omit<ReplaceTextSheetProps, 'isVisible'>): ReactElement {
+  onDirtyChange,
+  onReplaced,
+}: ReplacementFormProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [replacementText, setReplacementText] = useState('');
+  const replacementInput = useRef<TextInput>(null);
   const [replaceText] = useReplaceTextMutation();
   const { isSubmitting, errorMessage, submit } = useSubmission();
   const showToast = useToast();
+  const isDirty = searchText !== '' || replacementText !== '';
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   async function applyReplacement(): Promise<void> {
     const textReplacement = { searchText, replacementText };
     const { changedSegmentCount } = await replaceText({ id: contextId, textReplacement }).unwrap();
-    onClose();
-    showToast({
-      message:
-        changedSegmentCount === 0
-          ? `No line says “${searchText.trim()}”`
-          : `Fixed in ${formatCount(changedSegmentCount, 'line')}`,
-    });
+    if (changedSegmentCount === 0)
+      throw new UserFacingError(`No line says “${searchText.trim()}”.`);
+    onReplaced();
+    showToast({ message: `Fixed in ${formatCount(changedSegmentCount, 'line')}`, icon: 'check' });
   }
 
   return (
@@ -55,16 +75,21 @@ function ReplacementForm({
         {...fieldProps}
         autoFocus
         label="Heard as"
+        enterKeyHint="next"
+        submitBehavior="submit"
         value={searchText}
         onChangeText={setSearchText}
+        onSubmitEditing={() => replacementInput.current?.focus()}
       />
       <TextField
         {...fieldProps}
+        ref={replacementInput}
         label="Should be"
+        enterKeyHint="done"
         value={replacementText}
         onChangeText={setReplacementText}
-        errorMessage={errorMessage}
       />
+      <InlineError message={errorMessage} />
       <Button
         label="Replace all"
         isLoading={isSubmitting}

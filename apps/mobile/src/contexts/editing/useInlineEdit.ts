@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { describeError } from '../../api/errorMessages';
-import { useToast } from '../../design';
+import { useIsMountedRef, useToast } from '../../design';
 import { useDependencies } from '../../state/hooks';
 
 interface InlineEditOptions {
@@ -27,7 +27,7 @@ export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions)
   const [draft, setDraft] = useState<string | null>(null);
   const [submittedDraft, setSubmittedDraft] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const isMounted = useRef(false);
+  const isMounted = useIsMountedRef();
 
   async function submitDraft(text: string): Promise<void> {
     setSubmittedDraft(text);
@@ -54,12 +54,10 @@ export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions)
 
   const saveLatestDraft = useEffectEvent(saveDraft);
   useEffect(() => {
-    isMounted.current = true;
     const unsubscribe = appLifecycle.subscribe(isForeground => {
       if (!isForeground) saveLatestDraft();
     });
     return () => {
-      isMounted.current = false;
       unsubscribe();
       saveLatestDraft();
     };

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRetryContextMutation, type ContextListItem } from '../../api/api.generated';
-import { describeError } from '../../api/errorMessages';
 import {
   Badge,
   conversationTypeStyles,
@@ -14,7 +13,7 @@ import {
   ListRow,
   spacing,
   Text,
-  useToast,
+  useErrorToast,
 } from '../../design';
 import { getProcessingProgress } from '../processingProgress';
 import { StatusRow } from './StatusRow';
@@ -45,13 +44,11 @@ export const ContextRow = memo(function ContextRow({ context }: ContextRowProps)
 });
 
 function FailedContextRow({ context: { id, title } }: ContextRowProps): ReactElement {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [retryContext, { isLoading }] = useRetryContextMutation();
 
   function retryProcessing(): void {
-    retryContext({ id })
-      .unwrap()
-      .catch((error: unknown) => showToast({ message: describeError(error) }));
+    retryContext({ id }).unwrap().catch(showError);
   }
 
   return (

@@ -62,6 +62,7 @@ export function SpeakerPrompt({ context, playback }: SpeakerPromptProps): ReactE
         label="I didn’t speak"
         variant="mutedText"
         size="small"
+        isLoading={isLoading && chosenSpeakerId === null}
         onPress={() => chooseSpeaker(null)}
       />
     </Panel>

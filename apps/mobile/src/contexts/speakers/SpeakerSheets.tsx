@@ -7,7 +7,7 @@ import {
   type Context,
   type SpeakerChanges,
 } from '../../api/api.generated';
-import { ActionSheet, Avatar, FormSheet, useErrorToast, type SheetAction } from '../../design';
+import { ActionSheet, Avatar, FormSheet, type SheetAction } from '../../design';
 import { useOverlays, type OverlayProps } from '../../state/useOverlays';
 import { useRememberVoice, VOICE_PROFILE_EXPLANATION } from './RememberVoiceCard';
 import { toSpeakerAction } from './speakerActions';
@@ -28,7 +28,6 @@ export function SpeakerSheets({
 }: SpeakerSheetsProps): ReactElement {
   const { id } = speaker;
   const { openOverlay, getOverlayProps } = useOverlays<'name' | 'member' | 'merge'>();
-  const showError = useErrorToast();
   const rememberVoice = useRememberVoice(context.id);
   const [updateSpeaker] = useUpdateSpeakerMutation();
   const [mergeSpeaker] = useMergeSpeakerMutation();
@@ -38,7 +37,7 @@ export function SpeakerSheets({
 
   const saveSpeaker = (speakerChanges: SpeakerChanges): Promise<unknown> =>
     updateSpeaker({ id, speakerChanges }).unwrap();
-  const linkUser = (userId: string | null): void => void saveSpeaker({ userId }).catch(showError);
+  const linkUser = (userId: string | null): Promise<unknown> => saveSpeaker({ userId });
 
   const memberActions = members
     .filter(member => member.id !== context.ownerId)
@@ -51,10 +50,7 @@ export function SpeakerSheets({
     }));
   const mergeActions = otherSpeakers.map(target => ({
     ...toSpeakerAction(target),
-    onPress: () =>
-      void mergeSpeaker({ id, body: { targetSpeakerId: target.id } })
-        .unwrap()
-        .catch(showError),
+    onPress: () => mergeSpeaker({ id, body: { targetSpeakerId: target.id } }).unwrap(),
   }));
   const menuActions: (SheetAction | false)[] = [
     {
@@ -74,7 +70,7 @@ export function SpeakerSheets({
         label: 'Remember my voice',
         detail: VOICE_PROFILE_EXPLANATION,
         icon: 'account-voice',
-        onPress: () => void rememberVoice().catch(showError),
+        onPress: rememberVoice,
       },
     memberActions.length > 0 && {
       label: 'This is a teammate',

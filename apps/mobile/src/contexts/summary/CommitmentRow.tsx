@@ -2,15 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Context, Point } from '../../api/api.generated';
-import {
-  ActionSheet,
-  Avatar,
-  Checkbox,
-  ROW_PADDING,
-  spacing,
-  Text,
-  useErrorToast,
-} from '../../design';
+import { ActionSheet, Avatar, Checkbox, ROW_PADDING, spacing, Text } from '../../design';
 import { useOverlays } from '../../state/useOverlays';
 import { useTodayMs } from '../../state/useTodayMs';
 import { CommitmentMenu } from '../../todos/CommitmentMenu';
@@ -31,7 +23,6 @@ interface CommitmentRowProps {
 export function CommitmentRow({ context, point, onOpenSegment }: CommitmentRowProps): ReactElement {
   const isOwner = useIsOwner(context);
   const savePoint = useSavePoint();
-  const showError = useErrorToast();
   const todayMs = useTodayMs();
   const { isDone, setDone } = useCompletion(point);
   const { openOverlay, getOverlayProps } = useOverlays<'owner'>();
@@ -42,7 +33,7 @@ export function CommitmentRow({ context, point, onOpenSegment }: CommitmentRowPr
   const ownerActions = speakers.map(option => ({
     ...toSpeakerAction(option),
     isSelected: option === speaker,
-    onPress: () => void savePoint(point.id, { ownerSpeakerId: option.id }).catch(showError),
+    onPress: () => savePoint(point.id, { ownerSpeakerId: option.id }),
   }));
 
   return (

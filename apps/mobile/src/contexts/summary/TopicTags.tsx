@@ -1,8 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Context } from '../../api/api.generated';
-import { Chip, FormSheet, IconButton, spacing, useErrorToast, useToast } from '../../design';
+import {
+  Chip,
+  FormSheet,
+  IconButton,
+  InlineError,
+  spacing,
+  useErrorToast,
+  useSubmission,
+  useToast,
+} from '../../design';
 import { useOverlays } from '../../state/useOverlays';
 import { useSaveContext } from '../contextEdits';
 import { useIsOwner } from '../useIsOwner';
@@ -21,8 +30,11 @@ export function TopicTags({ context }: TopicTagsProps): ReactElement {
   const showToast = useToast();
   const showError = useErrorToast();
   const { openOverlay, getOverlayProps } = useOverlays<'add'>();
+  const { isSubmitting, errorMessage, submit } = useSubmission();
+  const [pressedTag, setPressedTag] = useState<string>();
 
   async function removeTag(removedTag: string): Promise<void> {
+    setPressedTag(removedTag);
     await saveContext({ topicTags: topicTags.filter(tag => tag !== removedTag) });
     const action = {
       label: 'Undo',
@@ -53,13 +65,15 @@ export function TopicTags({ context }: TopicTagsProps): ReactElement {
               icon="pound"
               trailingIcon="close"
               accessibilityLabel={`Remove topic ${tag}`}
-              onPress={() => void removeTag(tag).catch(showError)}
+              isLoading={isSubmitting && tag === pressedTag}
+              onPress={() => submit(() => removeTag(tag))}
             />
           ) : (
             <Chip key={tag} label={tag} icon="pound" />
           )
         )}
       </View>
+      <InlineError message={errorMessage} />
       <FormSheet
         {...getOverlayProps('add')}
         title="Add a topic"

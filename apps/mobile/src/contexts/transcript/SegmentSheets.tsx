@@ -12,7 +12,6 @@ import {
   formatTimer,
   FormSheet,
   IconTile,
-  useErrorToast,
   useToast,
   type SheetAction,
 } from '../../design';
@@ -41,7 +40,6 @@ export function SegmentSheets({
   const { clipboard } = useDependencies();
   const { openOverlay, getOverlayProps } = useOverlays<'text' | 'speaker'>();
   const showToast = useToast();
-  const showError = useErrorToast();
   const isOwner = useIsOwner(context);
   const speakers = useDisplaySpeakers(context);
   const [updateSegment] = useUpdateSegmentMutation();
@@ -82,12 +80,12 @@ export function SegmentSheets({
     ...speakers.map(speaker => ({
       ...toSpeakerAction(speaker),
       isSelected: speaker.id === segment.speakerId,
-      onPress: () => void saveSegment({ speakerId: speaker.id }).catch(showError),
+      onPress: () => saveSegment({ speakerId: speaker.id }),
     })),
     {
       label: 'Someone else',
       leading: <IconTile icon="plus" size={32} />,
-      onPress: () => void assignNewSpeaker().catch(showError),
+      onPress: assignNewSpeaker,
     },
   ];
 
