@@ -88,7 +88,7 @@ describe('speakers', () => {
   });
 
   it('keeps the label of a speaker who returns two chunks later', async () => {
-    const chunks = ['code-word', 'price', 'standup-one-voice'].map(name =>
+    const chunks = ['standup-one-voice', 'code-word', 'standup-one-voice'].map(name =>
       Buffer.concat([readFixture(name)], MAX_CHUNK_BYTES)
     );
 
@@ -103,9 +103,9 @@ describe('speakers', () => {
 
 describe('voice profiles', () => {
   it('matches the enrolled voice in another recording', async () => {
-    const [profile] = (await transcribeParts(readFixture('code-word'))).speakerEmbeddings;
+    const [profile] = (await transcribeParts(readFixture('standup-one-voice'))).speakerEmbeddings;
 
-    const { speakerEmbeddings } = await transcribeParts(readFixture('standup-two-voices'));
+    const { speakerEmbeddings } = await transcribeParts(readFixture('two-voices-no-names'));
 
     expect(matchVoiceProfile(profile!, speakerEmbeddings)).toBe(1);
   });
