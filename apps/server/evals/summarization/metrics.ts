@@ -78,11 +78,7 @@ export function checkPointsInExtract(results: Result[]): boolean[] {
 }
 
 /** Matches greedily in spoken order, exact segments first. Owners play no part in the matching. */
-export function matchItems(
-  result: Result,
-  kind: ItemKind,
-  tolerance: number
-): Map<Label, Prediction> {
+function matchItems(result: Result, kind: ItemKind, tolerance: number): Map<Label, Prediction> {
   const predictionByLabel = new Map<Label, Prediction>();
   const unmatched = new Set<Prediction>(result.summary[kind]);
   for (let distance = 0; distance <= tolerance; distance++) {

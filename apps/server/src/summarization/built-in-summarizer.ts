@@ -1,11 +1,10 @@
 import { classifyConversation } from './classification/classify-conversation.js';
 import { resolveDueDate } from './commitments/due-dates.js';
-import { extractCommitments } from './commitments/extract-commitments.js';
 import { PRIVATE_TYPES, SECTIONS_BY_TYPE } from './conversation-types.js';
-import { extractDecisions } from './decisions/extract-decisions.js';
+import { composeDecision } from './decisions/decision-wording.js';
+import { extractOutcomes } from './extract-outcomes.js';
 import { describeSentences } from './models/sentence-features.js';
 import { TRAINED_MODELS, type SummarizationModels } from './models/trained-models.js';
-
 import { selectPoints } from './points/select-points.js';
 import type { Summarizer, Summary, SummaryInput } from './summarization.types.js';
 import { parseConversation } from './text/conversation.js';
@@ -13,7 +12,6 @@ import { composeTitle } from './topics/compose-title.js';
 import { rankKeyPhrases } from './topics/key-phrases.js';
 import { selectTopicTags } from './topics/select-topic-tags.js';
 import { formatNote } from './wording/format-note.js';
-import { getDialogueParties, shiftPerspective } from './wording/perspective.js';
 
 export function createBuiltInSummarizer(models = TRAINED_MODELS): Summarizer {
   return { summarizeConversation: input => Promise.resolve(buildSummary(input, models)) };
@@ -25,34 +23,19 @@ function buildSummary(input: SummaryInput, models: SummarizationModels): Summary
     ? { type: input.type, mayBePrivate: PRIVATE_TYPES.includes(input.type) }
     : classifyConversation(conversation, models.conversationType);
 
-  const commitments = extractCommitments(conversation, models.commitment);
   const describedSentences = describeSentences(conversation);
-  const ownedSentences = new Set(
-    commitments.flatMap(({ owner, evidence }) => (owner === null ? [] : evidence))
+  const { decisions, commitments } = extractOutcomes(conversation, describedSentences, models);
+  const undecidedSentences = describedSentences.filter(({ sentence }) =>
+    decisions.every(decision => decision.sentence !== sentence)
   );
-  const decisions = extractDecisions(conversation, describedSentences, models.decision).filter(
-    ({ sentence }) => !ownedSentences.has(sentence)
-  );
-  const decisionSentences = new Set(decisions.map(({ sentence }) => sentence));
-  const ownTasks = commitments.filter(
-    ({ owner, sentence }) => owner !== null || !decisionSentences.has(sentence)
-  );
+  const sections = SECTIONS_BY_TYPE[type];
   const points = selectPoints(
-    {
-      conversation,
-      sections: SECTIONS_BY_TYPE[type],
-      describedSentences: describedSentences.filter(
-        ({ sentence }) => !decisionSentences.has(sentence)
-      ),
-      commitments: ownTasks,
-    },
+    { conversation, sections, describedSentences: undecidedSentences, commitments },
     models.section
   );
 
-  const citedSentences = new Set(
-    [...points, ...decisions, ...ownTasks].map(({ sentence }) => sentence)
-  );
-  const keyPhrases = rankKeyPhrases(conversation, citedSentences);
+  const citedSentences = [...points, ...decisions, ...commitments].map(({ sentence }) => sentence);
+  const keyPhrases = rankKeyPhrases(conversation, new Set(citedSentences));
   return {
     type,
     mayBePrivate,
@@ -71,14 +54,10 @@ function buildSummary(input: SummaryInput, models: SummarizationModels): Summary
       segmentIndex: sentence.segmentIndex,
     })),
     decisions: decisions.map(({ content, sentence }) => ({
-      text: formatNote(
-        conversation.nameBySpeaker.size === 1
-          ? content
-          : shiftPerspective(content, getDialogueParties(conversation, sentence))
-      ),
+      text: formatNote(composeDecision(conversation, sentence, content)),
       segmentIndex: sentence.segmentIndex,
     })),
-    commitments: ownTasks.map(({ task, owner, deadline, sentence }) => ({
+    commitments: commitments.map(({ task, owner, deadline, sentence }) => ({
       text: formatNote(task),
       owner,
       dueDate: resolveDueDate(deadline, input),

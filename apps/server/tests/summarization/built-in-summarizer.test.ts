@@ -45,7 +45,7 @@ describe('classification', () => {
     ['sales_call', false],
     ['meeting', false],
     ['other', true],
-  ] as const)('classifies a %s with mayBePrivate %s', async (type, mayBePrivate) => {
+  ] as const)('returns type %s with mayBePrivate %s', async (type, mayBePrivate) => {
     expect(await summarizeScript(SCRIPTS[type])).toMatchObject({ type, mayBePrivate });
   });
 

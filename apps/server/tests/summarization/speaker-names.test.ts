@@ -32,6 +32,7 @@ describe('inferSpeakerNames', () => {
 
   it.each([
     ['an adjective', ["1: I'm Canadian.", "2: I'm Sorry."]],
+    ['a one-word sentence', ['1: Pastry?', '2: All done.', '1: Wonderful.', '2: Thanks.']],
     ['a possessive', ["1: I'm Maya's manager."]],
     ['a mention', ['1: Did Maya send the report?', '2: Not yet.']],
     ['a name in a list', ['1: Did you invite Theo, Maya, and Priya?', '2: Not yet.']],

@@ -83,7 +83,7 @@ export function createCommitmentExamples(
   });
 }
 
-/** Sentences that only support an item, such as "Works for me", are neither positive nor negative. */
+/** Sentences that only support an item, such as "Works for me", are left out. */
 export function createSentenceExamples(
   { id, conversation, describedSentences }: ParsedConversation,
   items: LabelledItem[],

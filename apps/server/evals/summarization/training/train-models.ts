@@ -20,7 +20,10 @@ import { fitLogisticRegression } from './logistic-regression.js';
 
 export type Corpora<Item> = Record<'typed' | 'ami' | 'icsi' | 'primock57', Item[]>;
 
-/** Each typed conversation is used twice: as written and degraded. */
+/**
+ * Each typed conversation is used twice: as written and degraded. The recorded corpora are about 40
+ * times larger and leave many true items unlabelled, so their negative examples weigh far less.
+ */
 const TYPED_WEIGHTS = { positive: 0.5, negative: 0.5 };
 
 export function trainModels(corpora: Corpora<LabelledConversation>): SummarizationModels {
@@ -38,7 +41,7 @@ export function trainModels(corpora: Corpora<LabelledConversation>): Summarizati
   };
 }
 
-export function parseCorpora(
+function parseCorpora(
   corpora: Corpora<LabelledConversation>,
   boundaryWeights: Weights
 ): Corpora<ParsedConversation> {
@@ -54,7 +57,7 @@ export function parseCorpora(
   };
 }
 
-export function trainTypeModels({
+function trainTypeModels({
   typed,
   ami,
   icsi,
@@ -72,7 +75,7 @@ export function trainTypeModels({
   );
 }
 
-export function trainCommitmentModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
+function trainCommitmentModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
   const examples = [
     ...typed.flatMap(parsed => createCommitmentExamples(parsed, TYPED_WEIGHTS)),
     ...icsi.flatMap(parsed => createCommitmentExamples(parsed, { positive: 0.6, negative: 0.12 })),
@@ -81,7 +84,7 @@ export function trainCommitmentModel({ typed, ami, icsi }: Corpora<ParsedConvers
   return fitLogisticRegression(examples, { l2Penalty: 1.5, minConversationCount: 4 });
 }
 
-export function trainDecisionModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
+function trainDecisionModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
   const examples = [
     ...typed.flatMap(parsed =>
       createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
@@ -99,7 +102,7 @@ export function trainDecisionModel({ typed, ami, icsi }: Corpora<ParsedConversat
   return fitLogisticRegression(examples, { l2Penalty: 2, minConversationCount: 8 });
 }
 
-export function trainSectionModel(
+function trainSectionModel(
   { typed, ami, icsi }: Corpora<ParsedConversation>,
   section: SummarySection
 ): Weights {

@@ -1,7 +1,9 @@
 import { CONVERSATION_TYPES, PRIVATE_TYPES, type ConversationType } from '../conversation-types.js';
+import { TYPE_CUES } from '../cues/type-cues.js';
 import { predictProbability, type Features } from '../models/linear-model.js';
 import type { SummarizationModels } from '../models/trained-models.js';
 import type { Conversation } from '../text/conversation.js';
+import { hasPhrase } from '../text/phrases.js';
 import { sortByScore, sum } from '../text/statistics.js';
 import { describeWindows } from './window-features.js';
 
@@ -16,7 +18,19 @@ interface TypeScore {
 }
 
 const MIN_TYPE_PROBABILITY = 0.36;
-const MAX_PUBLIC_PRIVATE_PROBABILITY = 0.25;
+const PRIVACY_THRESHOLD = 0.25;
+
+const PUBLIC_TYPE_CUES = [
+  TYPE_CUES.standupName,
+  TYPE_CUES.standupPast,
+  TYPE_CUES.standupPresent,
+  TYPE_CUES.standupBlocker,
+  TYPE_CUES.salesPrice,
+  TYPE_CUES.salesProcess,
+  TYPE_CUES.salesDiscovery,
+  TYPE_CUES.meetingName,
+  TYPE_CUES.meetingDebate,
+];
 
 /** Averages the classifier over fixed-size windows, so that length does not decide the type. */
 export function classifyConversation(
@@ -27,8 +41,12 @@ export function classifyConversation(
   const [best] = sortByScore(scores);
   const type = best && best.score >= MIN_TYPE_PROBABILITY ? best.type : 'meeting';
   const privateScores = scores.filter(entry => PRIVATE_TYPES.includes(entry.type));
-  const isPublic = sum(privateScores.map(({ score }) => score)) <= MAX_PUBLIC_PRIVATE_PROBABILITY;
-  return { type, mayBePrivate: !isPublic };
+  const isPublic = sum(privateScores.map(({ score }) => score)) <= PRIVACY_THRESHOLD;
+  // Structure alone, such as four speakers, does not tell a meeting from a family dinner.
+  const hasWorkCue = conversation.sentences.some(({ tokens }) =>
+    PUBLIC_TYPE_CUES.some(phrases => hasPhrase(tokens, phrases))
+  );
+  return { type, mayBePrivate: !(isPublic && hasWorkCue) };
 }
 
 function scoreTypes(

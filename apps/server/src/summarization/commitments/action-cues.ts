@@ -1,9 +1,17 @@
-import { ACTION_PREFIXES, CUES_BY_FRAME, IDIOMS, TASK_VERBS } from '../cues/commitment-cues.js';
+import {
+  ACTION_PREFIXES,
+  CUES_BY_FRAME,
+  HANDOVER_VERBS,
+  IDIOMS,
+  TASK_VERBS,
+} from '../cues/commitment-cues.js';
 import { findSpeakerNamed } from '../text/addressees.js';
 import type { Conversation } from '../text/conversation.js';
+import { isPersonName } from '../text/lexicon.js';
 import { isTimeWord } from '../text/noun-phrases.js';
 import {
   definePhrases,
+  isListed,
   matchPhraseAt,
   skipPhrases,
   type PhraseSet,
@@ -11,6 +19,7 @@ import {
 } from '../text/phrases.js';
 import type { Token } from '../text/tokens.js';
 import { removeOpeners } from '../wording/clean-speech.js';
+import { findDeadline } from './deadlines.js';
 
 export type Frame =
   keyof typeof CUES_BY_FRAME | (typeof IDIOMS)[number]['frame'] | 'imperative' | 'assignment';
@@ -22,6 +31,7 @@ export interface ActionCue extends Span {
   impliedAction?: string;
 }
 
+const PROGRESSIVE_CUES = definePhrases(`i am`);
 const FUTURE_AUXILIARIES = definePhrases(`will, is going to, can, needs to, agreed to`);
 
 const CUE_DEFINITIONS: { frame: Frame; phrases: PhraseSet; impliedAction?: string }[] = [
@@ -66,6 +76,14 @@ export function isImperative(tokens: Token[], index: number): boolean {
   return isBaseVerb && hasObject && !['i', 'you', 'we', 'they'].includes(next.word);
 }
 
+/** True for the verb of "I am sending it tonight" and "I will be sending it". */
+export function isHandoverInProgress(token: Token | undefined): boolean {
+  return (
+    token?.word.endsWith('ing') === true &&
+    isListed({ ...token, word: token.lemma }, HANDOVER_VERBS)
+  );
+}
+
 function matchPhraseCue(tokens: Token[], start: number): ActionCue | null {
   for (const { frame, phrases, impliedAction } of CUE_DEFINITIONS) {
     const length = matchPhraseAt(tokens, start, phrases);
@@ -73,7 +91,11 @@ function matchPhraseCue(tokens: Token[], start: number): ActionCue | null {
       return { frame, impliedAction, start, end: start + length };
     }
   }
-  return null;
+  const isArrangement =
+    matchPhraseAt(tokens, start, PROGRESSIVE_CUES) > 0 &&
+    isHandoverInProgress(tokens[start + 2]) &&
+    findDeadline(tokens.slice(start)) !== null;
+  return isArrangement ? { frame: 'pledge', start, end: start + 2 } : null;
 }
 
 /** Matches "Theo will" and the "Theo," of "Theo, book the room". */
@@ -84,13 +106,15 @@ function matchNameCue(
 ): ActionCue | null {
   const token = tokens[start];
   const isSpeaker = findSpeakerNamed(conversation, token) !== null;
-  const isName = isSpeaker || (token?.tag === 'PROPN' && token.punctuation === ',');
-  if (!isName || matchPhraseCue(tokens, start + 1)?.frame === 'request') return null;
+  if (!token || (!isSpeaker && token.tag !== 'PROPN')) return null;
+  if (matchPhraseCue(tokens, start + 1)?.frame === 'request') return null;
   const auxiliaryLength = matchPhraseAt(tokens, start + 1, FUTURE_AUXILIARIES);
-  if (isSpeaker && auxiliaryLength > 0) {
+  const hasTaskVerb = matchPhraseAt(tokens, start + 1 + auxiliaryLength, TASK_VERBS) > 0;
+  if (auxiliaryLength > 0 && (isSpeaker || (hasTaskVerb && isPersonName(token.word)))) {
     return { frame: 'assignment', start, end: start + 1 + auxiliaryLength };
   }
-  return opensClause(tokens, start) && isImperative(tokens, start + 1)
+  const isAddressed = (isSpeaker || token.punctuation === ',') && opensClause(tokens, start);
+  return isAddressed && isImperative(tokens, start + 1)
     ? { frame: 'imperative', start, end: start + 1 }
     : null;
 }

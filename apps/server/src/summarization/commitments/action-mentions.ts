@@ -12,7 +12,12 @@ import {
   startsWithPhrase,
 } from '../text/phrases.js';
 import { getContentLemmas, measureOverlap, tokenize, type Token } from '../text/tokens.js';
-import { findActionCues, opensClause, type ActionCue } from './action-cues.js';
+import {
+  findActionCues,
+  isHandoverInProgress,
+  opensClause,
+  type ActionCue,
+} from './action-cues.js';
 
 /** A future action that a sentence attributes to somebody. */
 export interface ActionMention {
@@ -42,7 +47,11 @@ export function findActionMentions(
       remainder.slice(0, clause.length + HEDGE_REACH_TOKEN_COUNT),
       cues.HEDGES
     );
-    return !isHedged && !isQualified(tokens, cue) && isTask(action)
+    const isDailyWork =
+      startsWithPhrase(action, cues.ONGOING_ACTIONS) &&
+      tokens.some(({ word }) => word === 'today') &&
+      cue.frame === 'pledge';
+    return !isHedged && !isDailyWork && !isQualified(tokens, cue) && isTask(action)
       ? [{ sentence, cue, action }]
       : [];
   });
@@ -68,7 +77,8 @@ function endsAction(tokens: Token[], { frame, start }: ActionCue): boolean {
 
 function findActionStart(tokens: Token[], { end }: ActionCue): number {
   const isFiller = tokens[end]?.word === 'like' && tokens[end].punctuation === ',';
-  return skipPhrases(tokens, isFiller ? end + 1 : end, cues.ACTION_PREFIXES);
+  const isProgressive = tokens[end]?.word === 'be' && isHandoverInProgress(tokens[end + 1]);
+  return skipPhrases(tokens, isFiller || isProgressive ? end + 1 : end, cues.ACTION_PREFIXES);
 }
 
 function getAction({ frame, impliedAction }: ActionCue, clause: Token[]): Token[] {

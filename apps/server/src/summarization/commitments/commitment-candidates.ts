@@ -3,9 +3,10 @@ import { DEADLINE_PREPOSITIONS } from '../cues/date-cues.js';
 import { findNamedAddressee, findSpeakerNamed } from '../text/addressees.js';
 import { getFollowing, type Conversation, type Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
-import { hasPhrase, startsWithPhrase } from '../text/phrases.js';
+import { findPhrases, hasPhrase, startsWithPhrase } from '../text/phrases.js';
 import { getContentLemmas, measureOverlap, type Token } from '../text/tokens.js';
 import { isAnaphor } from '../wording/antecedents.js';
+import { opensClause } from './action-cues.js';
 import { findActionMentions, isSameAction, type ActionMention } from './action-mentions.js';
 import { getDeadlineTokens } from './deadlines.js';
 import { isVague, trimAction } from './trim-action.js';
@@ -83,7 +84,9 @@ function speaksForGroup({ sentence, cue, action }: ActionMention): boolean {
 }
 
 function isAcceptance({ tokens }: Sentence): boolean {
-  return hasPhrase(tokens.slice(0, ACCEPTANCE_TOKEN_COUNT), ACCEPTANCES);
+  return findPhrases(tokens.slice(0, ACCEPTANCE_TOKEN_COUNT), ACCEPTANCES).some(
+    ({ start }) => opensClause(tokens, start) || tokens[start - 1]?.tag === 'INTJ'
+  );
 }
 
 function isRefusal(reply: Sentence): boolean {
@@ -146,6 +149,6 @@ function isRestatement(earlier: CommitmentCandidate, later: CommitmentCandidate)
   const addsOnlyDate = isVague(secondAction) || (second.cue.frame === 'notice' && !hasOwnObject);
   return (
     isSameAction(firstAction, secondAction) ||
-    (distance <= 1 && (addsOnlyDate || isVague(firstAction)))
+    (distance <= 1 && (addsOnlyDate || (isVague(firstAction) && !isRequest(second))))
   );
 }

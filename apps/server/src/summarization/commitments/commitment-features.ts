@@ -41,7 +41,7 @@ export function describeCommitment(
     isQuestion: sentence.isQuestion && !isRequest(mentions[0]),
     isAccepted: acceptance !== null,
     isRestated: mentions.length > 1,
-    isUnowned: owner === null,
+    isUnowned: owner === null && cue.frame !== 'assignment',
     hasHandoverVerb,
     isDailyPlan: !hasHandoverVerb && hasPhrase(tokens.slice(0, cue.start), SECTION_CUES.present),
     isEmbedded: !opensClause(tokens, cue.start),

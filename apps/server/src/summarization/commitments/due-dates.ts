@@ -57,7 +57,7 @@ function resolveMonthDate(deadline: Token[], today: DateTime): DateTime | null {
   return isMonthEnd ? (day?.endOf('month') ?? null) : day;
 }
 
-/** "Friday" said on a Friday means the next one, because the speaker would otherwise say "today". */
+/** "Friday" said on a Friday means the next one, or the speaker would have said "today". */
 function resolveWeekday(deadline: Token[], today: DateTime): DateTime | null {
   const weekday = deadline.find(token => isListed(token, WEEKDAYS));
   const isNextWeek = deadline.some(({ word }) => word === 'next');
@@ -73,7 +73,7 @@ function findNextDayOfMonth(day: number | null, today: DateTime): DateTime | nul
   return candidates.find(date => date.day === day && date >= today) ?? null;
 }
 
-/** chrono-node computes in the process's zone, so it receives and returns only wall-clock fields. */
+/** chrono-node computes in the process's zone, so it is given the capture's wall-clock time. */
 function parseDay(text: string, reference: DateTime): DateTime | null {
   const wallClock = reference.setZone('system', { keepLocalTime: true }).toJSDate();
   const date = chrono.parseDate(text, wallClock, { forwardDate: true });

@@ -21,7 +21,7 @@ export interface ExtractedCommitment {
   deadline: Token[];
 }
 
-const COMMITMENT_THRESHOLD = 0.45;
+const COMMITMENT_THRESHOLD = 0.38;
 const MAX_RETRACTION_DISTANCE = 3;
 const DUPLICATE_SEARCH_COUNT = 30;
 const WITHDRAWALS = definePhrases(`i will not, i can not, i am not going to, do not`);

@@ -1,6 +1,5 @@
 import { findAddressee, getName } from '../text/addressees.js';
 import { getPreceding, type Conversation } from '../text/conversation.js';
-import { findNounPhrases } from '../text/noun-phrases.js';
 import { isNoun, isVerb, tokenize, type Token } from '../text/tokens.js';
 import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
 import { findActionMentions, type ActionMention } from './action-mentions.js';
@@ -26,7 +25,19 @@ export function composeTask(conversation: Conversation, candidate: CommitmentCan
   const task = isDirectObject
     ? resolvePronoun(conversation, mention.sentence, action, objectIndex)
     : action;
-  return nameCounterpart(conversation, mention, candidate.owner, task);
+  return [
+    ...nameUnidentifiedOwner(candidate),
+    ...nameCounterpart(conversation, mention, candidate.owner, task),
+  ];
+}
+
+/** Keeps "Sarah to" in the text when no speaker is known by that name. */
+function nameUnidentifiedOwner({
+  mentions: [{ sentence, cue }],
+  owner,
+}: CommitmentCandidate): Token[] {
+  const name = sentence.tokens[cue.start];
+  return name && owner === null && cue.frame === 'assignment' ? [name, ...tokenize('to')] : [];
 }
 
 function getObjectPronoun(action: Token[]): Token[] {

@@ -13,7 +13,8 @@ import { removeDanglingWords, removeFillers } from '../wording/clean-speech.js';
 import { findDeadline } from './deadlines.js';
 
 const TASK_FILLERS = definePhrases(`
-  myself, yourself, as well, please, either way, in the meantime, for me, for us, right now, anyway`);
+  myself, yourself, as well, please, either way, in the meantime, for me, for us, right now,
+  anyway`);
 const FINAL_FILLERS = definePhrases(`too, then, now, though, later, first`);
 const TASK_ENDINGS = definePhrases(`
   so, because, but, just in case, if you like, if you want, if that, will you, would you`);

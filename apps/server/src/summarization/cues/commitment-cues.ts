@@ -4,7 +4,8 @@ import { defineLemmaPhrases, definePhrases } from '../text/phrases.js';
 export const CUES_BY_FRAME = {
   pledge: definePhrases(`
     i will, i shall, i am going to, i am also going to, i am just going to, i promise to,
-    i promised to, i commit to, i plan to, i intend to, i agreed to, i said i would, remind me to`),
+    i promised to, i commit to, i plan to, i intend to, i agreed to, i said i would, remind me to,
+    i am planning to, my action is to, my action item is to, action item for me is to`),
   offer: definePhrases(`
     let me, i can, i could, i am happy to, i would be happy to, why do not i, shall i, should i,
     want me to, like me to`),
@@ -54,9 +55,10 @@ export const IDIOMS = [
 
 export const ACCEPTANCES = definePhrases(`
   sure, yes, yeah, yep, yup, aye, okay, all right, absolutely, of course, course, certainly,
-  definitely, no problem, not a problem, no worries, no bother, will do, can do, on it, i am on it,
-  happy to, glad to, i will, i can, fine, got it, done, deal, you got it, sounds good, that works,
-  consider it done, leave it with me, easy, understood, noted, right, agreed, let me, by, for sure`);
+  definitely, no problem, not a problem, no worries, no bother, will do, can do, on it,
+  i am on it, happy to, glad to, i will, i can, fine, got it, done, deal, you got it, sounds good,
+  that works, consider it done, leave it with me, easy, understood, noted, right, agreed, let me,
+  by, for sure`);
 
 export const REFUSALS = definePhrases(`
   i can not, i will not, i would rather not, i do not think, not this week, not today, not really,
@@ -67,8 +69,8 @@ export const REFUSALS = definePhrases(`
 export const ACTION_PREFIXES = definePhrases(`
   just, also, then, definitely, certainly, quickly, please, actually, personally, happily, still,
   really, now, first, kindly, absolutely, obviously, all, both, go ahead and, go and, come and,
-  make sure to, make sure i, be sure to, be able to, have to, need to, remember to, try to, try and,
-  sort of, kind of, you know, basically, at least`);
+  make sure to, make sure i, be sure to, be able to, have to, need to, remember to, try to,
+  try and, sort of, kind of, you know, basically, at least`);
 
 export const HEDGES = definePhrases(`
   maybe, perhaps, possibly, probably, might, hopefully, someday, some day, one day, at some point,
@@ -85,63 +87,73 @@ export const ABILITY_CONTEXTS = definePhrases(`
 /** These look like conditions or reported speech, but do not weaken a commitment. */
 export const COURTESIES = definePhrases(`
   if you like, if you want, if that helps, if it helps, if that is okay, if that works, as i said,
-  like i said`);
+  like i said, if you send, if you can send, if you email, if you share, if you give me`);
 
 export const REPORTING_VERBS = definePhrases(`
-  said, says, saying, told me, told us, tell me, tells me, thinking, thinks, thought, promised me, wrote,
-  was like, tell myself, told myself`);
+  said, says, saying, told me, told us, tell me, tells me, thinking, thinks, thought, promised me,
+  wrote, was like, tell myself, told myself`);
 
 /** Actions that manage the conversation itself, or are figures of speech. */
 export const NON_TASKS = definePhrases(`
-  be, admit, bet, say that, say this, tell you what, tell you why, see, think, guess, imagine, hear,
-  understand, believe, know, mean, like, love, hope, live with, wait, stop, stop you, start with,
-  start by, start off, begin, kick off, kick us off, go first, go next, go last, go on, jump in,
-  keep it, keep this, keep that, keep going, keep working, keep digging, carry on, continue, stay, leave it, leave you, leave that, let you go, let you get,
-  hand over to, hand it over, pass it over, move on, skip, share my screen, share your screen,
-  show you, pull up, explain, repeat, rephrase, recap, summarize, summarise, clarify, finish with,
-  wrap up, ask you, tell me, tell us, describe, walk me, walk us, talk me, talk us, take me through,
+  be, admit, bet, say that, say this, tell you what, tell you why, see, think, guess, imagine,
+  hear, understand, believe, know, mean, like, love, hope, live with, wait, stop, stop you,
+  start with, start by, start off, begin, kick off, kick us off, go first, go next, go last,
+  go on, jump in, keep it, keep this, keep that, keep going, keep working, keep digging, carry on,
+  continue, stay, leave it, leave you, leave that, let you go, let you get, hand over to,
+  hand it over, pass it over, move on, skip, share my screen, share your screen, show you,
+  pull up, explain, repeat, rephrase, recap, summarize, summarise, clarify, finish with, wrap up,
+  ask you, tell me, tell us, describe, walk me, walk us, talk me, talk us, take me through,
   give me an example, give you an example, give me a sense, give me a second, give me a minute,
   give you a minute, speak up, come back to, get to that, get started, take a second, take a seat,
   take a break, take a moment, take that as, take your word, put it this way, walk you out, mute,
   introduce myself, introduce yourself, grab some water, grab a water, grab a coffee, grab coffee,
-  grab some coffee, grab a drink, grab lunch, grab some lunch, grab a seat, grab a chair, grab a pen,
-  get some water, get a coffee, get some coffee, get a drink, make some tea, make a coffee,
-  put the kettle on, close the door, shut the door, open the window, step outside, eat my hat, miss,
-  die, survive, manage, do my best, talk to you, talk about, catch you, need, want, feel, lose,
-  look forward, say more, say i, say we, say no, say yes, have a seat, have a coffee, have a drink,
-  have lunch, eat, drink, sleep, get back to work, call it a day, cross that bridge, give you that,
-  tell you a, hold you to, bear that in mind, take a guess, use the bathroom, sit down, dive in,
-  go with, go for, go ahead, stick with, stick to, make it, restate`);
+  grab some coffee, grab a drink, grab lunch, grab some lunch, grab a seat, grab a chair,
+  grab a pen, get some water, get a coffee, get some coffee, get a drink, make some tea,
+  make a coffee, put the kettle on, close the door, shut the door, open the window, step outside,
+  eat my hat, miss, die, survive, manage, do my best, talk to you, talk about, catch you, need,
+  want, feel, lose, look forward, say more, say i, say we, say no, say yes, have a seat,
+  have a coffee, have a drink, have lunch, eat, drink, sleep, get back to work, call it a day,
+  cross that bridge, give you that, tell you a, hold you to, bear that in mind, take a guess,
+  use the bathroom, sit down, dive in, go with, go for, go ahead, stick with, stick to, make it,
+  restate`);
+
+/** As a plan for today, these continue one's own work and promise nothing to others. */
+export const ONGOING_ACTIONS = definePhrases(
+  `work on, work through, focus on, start on, look at, spend`
+);
 
 export const RETRACTIONS = definePhrases(`
-  scrap that, scratch that, strike that, forget that, forget it, forget the, never mind, cancel that,
-  i take that back, take that back, withdrawn, on second thought, on second thoughts, actually no,
-  wait no, no wait, no hang on, no hold on, better not, please do not, no need, do not bother,
-  no do not, actually do not, changed my mind, change of plan, ignore that, let us not, hold off,
-  that will not work, that does not work, we can not do that`);
+  scrap that, scratch that, strike that, forget that, forget it, forget the, never mind,
+  cancel that, i take that back, take that back, withdrawn, on second thought, on second thoughts,
+  actually no, wait no, no wait, no hang on, no hold on, better not, please do not, no need,
+  do not bother, no do not, actually do not, changed my mind, change of plan, ignore that,
+  let us not, hold off, that will not work, that does not work, we can not do that`);
 
 /** Verbs that stand for an action named earlier. */
 export const PRO_VERBS = definePhrases(`
   do, take, handle, own, sort, cover, take care of, deal with, take on, get, have, pick, get on`);
 
 const HANDOVER_VERB_LIST = `
-  send, email, mail, message, text, ping, forward, share, circulate, post, publish, upload, submit,
-  resubmit, resend, call, ring, phone, contact, tell, notify, ask, chase, follow up, reach out,
-  remind, get back, speak to, talk to, invite, introduce, connect, book, schedule, deliver, let`;
+  send, email, mail, message, text, ping, forward, share, circulate, post, publish, upload,
+  submit, resubmit, resend, call, ring, phone, contact, tell, notify, ask, chase, follow up,
+  reach out, remind, get back, speak to, talk to, invite, introduce, connect, book, schedule,
+  deliver, let`;
 
 /** Verbs whose result reaches another person. */
 export const HANDOVER_VERBS = definePhrases(HANDOVER_VERB_LIST);
 
 export const TASK_VERBS = definePhrases(`${HANDOVER_VERB_LIST},
-  reschedule, arrange, organize, organise, set up, reserve, order, buy, pay, refund, renew, cancel,
-  sign, approve, file, write, draft, prepare, put together, create, build, add, update, revise,
-  change, fix, patch, review, check, double-check, confirm, verify, test, look into, find out,
-  investigate, finish, finalize, complete, ship, deploy, merge, export, print, scan, bring, fetch,
-  collect, pick up, drop off, raise, log, back up, document, escalate, invoice, install, return`);
+  reschedule, arrange, organize, organise, set up, reserve, order, buy, pay, refund, renew,
+  cancel, sign, approve, file, write, draft, prepare, put together, create, build, add, update,
+  revise, change, fix, patch, review, check, double-check, confirm, verify, test, look into,
+  find out, investigate, finish, finalize, complete, ship, deploy, merge, export, print, scan,
+  bring, fetch, collect, pick up, drop off, raise, log, back up, document, escalate, invoice,
+  install, return`);
 
 export const DELIVERABLES = defineLemmaPhrases(`
-  report, deck, slide, contract, quote, proposal, invoice, email, draft, document, doc, spec, plan,
-  list, checklist, summary, note, agenda, invite, link, form, fix, patch, ticket, request, review,
-  bug, estimate, budget, forecast, figure, number, spreadsheet, file, photo, receipt, statement,
-  letter, brief, schedule, rota, design, mockup, copy, agreement, certificate, cv, resume, reference,
-  sample, result, order, application, key, access, drawing, questionnaire, guide, runbook, paperwork`);
+  report, deck, slide, contract, quote, proposal, invoice, email, draft, document, doc, spec,
+  plan, list, checklist, summary, note, agenda, invite, link, form, fix, patch, ticket, request,
+  review, bug, estimate, budget, forecast, figure, numbers, spreadsheet, file, photo, receipt,
+  statement, letter, brief, schedule, rota, design, mockup, copy, agreement, certificate, cv,
+  resume, reference, sample, result, order, application, key, access, drawing, questionnaire,
+  guide, runbook, paperwork`);

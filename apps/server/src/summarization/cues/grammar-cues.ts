@@ -17,26 +17,28 @@ export const MODALS = definePhrases(`will, would, can, could, shall, should, may
 
 /** A sentence that ends with one of these was cut off. */
 export const DANGLING_WORDS = definePhrases(`
-  the, a, an, and, or, but, so, because, if, of, to, my, our, your, their, i, we, they, which, than,
-  very, whether`);
+  the, a, an, and, or, but, so, because, if, of, to, my, our, your, their, i, we, they, which,
+  than, very, whether`);
 
 export const WEEKDAYS = defineLemmaPhrases(`
   monday, tuesday, wednesday, thursday, friday, saturday, sunday, mondays, tuesdays, wednesdays,
   thursdays, fridays, saturdays, sundays`);
 
 export const MONTHS = defineLemmaPhrases(`
-  january, february, march, april, may, june, july, august, september, october, november, december`);
+  january, february, march, april, may, june, july, august, september, october, november,
+  december`);
 
 export const TIME_NOUNS = defineLemmaPhrases(`
-  today, tomorrow, yesterday, tonight, morning, afternoon, evening, night, noon, day, week, weekend,
-  fortnight, month, quarter, year, hour, minute, second, sec, moment, time, o'clock, while, ages`);
+  today, tomorrow, yesterday, tonight, morning, afternoon, evening, night, noon, day, week,
+  weekend, fortnight, month, quarter, year, hour, minute, second, sec, moment, time, o'clock,
+  while, ages`);
 
 /** Nouns too general to be a topic or the referent of a pronoun. */
 export const GENERIC_NOUNS = defineLemmaPhrases(`
-  thing, stuff, something, anything, nothing, everything, someone, somebody, anyone, anybody, nobody,
-  everyone, everybody, one, ones, bit, lot, lots, kind, sort, way, people, person, guy, folk, idea,
-  point, question, problem, issue, part, side, end, rest, couple, half, percent, fact, case, example,
-  reason, sense, thanks, thank, sorry, hello, hi, bye, yeah, yep, nope, okay, mm-hm, mm-hmm, uh-huh,
-  god, cheers, blocker, worry, concern, chance, mind, top, other, dollar, pound, euro, news, look,
-  promise, mine, yours, third, first, matter, course, luck, place, deal, go, ha, oh, huh, hey, no,
-  yes, bunch, row, sir`);
+  thing, stuff, something, anything, nothing, everything, someone, somebody, anyone, anybody,
+  nobody, everyone, everybody, one, ones, bit, lot, lots, kind, sort, way, people, person, guy,
+  folk, idea, point, question, problem, issue, part, side, end, rest, couple, half, percent, fact,
+  case, example, reason, sense, thanks, thank, sorry, hello, hi, bye, yeah, yep, nope, okay,
+  mm-hm, mm-hmm, uh-huh, god, cheers, blocker, worry, concern, chance, mind, top, other, dollar,
+  pound, euro, news, look, promise, mine, yours, third, first, matter, course, luck, place, deal,
+  go, ha, oh, huh, hey, no, yes, bunch, row, sir`);

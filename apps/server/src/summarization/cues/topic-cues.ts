@@ -16,14 +16,15 @@ export const EVENT_NOUNS = defineLemmaPhrases(`
 export const WEAK_TOPICS = defineLemmaPhrases(`
   team, work, job, role, company, business, number, list, note, update, email, item, step, plan,
   option, decision, agenda, feedback, room, office, coffee, tea, water, lunch, screen, name, word,
-  line, change, help, use, start, detail, answer, conversation, experience, project, system, version,
-  self, voice, link, round, home, level, type, area, group, head, hand, man, woman, mute, door, goal`);
+  line, change, help, use, start, detail, answer, conversation, experience, project, system,
+  version, self, voice, link, round, home, level, type, area, group, head, hand, man, woman, mute,
+  door, goal, daily, weekly, monthly`);
 
 export const WEAK_MODIFIERS = definePhrases(`
   new, old, good, great, bad, big, biggest, small, little, quick, short, long, real, proper, main,
-  nice, different, actual, usual, current, right, wrong, best, better, hard, hardest, simple, easy,
-  important, certain, particular, possible, extra, final, revised, updated, latest, entire, fine,
-  second, third, tiny, silly, difficult, smallest, largest, spare, lovely, interesting`);
+  nice, different, actual, usual, current, right, wrong, best, better, hard, hardest, simple,
+  easy, important, certain, particular, possible, extra, final, revised, updated, latest, entire,
+  fine, second, third, tiny, silly, difficult, smallest, largest, spare, lovely, interesting`);
 
 export const JOB_NOUNS = defineLemmaPhrases(
   `role, position, job, opening, vacancy, post, interview`

@@ -31,15 +31,7 @@ export function expressesAssent({ tokens }: Sentence): boolean {
 export function isAdopted(conversation: Conversation, sentence: Sentence): boolean {
   const { tokens, speaker, isQuestion } = sentence;
   const responses = getFollowing(conversation, sentence, MAX_RESPONSE_DISTANCE);
-  const reply = responses.slice(0, 2).find(other => other.speaker !== speaker);
-  const isNegative = tokens.some(({ word }) => word === 'not');
-  if (
-    reply &&
-    !isNegative &&
-    startsWithPhrase(reply.tokens, cues.REJECTIONS) &&
-    !expressesAssent(reply)
-  )
-    return false;
+  if (isRejected(conversation, sentence)) return false;
   const isProposal = isQuestion || startsWithPhrase(removeOpeners(tokens), cues.PROPOSAL_LEADS);
   return (
     !isProposal ||
@@ -49,6 +41,15 @@ export function isAdopted(conversation: Conversation, sentence: Sentence): boole
         (other.speaker !== speaker && startsWithPhrase(other.tokens, ACCEPTANCES))
     )
   );
+}
+
+/** A "no" after a negative statement agrees with it. */
+export function isRejected(conversation: Conversation, sentence: Sentence): boolean {
+  const reply = getFollowing(conversation, sentence, 2).find(
+    ({ speaker }) => speaker !== sentence.speaker
+  );
+  if (!reply || sentence.tokens.some(({ word }) => word === 'not')) return false;
+  return startsWithPhrase(reply.tokens, cues.REJECTIONS) && !expressesAssent(reply);
 }
 
 /** True when `decision` is retracted at once, or replaced by a later one on the same subject. */

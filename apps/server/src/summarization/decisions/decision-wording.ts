@@ -6,9 +6,10 @@ import { findNounPhrases } from '../text/noun-phrases.js';
 import { findPhrases, isListed, matchPhraseAt, removeSpans, skipPhrases } from '../text/phrases.js';
 import { createToken, isVerb, type Token } from '../text/tokens.js';
 import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
+import { getDialogueParties, shiftPerspective } from '../wording/perspective.js';
 import { condenseStatement, isInformative, resolveSubject } from '../wording/statements.js';
 
-/** Returns what `sentence` decides or proposes, or nothing when it only agrees: "Let us do that". */
+/** Returns what `sentence` decides or proposes, or nothing when it only agrees. */
 export function extractDecisionContent(conversation: Conversation, sentence: Sentence): Token[] {
   const statement = removeLead(condenseStatement(conversation, removeFormulas(sentence.tokens)));
   if (!isInformative(statement)) return [];
@@ -16,6 +17,16 @@ export function extractDecisionContent(conversation: Conversation, sentence: Sen
   return firstObjectIndex > 1 && isAnaphor(statement, 1) && statement[0]?.word !== 'do'
     ? resolvePronoun(conversation, sentence, statement, 1)
     : resolveSubject(conversation, sentence, statement);
+}
+
+/** A monologue is the speaker's own note, and stays in the first person. */
+export function composeDecision(
+  conversation: Conversation,
+  sentence: Sentence,
+  content: Token[]
+): Token[] {
+  const isMonologue = conversation.nameBySpeaker.size === 1;
+  return shiftPerspective(content, isMonologue ? [] : getDialogueParties(conversation, sentence));
 }
 
 /** Removes set-off formulas such as "that is settled," and "scrap that,". */
@@ -58,8 +69,11 @@ function removeLead(statement: Token[]): Token[] {
   if (length === 0) return statement;
   const action = statement.slice(skipPhrases(statement, start + length, ACTION_PREFIXES));
   if (statement[start + 1]?.word === 'if') return rewriteHypothetical(action);
-  if (action[0]?.word === 'be' || action[1]?.word === 'be') return statement;
+  if (action[0]?.tag === 'ADP' || action[0]?.word === 'be' || action[1]?.word === 'be')
+    return statement;
   if (action[0]?.word !== 'not') return action;
   const statesInability = ['can', 'could'].includes(statement[start + 1]?.word ?? '');
-  return statesInability ? statement : [createToken('do', 'AUX'), ...action];
+  return statesInability
+    ? statement
+    : [createToken('do', 'AUX'), ...(action[1]?.word === 'to' ? action.toSpliced(1, 1) : action)];
 }

@@ -53,7 +53,9 @@ export function findNameEvidence(
           { speaker, name: readFullName(token, tokens[index + 1]), weight: INTRODUCTION_WEIGHT },
         ];
       }
-      if (!isVocativePosition(tokens, index)) return [];
+      const isKnown = knownFirstNames.has(normalizeWords(token.word));
+      if (!isVocativePosition(tokens, index) || (!isKnown && mayBeOrdinaryWord(tokens, index)))
+        return [];
       const name = capitalize(token.text);
       const respondent = findRespondent(conversation, sentence, index);
       return [
@@ -70,6 +72,12 @@ function isName(token: Token, knownFirstNames: Set<string>): boolean {
   if (knownFirstNames.has(normalizeWords(token.word))) return true;
   if (!isCapitalized(token)) return isNoun(token) && isPersonName(token.word);
   return isPersonName(token.word) || (token.tag === 'PROPN' && isPossibleName(token.word));
+}
+
+/** A capital letter proves nothing in "Wonderful." or "Pastry?", and "And Ruby?" may be a topic. */
+function mayBeOrdinaryWord(tokens: Token[], index: number): boolean {
+  if (index > 0) return tokens[index - 1]?.tag === 'CCONJ' && index === tokens.length - 1;
+  return !isPersonName(tokens[0]?.word ?? '');
 }
 
 function isSelfIntroduction(

@@ -58,7 +58,10 @@ export function composePoint(
   );
   const clause = isUpdate ? restoreSubject(statement) : statement;
   const note = shiftPerspective(clause, getParties(conversation, sentence, section));
-  const label = findQuestionTopic(conversation, sentence, statement);
+  const label =
+    statement.length === spokenStatement.length
+      ? findQuestionTopic(conversation, sentence, statement)
+      : [];
   return label.length > 0 ? [...label, ...toMidSentenceCase(note)] : note;
 }
 

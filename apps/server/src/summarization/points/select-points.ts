@@ -1,13 +1,11 @@
 import type { ExtractedCommitment } from '../commitments/extract-commitments.js';
 import { MAX_POINT_COUNT, SECTIONS_BY_TYPE, type SummarySection } from '../conversation-types.js';
-
 import { WEEKDAYS } from '../cues/grammar-cues.js';
-
 import type { DescribedSentence } from '../models/sentence-features.js';
 import type { SummarizationModels } from '../models/trained-models.js';
 import { getName } from '../text/addressees.js';
-import type { Conversation, Sentence } from '../text/conversation.js';
-import { hasPhrase, isListed } from '../text/phrases.js';
+import type { Conversation } from '../text/conversation.js';
+import { isListed } from '../text/phrases.js';
 import { sortByScore } from '../text/statistics.js';
 import {
   createToken,
@@ -36,9 +34,10 @@ interface PointSources {
   commitments: ExtractedCommitment[];
 }
 
-const POINT_THRESHOLD = 0.3;
+const POINT_THRESHOLD = 0.35;
 const MIN_CONTINUATION_SCORE = 0.6;
 const MAX_OVERLAP = 0.7;
+const RESERVED_POINTS_PER_SECTION = 3;
 const MIN_POINT_COUNT = 2;
 const MAX_WORDED_COUNT = 60;
 const MAX_COMMITMENT_POINT_COUNT = 3;
@@ -54,8 +53,8 @@ export function selectPoints(
     ...createCommitmentPoints(sources),
     ...createSentencePoints(sources, weightsBySection),
   ]).filter(({ score }, rank) => score >= POINT_THRESHOLD || rank < MIN_POINT_COUNT);
-  const sectionLeaders = sections.flatMap(
-    section => candidates.find(point => point.section === section) ?? []
+  const sectionLeaders = sections.flatMap(section =>
+    candidates.filter(point => point.section === section).slice(0, RESERVED_POINTS_PER_SECTION)
   );
   const points: SelectedPoint[] = [];
   for (const candidate of new Set([...sectionLeaders, ...candidates])) {

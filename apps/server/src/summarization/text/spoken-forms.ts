@@ -10,6 +10,7 @@ const EXPANSION_BY_WORD = new Map([
   ['gonna', 'going to'],
   ['wanna', 'want to'],
   ['gotta', 'got to'],
+  ['hafta', 'have to'],
   ['kinda', 'kind of'],
   ['sorta', 'sort of'],
   ['lemme', 'let me'],
@@ -32,19 +33,7 @@ const EXPANSION_BY_SUFFIX = new Map([
 
 /** After these words, "'s" is a verb and never a possessive. */
 const PRONOUN_WITH_VERB = /^(it|that|there|here|he|she|what|who|where|how)'s$/i;
-const WORDS_AFTER_HAS = new Set([
-  'got',
-  'been',
-  'had',
-  'said',
-  'asked',
-  'taken',
-  'never',
-  'gone',
-  'run',
-  'made',
-  'sent',
-]);
+const IRREGULAR_PARTICIPLE = /^(got|gotta|been|had|said|taken|gone|seen|told|sent|forgotten)$/;
 const WORD_AND_PUNCTUATION = /^(.*[^.,?!;:])?(.*)$/;
 const WORD_FRAGMENT = /^([b-hj-z]|th|wh|sh)$/;
 
@@ -72,6 +61,10 @@ export function splitPunctuation(word: string): { stem: string; punctuation: str
   return { stem, punctuation };
 }
 
+export function isPastParticiple(word: string): boolean {
+  return IRREGULAR_PARTICIPLE.test(word) || /[^e]ed$/.test(word);
+}
+
 function removeHesitations(words: string[]): string[] {
   const keptWords: string[] = [];
   for (const word of words) {
@@ -91,7 +84,10 @@ function expandWord(word: string, nextWord: string): string {
   const expansion = EXPANSION_BY_WORD.get(stem.toLowerCase());
   if (expansion) return expansion + punctuation;
   if (PRONOUN_WITH_VERB.test(stem)) {
-    return `${stem.slice(0, -2)} ${WORDS_AFTER_HAS.has(nextWord) ? 'has' : 'is'}${punctuation}`;
+    return `${stem.slice(0, -2)} ${IRREGULAR_PARTICIPLE.test(nextWord) || nextWord === 'asked' ? 'has' : 'is'}${punctuation}`;
+  }
+  if (stem.endsWith("'d") && (isPastParticiple(nextWord) || nextWord === 'better')) {
+    return `${stem.slice(0, -2)} had${punctuation}`;
   }
   for (const [suffix, verb] of EXPANSION_BY_SUFFIX) {
     if (stem.toLowerCase().endsWith(suffix)) {

@@ -3,6 +3,7 @@ import winkNLP, { type ItemToken, type PartOfSpeech } from 'wink-nlp';
 
 import { removeDisfluencies } from './disfluencies.js';
 import { capitalize } from './lexicon.js';
+import { expandNounContractions } from './noun-contractions.js';
 import { normalizeSpeech, splitPunctuation } from './spoken-forms.js';
 
 /** One space-separated word. Hyphenated compounds and possessives are single tokens. */
@@ -39,7 +40,7 @@ export function tokenize(text: string): Token[] {
       if (group) group.push(part);
       else groups.push([part]);
     });
-  return removeDisfluencies(groups.flatMap(mergeParts).flatMap(expandNounContraction));
+  return removeDisfluencies(expandNounContractions(groups.flatMap(mergeParts)));
 }
 
 export function createToken(text: string, tag: PartOfSpeech, punctuation = ''): Token {
@@ -87,22 +88,6 @@ export function toMidSentenceCase(tokens: Token[]): Token[] {
   const [first] = tokens;
   const isOrdinaryWord = first && first.tag !== 'PROPN' && first.text === capitalize(first.word);
   return isOrdinaryWord ? tokens.with(0, { ...first, text: first.word }) : tokens;
-}
-
-/** Expands "the reader's dead" and "the bill's doubled", but not "the reader's cable". */
-function expandNounContraction(token: Token, index: number, tokens: Token[]): Token[] {
-  const [next, afterNext] = [tokens[index + 1], tokens[index + 2]];
-  if (!token.word.endsWith("'s") || token.punctuation !== '' || !next) return [token];
-  const precedesNoun = next.punctuation === '' && (isNoun(afterNext) || afterNext?.tag === 'ADJ');
-  const isPredicate =
-    ['the', 'a', 'not', 'too', 'been'].includes(next.word) ||
-    next.tag === 'ADP' ||
-    (['ADJ', 'ADV'].includes(next.tag) && !precedesNoun && next.word !== 'own') ||
-    (next.tag === 'VERB' && /(ed|ing|gone|got)$/.test(next.word) && !precedesNoun);
-  if (!isPredicate) return [token];
-  const verb = /(ed|gone|got|been)$/.test(next.word) && next.tag !== 'ADJ' ? 'has' : 'is';
-  const noun = { ...token, text: token.text.slice(0, -2), word: token.word.slice(0, -2) };
-  return [noun, { ...createToken(verb, 'AUX'), isStopWord: true }];
 }
 
 function mergeParts(parts: Token[]): Token[] {

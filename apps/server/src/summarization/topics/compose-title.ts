@@ -26,9 +26,8 @@ const COMPOSER_BY_TYPE: Record<ConversationType, (sources: TitleSources) => stri
   sales_call: composeSalesTitle,
   meeting: ({ conversation, keyPhrases }) =>
     joinTokens(findOpeningPhrase(conversation, EVENT_NOUNS)) ||
-    listTopics(keyPhrases, '') ||
-    'Meeting',
-  other: ({ keyPhrases }) => listTopics(keyPhrases, '') || 'Quick note',
+    composeTopicTitle(keyPhrases, 'Meeting'),
+  other: ({ keyPhrases }) => composeTopicTitle(keyPhrases, 'Quick note'),
 };
 
 export function composeTitle(type: ConversationType, sources: TitleSources): string {
@@ -69,6 +68,11 @@ function composeSalesTitle({ conversation, keyPhrases, capturingSpeaker }: Title
   if (company) return `${company} ${listTopics(subjects, `${company} `) || 'sales call'}`;
   const suffix = describeCounterpart(conversation, capturingSpeaker ?? conversation.mainQuestioner);
   return appendTopics(suffix ? `Call${suffix}` : 'Sales call', keyPhrases);
+}
+
+function composeTopicTitle(keyPhrases: KeyPhrase[], fallbackName: string): string {
+  const topics = listTopics(keyPhrases, '');
+  return topics.includes(' ') ? topics : appendTopics(fallbackName, keyPhrases);
 }
 
 function appendTopics(name: string, keyPhrases: KeyPhrase[]): string {

@@ -2,7 +2,8 @@ import { COORDINATORS, MODALS } from '../cues/grammar-cues.js';
 import { findAddressee, getName } from '../text/addressees.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
 import { conjugateThirdPerson } from '../text/lexicon.js';
-import { definePhrases, isListed } from '../text/phrases.js';
+import { definePhrases, isListed, matchPhraseAt } from '../text/phrases.js';
+import { isPastParticiple } from '../text/spoken-forms.js';
 import { isVerb, type Token } from '../text/tokens.js';
 
 /** The pronouns of one party, and the name that replaces them (null when anonymous). */
@@ -34,6 +35,9 @@ const PLURAL_BY_VERB = new Map([
   ['was', 'were'],
 ]);
 
+/** Omitted together with their subject: "Working on the tests". */
+const OMITTED_AUXILIARIES = definePhrases(`am, are, am going to`);
+
 /** The past tense of these equals the base form, and is the likelier reading in a report. */
 const INVARIANT_VERBS = definePhrases(`put, cut, set, let, hit, read, split, shut, quit, reset`);
 
@@ -48,18 +52,20 @@ export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
   for (const [index, token] of result.entries()) {
     const party = parties.find(({ pronouns }) => Object.values(pronouns).includes(token.word));
     if (!party) continue;
+    const previous = result[index - 1];
     const name = party === firstParty ? null : party.name;
     firstParty ??= party;
     if (token.word === party.pronouns.reflexive) {
-      const isEmphatic = index === result.length - 1 || result[index - 1]?.tag === 'NOUN';
-      token.text = isEmphatic && result[index - 1]?.tag !== 'ADP' ? '' : 'themselves';
+      const isEmphatic = index === result.length - 1 || previous?.tag === 'NOUN';
+      token.text = isEmphatic && previous?.tag !== 'ADP' ? '' : 'themselves';
     } else if (token.word === party.pronouns.possessive) {
       token.text = name ? `${name}'s` : 'their';
     } else if (isSubject(result, index, party.pronouns)) {
       const isRepeated =
         lastSubject === party &&
         party !== SPEAKER_GROUP &&
-        isListed(result[index - 1], COORDINATORS);
+        (isListed(previous, COORDINATORS) ||
+          (previous?.punctuation === ',' && result[0]?.text === ''));
       const pronoun = index === 0 && party !== SPEAKER_GROUP ? '' : 'they';
       rewriteSubject(result.slice(index), isRepeated ? '' : (name ?? pronoun));
       lastSubject = party;
@@ -68,8 +74,8 @@ export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
     }
   }
   const keptTokens = result.filter(token => token.text !== '');
-  const startsWithCopula = result[0]?.text === '' && keptTokens[0]?.text === 'is';
-  return startsWithCopula ? keptTokens.slice(1) : keptTokens;
+  const isSubjectOmitted = result[0]?.text === '';
+  return keptTokens.slice(isSubjectOmitted ? matchPhraseAt(keptTokens, 0, OMITTED_AUXILIARIES) : 0);
 }
 
 export function getDialogueParties(
@@ -112,7 +118,7 @@ function getSingularForm(verb: Token): string {
     (['VERB', 'NOUN', 'ADJ'].includes(verb.tag) || verb.word === 'like') &&
     !isListed(verb, MODALS) &&
     !isListed(verb, INVARIANT_VERBS) &&
-    !/[^e]ed$/.test(verb.word);
+    !isPastParticiple(verb.word);
   return (
     SINGULAR_BY_VERB.get(verb.word) ?? (isBaseForm ? conjugateThirdPerson(verb.word) : verb.text)
   );
