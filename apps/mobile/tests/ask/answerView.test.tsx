@@ -62,9 +62,11 @@ it.each([
 
   await pressButton('Good answer');
 
-  expect(fakes.server.getRequests('PUT /ask-turns/:id/rating')).toMatchObject([
-    { body: { rating: expected } },
-  ]);
+  await waitFor(() =>
+    expect(fakes.server.getRequests('PUT /ask-turns/:id/rating')).toMatchObject([
+      { body: { rating: expected } },
+    ])
+  );
 });
 
 it('reverts a rating that the server rejects', async () => {

@@ -23,9 +23,11 @@ it('asks a suggestion as a follow-up of the newest turn', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Who is blocked?' }));
 
-  expect(fakes.server.getRequests('POST /ask')).toMatchObject([
-    { body: { question: 'Who is blocked?', previousTurnId: 'turn-1' } },
-  ]);
+  await waitFor(() =>
+    expect(fakes.server.getRequests('POST /ask')).toMatchObject([
+      { body: { question: 'Who is blocked?', previousTurnId: 'turn-1' } },
+    ])
+  );
 });
 
 it('keeps a failed question for Retry', async () => {
@@ -36,7 +38,9 @@ it('keeps a failed question for Retry', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
-  expect(fakes.server.getRequests('POST /ask')[1]).toMatchObject({ body: { question: 'Why?' } });
+  await waitFor(() =>
+    expect(fakes.server.getRequests('POST /ask')[1]).toMatchObject({ body: { question: 'Why?' } })
+  );
 });
 
 it('lists keyword matches while the user types', async () => {
