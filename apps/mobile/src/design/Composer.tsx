@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { FloatingBar } from './FloatingBar';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createThemedStyles, useTheme } from './theme';
@@ -37,7 +38,7 @@ export function Composer({
   }
 
   return (
-    <View style={styles.pill}>
+    <FloatingBar>
       <View style={styles.leading}>{leading}</View>
       <TextInput
         aria-label={inputProps.placeholder}
@@ -58,23 +59,11 @@ export function Composer({
         isDisabled={text === '' && !isSending}
         onPress={sendText}
       />
-    </View>
+    </FloatingBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  pill: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: 26,
-    borderWidth: 1,
-    boxShadow: shadows.floating,
-    flexDirection: 'row',
-    marginBottom: spacing.sm,
-    marginHorizontal: spacing.gutter,
-    padding: 3,
-  },
+const useStyles = createThemedStyles(({ colors }) => ({
   leading: { alignItems: 'center', width: MIN_TOUCH_SIZE },
   input: {
     ...inputTypography,

@@ -6,11 +6,11 @@ import { spacing } from './tokens';
 
 export type FormScrollViewProps = Pick<
   ScrollViewProps,
-  'alwaysBounceVertical' | 'children' | 'contentContainerStyle' | 'refreshControl'
+  'alwaysBounceVertical' | 'children' | 'contentContainerStyle' | 'onScroll' | 'refreshControl'
 >;
 
 /** Keeps the end of its focused input in view while the keyboard opens and the input grows. */
-export function FormScrollView(props: FormScrollViewProps): ReactElement {
+export function FormScrollView({ onScroll, ...props }: FormScrollViewProps): ReactElement {
   const animated = !useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
@@ -39,7 +39,10 @@ export function FormScrollView(props: FormScrollViewProps): ReactElement {
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
       onFocus={({ target }) => (focusedInput.current = target)}
       onBlur={() => (focusedInput.current = null)}
       onLayout={revealFocusedInput}

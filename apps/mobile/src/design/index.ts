@@ -14,6 +14,7 @@ export { DraftSheet } from './DraftSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
+export { FloatingBar } from './FloatingBar';
 export {
   formatCount,
   formatDay,

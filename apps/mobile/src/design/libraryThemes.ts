@@ -2,14 +2,22 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
-import { fontFamilies } from './typography';
+import { fontFamilies, typography } from './typography';
 
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { primary, onPrimary, primaryContainer, surface, text } = colors;
+  const fonts = configureFonts({
+    config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' },
+  });
   return {
     ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' } }),
+    // The calendar sets its days in `bodySmall` and its month in `titleSmall`.
+    fonts: {
+      ...fonts,
+      bodySmall: { ...fonts.bodySmall, ...typography.bodySmall },
+      titleSmall: { ...fonts.titleSmall, ...typography.rowTitle },
+    },
     colors: {
       ...baseTheme.colors,
       ...colors,

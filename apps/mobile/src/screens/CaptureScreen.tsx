@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useListWorkspacesQuery } from '../api/api.generated';
 import { useCurrentWorkspace } from '../auth/signedInScope';
@@ -10,7 +10,7 @@ import { CaptureMonitor } from '../capture/components/CaptureMonitor';
 import { DiscardButton } from '../capture/components/DiscardButton';
 import { StartFailureView } from '../capture/components/StartFailureView';
 import { selectActiveManifest, selectCaptureStatus } from '../capture/selectors';
-import { Screen, spacing, StackHeader } from '../design';
+import { Screen, ScreenScrollView, spacing, StackHeader } from '../design';
 import { useAppSelector } from '../state/hooks';
 
 /** Shows the capture that the service runs. Opening or leaving this screen never changes it. */
@@ -21,13 +21,6 @@ export function CaptureScreen(): ReactElement {
   const currentWorkspace = useCurrentWorkspace();
   const workspaceId = manifest?.workspaceId ?? currentWorkspace.id;
   const workspace = useListWorkspacesQuery().data?.items.find(({ id }) => id === workspaceId);
-  const scrollView = useRef<ScrollView>(null);
-  const [isNoteFocused, setIsNoteFocused] = useState(false);
-
-  // The keyboard shrinks the scroll view, which would hide the note at its end.
-  function revealFocusedNote(): void {
-    if (isNoteFocused) scrollView.current?.scrollToEnd();
-  }
 
   return (
     <Screen>
@@ -42,19 +35,11 @@ export function CaptureScreen(): ReactElement {
         <StartFailureView failure={startFailure} />
       ) : (
         <>
-          <ScrollView
-            ref={scrollView}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            onLayout={revealFocusedNote}
-            contentContainerStyle={styles.content}
-          >
+          <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <CaptureBanner />
             <CaptureMonitor status={status} />
-            {manifest && (
-              <CaptureDetailsForm manifest={manifest} onNoteFocusChange={setIsNoteFocused} />
-            )}
-          </ScrollView>
+            {manifest && <CaptureDetailsForm manifest={manifest} />}
+          </ScreenScrollView>
           <CaptureControls status={status} />
         </>
       )}
@@ -63,5 +48,5 @@ export function CaptureScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.sm, paddingBottom: 0 },
 });

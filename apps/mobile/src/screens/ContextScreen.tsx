@@ -14,30 +14,33 @@ export function ContextScreen({ route }: RootScreenProps<'Context'>): ReactEleme
   const { contextId, segmentId } = route.params;
   const upload = usePendingUpload(contextId);
   const query = useGetContextQuery({ id: contextId }, { skip: Boolean(upload) });
-  const context = query.currentData;
+  const hasContext = query.currentData !== undefined && !isGoneError(query.error);
 
-  if (context?.status === 'ready' && !isGoneError(query.error)) {
+  if (upload) {
     return (
       <Screen>
-        <ReadyContextView
-          key={`${contextId}/${segmentId}`}
-          context={context}
-          segmentId={segmentId}
-        />
+        <StackHeader title="New conversation" />
+        <PendingUploadView upload={upload} />
       </Screen>
     );
   }
 
   return (
     <Screen>
-      <StackHeader />
-      {upload ? (
-        <PendingUploadView upload={upload} />
-      ) : (
-        <QueryView query={query} skeleton={<ContextSkeleton />}>
-          {unfinishedContext => <UnfinishedContextView context={unfinishedContext} />}
-        </QueryView>
-      )}
+      {!hasContext && <StackHeader />}
+      <QueryView query={query} skeleton={<ContextSkeleton />}>
+        {context =>
+          context.status === 'ready' ? (
+            <ReadyContextView
+              key={`${contextId}/${segmentId}`}
+              context={context}
+              segmentId={segmentId}
+            />
+          ) : (
+            <UnfinishedContextView context={context} />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { BottomSheet, InlineError, Panel, Spinner, useSubmission } from '../design';
@@ -9,7 +9,7 @@ import type { OverlayProps } from '../state/useOverlays';
 registerTranslation('en', en);
 
 /** Fits a month that spans six weeks. */
-const MAX_CALENDAR_HEIGHT = 420;
+const CALENDAR_HEIGHT = 438;
 
 interface CalendarSheetProps extends OverlayProps {
   isoDate: string | null;
@@ -34,7 +34,6 @@ function DatePicker({
   onClose,
 }: Omit<CalendarSheetProps, 'isVisible'>): ReactElement {
   const { isSubmitting, errorMessage, submit } = useSubmission();
-  const height = Math.min(MAX_CALENDAR_HEIGHT, useWindowDimensions().height * 0.64);
 
   async function saveAndClose(date: Date): Promise<void> {
     await onSelect(DateTime.fromJSDate(date).toISODate());
@@ -44,7 +43,7 @@ function DatePicker({
   return (
     <>
       <InlineError message={errorMessage} />
-      <Panel hasDividers={false} style={{ height }}>
+      <Panel hasDividers={false} style={{ height: CALENDAR_HEIGHT }}>
         <Calendar
           locale="en"
           mode="single"

@@ -19,7 +19,7 @@ export function DueDateSheet({
   const { openOverlay, getOverlayProps } = useOverlays<'calendar'>();
   const today = DateTime.fromMillis(useTodayMs());
   const shortcuts = [
-    { label: 'Today', icon: 'calendar-today-outline', date: today },
+    { label: 'Today', icon: 'calendar-today', date: today },
     { label: 'Tomorrow', icon: 'weather-sunset-up', date: today.plus({ days: 1 }) },
     {
       label: 'Next week',

@@ -5,13 +5,13 @@ import type { Todo } from '../api/api.generated';
 import {
   COMPACT_FONT_SCALE_LIMIT,
   conversationTypeStyles,
-  formatDay,
   getDayOffset,
   Icon,
   spacing,
   Text,
 } from '../design';
 import { useTodayMs } from '../state/useTodayMs';
+import { formatDueDate } from './dueDates';
 
 interface TodoContentProps {
   text: string;
@@ -35,7 +35,7 @@ export function TodoContent({
       color={isOverdue ? 'error' : 'textSecondary'}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
     >
-      {formatDay(dueDate, todayMs)}
+      {formatDueDate(dueDate, todayMs)}
     </Text>
   );
 

@@ -3,9 +3,15 @@ import { formatDay, getDayOffset, type PanelSection } from '../design';
 
 const SECTION_TITLES = ['Overdue', 'This week', 'Later', 'No date', 'Done'] as const;
 
+/** Like `formatDay`, but "3 days ago" for a past weekday, which would read as the next one. */
+export function formatDueDate(dueDate: string, todayMs: number): string {
+  const daysAgo = -getDayOffset(dueDate, todayMs);
+  return daysAgo > 1 && daysAgo < 7 ? `${daysAgo} days ago` : formatDay(dueDate, todayMs);
+}
+
 /** "Due today", "Due Friday", "Due 12 Dec". */
 export function describeDueDate(dueDate: string, todayMs: number): string {
-  const day = formatDay(dueDate, todayMs);
+  const day = formatDueDate(dueDate, todayMs);
   return `Due ${Math.abs(getDayOffset(dueDate, todayMs)) <= 1 ? day.toLowerCase() : day}`;
 }
 

@@ -11,13 +11,9 @@ const MAX_NOTE_LENGTH = 10_000;
 
 interface CaptureDetailsFormProps {
   manifest: CaptureManifest;
-  onNoteFocusChange: (isFocused: boolean) => void;
 }
 
-export function CaptureDetailsForm({
-  manifest,
-  onNoteFocusChange,
-}: CaptureDetailsFormProps): ReactElement {
+export function CaptureDetailsForm({ manifest }: CaptureDetailsFormProps): ReactElement {
   const { contextId, workspaceId, details } = manifest;
   const { updateDetails } = useCaptureService();
   const [isPickingSpace, setIsPickingSpace] = useState(false);
@@ -53,8 +49,7 @@ export function CaptureDetailsForm({
         multiline
         maxLength={MAX_NOTE_LENGTH}
         value={details.note}
-        onFocus={() => onNoteFocusChange(true)}
-        onBlur={() => onNoteFocusChange(false)}
+
         // The server refuses U+0000, and a refused note would hold the audio back.
         onChangeText={note => saveChanges({ note: note.replaceAll('\u0000', '') })}
       />

@@ -50,6 +50,12 @@ export function ContextHeading({ context }: ContextHeadingProps): ReactElement {
             icon={<Icon name="folder-outline" size={15} color="textSecondary" />}
           />
         )}
+        {isOwner && context.status === 'ready' && context.isPrivate && (
+          <Detail
+            text="Private"
+            icon={<Icon name="lock-outline" size={14} color="textSecondary" />}
+          />
+        )}
       </View>
       {!isOwner && (
         <Detail

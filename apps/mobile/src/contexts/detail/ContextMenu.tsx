@@ -32,10 +32,15 @@ export function ContextMenu({ context }: ContextMenuProps): ReactElement | null 
   const isOwner = useIsOwner(context);
   if (!isOwner) return null;
 
-  const menuActions: SheetAction[] = [
+  const isReady = context.status === 'ready';
+  const menuActions: (SheetAction | false)[] = [
     { label: 'Move to Space', icon: 'folder-outline', onPress: () => openOverlay('space') },
-    { label: 'Change type', icon: 'shape-outline', onPress: () => openOverlay('type') },
-    { label: 'Fix a misheard name', icon: 'find-replace', onPress: () => openOverlay('replace') },
+    isReady && { label: 'Change type', icon: 'shape-outline', onPress: () => openOverlay('type') },
+    isReady && {
+      label: 'Fix a misheard name',
+      icon: 'find-replace',
+      onPress: () => openOverlay('replace'),
+    },
     {
       label: 'Move to workspace',
       icon: 'swap-horizontal',
@@ -61,7 +66,11 @@ export function ContextMenu({ context }: ContextMenuProps): ReactElement | null 
   return (
     <>
       <IconButton icon="dots-horizontal" label="More" onPress={() => openOverlay('menu')} />
-      <ActionSheet {...getOverlayProps('menu')} title={context.title} actions={menuActions} />
+      <ActionSheet
+        {...getOverlayProps('menu')}
+        title={context.title}
+        actions={menuActions.filter(action => action !== false)}
+      />
       <ActionSheet
         {...getOverlayProps('type')}
         title="Change type"

@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Context } from '../../api/api.generated';
-import { IconTile, ListRow, Panel, ProgressBar, ScreenScrollView, spacing } from '../../design';
+import {
+  IconTile,
+  ListRow,
+  Panel,
+  PanelNote,
+  ProgressBar,
+  ScreenScrollView,
+  spacing,
+} from '../../design';
 import { getProcessingProgress } from '../processingProgress';
 import { ContextHeading } from './ContextHeading';
 import { SummarySkeleton } from './ContextSkeleton';
@@ -16,15 +24,18 @@ export function ProcessingView({ context }: ProcessingViewProps): ReactElement {
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
       <ContextHeading context={context} />
-      <Panel>
-        <ListRow
-          title="Writing up…"
-          leading={<IconTile icon="waveform" color="green" />}
-          detail={
-            <ProgressBar label="Write-up progress" progress={progress} style={styles.progress} />
-          }
-        />
-      </Panel>
+      <View>
+        <Panel>
+          <ListRow
+            title="Writing up…"
+            leading={<IconTile icon="waveform" color="green" />}
+            detail={
+              <ProgressBar label="Write-up progress" progress={progress} style={styles.progress} />
+            }
+          />
+        </Panel>
+        <PanelNote text="No need to wait here. It will be on Home when it’s ready." />
+      </View>
       <SummarySkeleton />
     </ScreenScrollView>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Context } from '../../api/api.generated';
-import { SegmentedControl, spacing, StackHeader, useToastClearance } from '../../design';
+import { SegmentedControl, spacing, StackHeader } from '../../design';
 import { useMarkContextRead } from '../../sharing/useMarkContextRead';
 import { PlayerBar } from '../playback/PlayerBar';
 import { usePlayback } from '../playback/usePlayback';
@@ -17,8 +17,6 @@ const TABS = [
   { value: 'transcript', label: 'Transcript' },
 ] as const;
 
-const BOTTOM_BAR_HEIGHT = 60;
-
 type Tab = (typeof TABS)[number]['value'];
 
 interface ReadyContextViewProps {
@@ -32,7 +30,6 @@ export function ReadyContextView({ context, segmentId }: ReadyContextViewProps):
   const [citedSegmentId, setCitedSegmentId] = useState(segmentId);
   const playback = usePlayback(context);
   useMarkContextRead(context);
-  useToastClearance(BOTTOM_BAR_HEIGHT);
 
   function openTab(nextTab: Tab, nextSegmentId?: string): void {
     playback?.pause();
@@ -50,10 +47,10 @@ export function ReadyContextView({ context, segmentId }: ReadyContextViewProps):
   if (tab === 'summary') {
     return (
       <>
-        <StackHeader actions={actions} />
         <SummaryTab
           context={context}
           playback={playback}
+          headerActions={actions}
           tabControl={<SegmentedControl options={TABS} value={tab} onChange={openTab} />}
           onOpenSegment={id => openTab('transcript', id)}
         />
@@ -72,5 +69,5 @@ export function ReadyContextView({ context, segmentId }: ReadyContextViewProps):
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginBottom: spacing.xs, marginHorizontal: spacing.gutter },
+  tabs: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
 });

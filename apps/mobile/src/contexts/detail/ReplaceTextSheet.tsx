@@ -75,6 +75,7 @@ function ReplacementForm({
         {...fieldProps}
         autoFocus
         label="Heard as"
+        placeholder="The wrong spelling"
         enterKeyHint="next"
         submitBehavior="submit"
         value={searchText}
@@ -85,6 +86,7 @@ function ReplacementForm({
         {...fieldProps}
         ref={replacementInput}
         label="Should be"
+        placeholder="The right spelling"
         enterKeyHint="done"
         value={replacementText}
         onChangeText={setReplacementText}

@@ -7,8 +7,9 @@ import {
   type Context,
   type FailureReason,
 } from '../../api/api.generated';
-import { Button, EmptyState, InlineError, spacing, useSubmission } from '../../design';
+import { Button, EmptyState, InlineError, spacing, StackHeader, useSubmission } from '../../design';
 import { useOverlays } from '../../state/useOverlays';
+import { ContextMenu } from './ContextMenu';
 import { DeleteContextDialog } from './DeleteContextDialog';
 import { ProcessingView } from './ProcessingView';
 
@@ -25,9 +26,21 @@ interface UnfinishedContextViewProps {
   context: Context;
 }
 
-/** The body of the Context screen in every status but `ready`. */
+/** The Context screen in every status but `ready`. */
 export function UnfinishedContextView({ context }: UnfinishedContextViewProps): ReactElement {
-  if (context.status === 'processing') return <ProcessingView context={context} />;
+  const isProcessing = context.status === 'processing';
+  return (
+    <>
+      <StackHeader
+        title={isProcessing ? undefined : context.title}
+        actions={isProcessing && <ContextMenu context={context} />}
+      />
+      {isProcessing ? <ProcessingView context={context} /> : <RecoveryView context={context} />}
+    </>
+  );
+}
+
+function RecoveryView({ context }: UnfinishedContextViewProps): ReactElement {
   const action = <RecoveryActions context={context} />;
   if (context.failureReason) {
     return (

@@ -54,7 +54,7 @@ export function EditableText(props: EditableTextProps): ReactElement {
   // The touch target extends beyond the text without moving it.
   const overhang = (MIN_TOUCH_SIZE - typography[variant].lineHeight) / 2;
   return (
-    <View style={[styles.container, isEditing && styles.editing]}>
+    <View>
       {isEditing ? (
         <View style={styles.field}>
           {/* The hidden text gives the input the height of its content. */}
@@ -92,8 +92,6 @@ export function EditableText(props: EditableTextProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flexShrink: 1 },
-  editing: { flexGrow: 1 },
   field: { backgroundColor: colors.fill, borderRadius: 2, boxShadow: `0 0 0 4px ${colors.fill}` },
   hidden: { opacity: 0 },
   input: { color: colors.text, padding: 0, paddingTop: 0, textAlignVertical: 'top' },

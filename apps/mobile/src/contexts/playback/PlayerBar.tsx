@@ -1,15 +1,13 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   COMPACT_FONT_SCALE_LIMIT,
-  createThemedStyles,
+  FloatingBar,
   formatTimer,
   IconButton,
   MIN_TOUCH_SIZE,
-  radii,
-  spacing,
   Text,
   Touchable,
   useTheme,
@@ -27,7 +25,6 @@ interface PlayerBarProps {
 }
 
 export function PlayerBar({ playback, durationMs }: PlayerBarProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { status, positionMs, speed } = usePlaybackValue(playback, state => state);
   const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
@@ -51,7 +48,7 @@ export function PlayerBar({ playback, durationMs }: PlayerBarProps): ReactElemen
   );
 
   return (
-    <View style={styles.bar}>
+    <FloatingBar>
       <IconButton
         variant="filled"
         icon={isPaused ? 'play' : 'pause'}
@@ -86,25 +83,12 @@ export function PlayerBar({ playback, durationMs }: PlayerBarProps): ReactElemen
           {speed}×
         </Text>
       </Touchable>
-    </View>
+    </FloatingBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  bar: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    boxShadow: shadows.floating,
-    flexDirection: 'row',
-    gap: spacing.xs,
-    marginBottom: spacing.sm,
-    marginHorizontal: spacing.gutter,
-    padding: 3,
-  },
-  time: { fontVariant: ['tabular-nums'] },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE, marginHorizontal: spacing.xs },
+const styles = StyleSheet.create({
+  time: { fontVariant: ['tabular-nums'], marginHorizontal: 6 },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
   speed: { alignItems: 'center', justifyContent: 'center' },
-}));
+});

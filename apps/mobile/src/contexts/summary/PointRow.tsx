@@ -33,15 +33,17 @@ export function PointRow({
         <Text aria-hidden variant="bodySmall" color="textSecondary" style={styles.bullet}>
           •
         </Text>
-        <EditableText
-          label="Point"
-          variant="bodySmall"
-          value={point.text}
-          maxLength={MAX_POINT_LENGTH}
-          isEditable={isEditable}
-          onEditStart={onSelect}
-          onSave={text => savePoint(point.id, { text })}
-        />
+        <View style={styles.text}>
+          <EditableText
+            label="Point"
+            variant="bodySmall"
+            value={point.text}
+            maxLength={MAX_POINT_LENGTH}
+            isEditable={isEditable}
+            onEditStart={onSelect}
+            onSave={text => savePoint(point.id, { text })}
+          />
+        </View>
         <SourceLink point={point} onOpenSegment={onOpenSegment} />
       </View>
       {isSelected && (
@@ -60,7 +62,8 @@ export function PointRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', flexDirection: 'row', marginRight: -10, paddingVertical: 5 },
+  row: { alignItems: 'flex-start', flexDirection: 'row', paddingVertical: 5 },
   bullet: { marginRight: spacing.sm },
+  text: { flex: 1 },
   remove: { alignSelf: 'flex-start' },
 });

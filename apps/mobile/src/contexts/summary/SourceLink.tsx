@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Point } from '../../api/api.generated';
-import { formatTimer, Text, Touchable } from '../../design';
+import { COMPACT_FONT_SCALE_LIMIT, formatTimer, spacing, Text, Touchable } from '../../design';
 
 interface SourceLinkProps {
   point: Point;
@@ -17,7 +17,12 @@ export function SourceLink({ point, onOpenSegment }: SourceLinkProps): ReactElem
       onPress={() => onOpenSegment(point.sourceSegmentId)}
       style={styles.link}
     >
-      <Text variant="detail" color="textSecondary">
+      <Text
+        variant="detail"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.time}
+      >
         {time}
       </Text>
     </Touchable>
@@ -25,5 +30,6 @@ export function SourceLink({ point, onOpenSegment }: SourceLinkProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', justifyContent: 'center', marginVertical: -11 },
+  link: { alignItems: 'flex-end', marginVertical: -11, paddingLeft: spacing.sm, paddingTop: 13 },
+  time: { fontVariant: ['tabular-nums'] },
 });

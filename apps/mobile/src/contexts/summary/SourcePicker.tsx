@@ -30,7 +30,7 @@ export function SourcePicker({ segments, selectedId, onSelect }: SourcePickerPro
               color={id === selectedId ? 'primary' : 'textSecondary'}
               size={20}
             />
-            <Text variant="detail" numberOfLines={2} style={styles.text}>
+            <Text variant="detail" numberOfLines={id === selectedId ? 5 : 2} style={styles.text}>
               {text}
             </Text>
             <Text variant="detail" color="textSecondary">
