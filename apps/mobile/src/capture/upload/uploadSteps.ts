@@ -1,9 +1,8 @@
 import { api } from '../../api/api.generated';
-import { uploadFile } from '../../api/uploadFile';
 import type { ServiceContext } from '../../state/service';
-import { getChunkPath } from '../chunkFiles';
 import { getChunkCount, type CaptureManifest } from '../manifest';
 import type { ManifestStore } from '../manifestStore';
+import { uploadChunk } from './uploadChunk';
 import { handleUploadError, type StepResult } from './uploadErrors';
 import type { UploadStep } from './uploadPlan';
 
@@ -52,11 +51,9 @@ async function sendDetails({ store, manifests, manifest }: StepContext): Promise
 }
 
 async function sendChunk(context: StepContext, chunkIndex: number): Promise<StepResult> {
-  const { store, dependencies, manifests } = context;
+  const { store, manifests } = context;
   const { contextId, sentChunkIndexes } = context.manifest;
-  const path = `/contexts/${contextId}/chunks/${chunkIndex}`;
-  const fileUri = dependencies.fileStore.getUri(getChunkPath(contextId, chunkIndex));
-  await store.dispatch(uploadFile({ method: 'PUT', path, fileUri }));
+  await store.dispatch(uploadChunk(contextId, chunkIndex));
   await manifests.update(contextId, { sentChunkIndexes: [...sentChunkIndexes, chunkIndex] });
   return 'continue';
 }
