@@ -72,6 +72,7 @@ describe('background recording', () => {
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MICROPHONE',
     'POST_NOTIFICATIONS',
+    'WAKE_LOCK',
   ])('declares the %s permission', name => {
     expect(manifest['uses-permission']).toContainEqual({ name: `android.permission.${name}` });
   });

@@ -50,18 +50,23 @@ describe('codegen', () => {
 
   beforeAll(() => {
     const options = ['--path=.', '--targetPlatform=all', `--outputPath=${outputDirectory}`];
-    runScript('react-native/scripts/generate-codegen-artifacts.js', options);
+    // Codegen creates a temporary directory for each library and never deletes it.
+    const env = { TMPDIR: outputDirectory };
+    runScript('react-native/scripts/generate-codegen-artifacts.js', options, env);
   });
 
-  it.each(['AudioStream', 'CaptureRequests'])('Kotlin overrides every method of %s', name => {
-    const specDirectory =
-      'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs';
-    const spec = readFile(outputDirectory, specDirectory, `Native${name}Spec.java`);
+  it.each(['AudioStream', 'CaptureRequests', 'WakeLockAndroid'])(
+    'Kotlin overrides every method of %s',
+    name => {
+      const specDirectory =
+        'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs';
+      const spec = readFile(outputDirectory, specDirectory, `Native${name}Spec.java`);
 
-    const overrides = findMatches(readNativeFile(`${name}Module.kt`), /override fun (\w+)/g);
+      const overrides = findMatches(readNativeFile(`${name}Module.kt`), /override fun (\w+)/g);
 
-    expect(overrides).toEqual([...findMatches(spec, /abstract void (\w+)/g), 'invalidate']);
-  });
+      expect(overrides).toEqual([...findMatches(spec, /abstract void (\w+)/g), 'invalidate']);
+    }
+  );
 
   it.each(Object.entries(codegenConfig.ios.modulesProvider))(
     'Objective-C++ implements every method of %s',

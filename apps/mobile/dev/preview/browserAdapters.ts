@@ -23,6 +23,7 @@ export const browserAdapters: Omit<DeviceDependencies, 'identityProvider'> = {
   audioPlayer: browserAudioPlayer,
   captureIndicator: {
     show: resolveImmediately,
+    beginUpload: resolveImmediately,
     hide: resolveImmediately,
     onCommand: ignoreListener,
   },

@@ -1,18 +1,26 @@
-import type { CaptureIndicatorState } from '../native/captureIndicator';
+import {
+  BACKGROUND_UPLOAD_TIMEOUT_MS,
+  type CaptureIndicatorState,
+} from '../native/captureIndicator';
 import { createSerialQueue } from '../state/serialQueue';
 import { createService, type Service, type ServiceContext } from '../state/service';
+import type { RootState } from '../state/store';
 import { watchState } from '../state/watchState';
 import type { CaptureController } from './captureController';
 import { WARNING_NOTICES } from './captureTexts';
-import { selectCaptureStatus } from './selectors';
+import { selectCaptureStatus, selectIsUploading } from './selectors';
 
-/** Mirrors the capture on the lock screen, and passes its buttons to `controller`. */
+/**
+ * Mirrors the capture on the lock screen, and passes its buttons to `controller`. After Stop, it
+ * keeps the process running until the upload completes, cannot proceed, or times out.
+ */
 export function startIndicatorSync(
   { store, dependencies }: ServiceContext,
   controller: CaptureController
 ): Service {
   const { appLifecycle, captureIndicator, permissions, reportError } = dependencies;
   const enqueue = createSerialQueue();
+  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
 
   function showIndicator(): void {
     enqueue(async () => {
@@ -21,7 +29,13 @@ export function startIndicatorSync(
     }).catch(reportError);
   }
 
+  function beginUpload(): void {
+    uploadTimer = setTimeout(hideIndicator, BACKGROUND_UPLOAD_TIMEOUT_MS);
+    enqueue(() => captureIndicator.beginUpload()).catch(reportError);
+  }
+
   function hideIndicator(): void {
+    clearTimeout(uploadTimer);
     enqueue(() => captureIndicator.hide()).catch(reportError);
   }
 
@@ -36,19 +50,30 @@ export function startIndicatorSync(
   hideIndicator();
 
   return createService([
+    () => clearTimeout(uploadTimer),
     captureIndicator.onCommand(command => controller[command]()),
     watchState(store, state => state.capture.warning, showIndicator),
     watchState(store, selectCaptureStatus, (status, previousStatus) => {
-      if (status === 'idle') return hideIndicator();
+      if (status === 'idle' || status === 'starting') return;
+      if (status === 'stopping') return beginUpload();
+      // The previous capture's timeout must not hide this capture's indicator.
+      clearTimeout(uploadTimer);
       showIndicator();
       // Android 13 hides the timer without this permission. Asking now does not delay recording.
       if (previousStatus === 'starting') {
         permissions.requestNotifications().then(showIndicator, reportError);
       }
     }),
+    watchState(store, selectHasBackgroundWork, hasBackgroundWork => {
+      if (!hasBackgroundWork) hideIndicator();
+    }),
     // The indicator cannot start in the background, so a failed first attempt is repeated here.
     appLifecycle.subscribe(isForeground => {
       if (isForeground) showIndicator();
     }),
   ]);
+}
+
+function selectHasBackgroundWork(state: RootState): boolean {
+  return selectCaptureStatus(state) !== 'idle' || selectIsUploading(state);
 }

@@ -16,6 +16,15 @@ export function selectActiveManifest(state: RootState): CaptureManifest | undefi
   return contextId === null ? undefined : selectManifestsById(state)[contextId];
 }
 
+/** True while the upload queue is sending, or will retry, a capture that has stopped. */
+export function selectIsUploading(state: RootState): boolean {
+  if (!state.connectivity.isNetworkAvailable) return false;
+  return selectManifests(state).some(
+    ({ userId, stage, rejection }) =>
+      userId === selectUserId(state) && stage === 'uploading' && rejection === null
+  );
+}
+
 /** The signed-in user's captures that the server does not have in full, newest first. */
 export const selectPendingUploads = createSelector(
   [

@@ -8,15 +8,20 @@ export interface CaptureIndicatorState {
   warning: string | null;
 }
 
+/** The longest time from `beginUpload` to `hide`. iOS grants only about 30 s of it. */
+export const BACKGROUND_UPLOAD_TIMEOUT_MS = 60_000;
+
 export type CaptureCommand = 'pause' | 'resume' | 'stop';
 
 /**
  * The lock-screen timer: a foreground service on Android, a Live Activity on iOS.
- * Calls to `show` and `hide` must not overlap.
+ * Calls to `show`, `beginUpload` and `hide` must not overlap.
  */
 export interface CaptureIndicator {
   /** Starts or updates the indicator. The first call must happen in the foreground. */
   show(state: CaptureIndicatorState): Promise<void>;
+  /** Removes the timer, and keeps the process running without the microphone until `hide`. */
+  beginUpload(): Promise<void>;
   hide(): Promise<void>;
   onCommand(listener: (command: CaptureCommand) => void): Unsubscribe;
 }

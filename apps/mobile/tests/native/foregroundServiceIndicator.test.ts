@@ -45,6 +45,39 @@ it('shows the warning', async () => {
   expect(listNotifications()[0]?.body).toBe('No sound');
 });
 
+it('keeps the service, without the timer or buttons, during the upload', async () => {
+  const indicator = createIndicator();
+  await indicator.show(RECORDING);
+
+  await indicator.beginUpload();
+
+  const [timerNotification, uploadNotification] = listNotifications();
+  expect(uploadNotification).toMatchObject({
+    id: timerNotification?.id,
+    android: { asForegroundService: true, showChronometer: false },
+  });
+  expect(uploadNotification?.android?.actions).toBeUndefined();
+});
+
+it('holds a wake lock with a timeout from beginUpload until hide', async () => {
+  const { acquireLock, releaseLock } = nativeModules.WakeLockAndroid;
+  const indicator = createIndicator();
+  await indicator.show(RECORDING);
+
+  await indicator.beginUpload();
+  expect(acquireLock).toHaveBeenCalledWith(60_000);
+  expect(releaseLock).not.toHaveBeenCalled();
+  await indicator.hide();
+
+  expect(releaseLock).toHaveBeenCalled();
+});
+
+it('does not start the service for an upload', async () => {
+  await createIndicator().beginUpload();
+
+  expect(listNotifications()).toEqual([]);
+});
+
 it('stops the service on hide', async () => {
   const indicator = createIndicator();
   await indicator.show(RECORDING);
@@ -68,6 +101,7 @@ it('keeps the service task pending until hide', async () => {
   void register.mock.calls[0]?.[0]({}).then(onTaskEnd);
 
   await indicator.show({ ...RECORDING, status: 'paused' });
+  await indicator.beginUpload();
   expect(onTaskEnd).not.toHaveBeenCalled();
   await indicator.hide();
 

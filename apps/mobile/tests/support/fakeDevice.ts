@@ -18,6 +18,7 @@ export function createFakeDevice() {
     audioPlayer: { loadTrack: jest.fn() },
     captureIndicator: {
       show: mockAsync(),
+      beginUpload: mockAsync(),
       hide: mockAsync(),
       onCommand: commands.subscribe,
       emitCommand: commands.emit,

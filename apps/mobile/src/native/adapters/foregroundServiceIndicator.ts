@@ -1,8 +1,13 @@
 import notifee from '@notifee/react-native';
 
-import type { CaptureIndicator } from '../captureIndicator';
+import { BACKGROUND_UPLOAD_TIMEOUT_MS, type CaptureIndicator } from '../captureIndicator';
+import WakeLock from '../specs/NativeWakeLockAndroid';
 import type { SubscribeToPresses } from './notifications/notificationPresses';
-import { showTimerNotification, TIMER_NOTIFICATION_ID } from './notifications/timerNotification';
+import {
+  showTimerNotification,
+  showUploadNotification,
+  TIMER_NOTIFICATION_ID,
+} from './notifications/timerNotification';
 
 /** The capture indicator on Android, where only a foreground service keeps the microphone. */
 export function createForegroundServiceIndicator(
@@ -21,12 +26,19 @@ export function createForegroundServiceIndicator(
       });
       return showTimerNotification(state);
     },
+    async beginUpload() {
+      if (!serviceTask) return;
+      // A foreground service keeps the process alive, but only recording kept the CPU awake.
+      WakeLock?.acquireLock(BACKGROUND_UPLOAD_TIMEOUT_MS);
+      await showUploadNotification();
+    },
     async hide() {
       // Notifee stops the service asynchronously, so a needless stop could end the next capture's.
       if (!serviceTask) return;
       completeServiceTask?.();
       serviceTask = undefined;
       await notifee.stopForegroundService();
+      WakeLock?.releaseLock();
     },
     onCommand: listener =>
       subscribeToPresses(({ notification, actionId }) => {

@@ -10,6 +10,7 @@ export function createLiveActivityIndicator(liveActivity: LiveActivity): Capture
       const isRecording = state.status === 'recording';
       return liveActivity.show(title, detail, isRecording, state.elapsedMs);
     },
+    beginUpload: () => liveActivity.beginUpload(),
     hide: () => liveActivity.hide(),
     onCommand(listener) {
       const subscription = liveActivity.onCommand(command => listener(command as CaptureCommand));

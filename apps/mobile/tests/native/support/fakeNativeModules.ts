@@ -21,6 +21,7 @@ export const nativeModules = {
   CaptureRequests: { startDelivery: jest.fn(), onRequest: createEventSource('captureRequest') },
   LiveActivityIOS: {
     show: createAsyncFake(),
+    beginUpload: createAsyncFake(),
     hide: createAsyncFake(),
     onCommand: createEventSource('captureCommand'),
   },
@@ -60,6 +61,7 @@ export const nativeModules = {
   },
   RNPermissions: { request: createAsyncFake('granted') },
   RNShare: { getConstants: () => ({}), open: createAsyncFake({ success: true }) },
+  WakeLockAndroid: { acquireLock: jest.fn(), releaseLock: jest.fn() },
 };
 
 Object.assign(NativeModules, nativeModules);

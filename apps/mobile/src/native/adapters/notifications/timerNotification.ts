@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   AndroidVisibility,
 } from '@notifee/react-native';
+import type { Notification } from '@notifee/react-native';
 
 import { formatTimer } from '../../../design/formatting';
 import type { CaptureIndicatorState } from '../../captureIndicator';
@@ -15,12 +16,27 @@ const PAUSE_ACTION = { title: 'Pause', pressAction: { id: 'pause' } };
 const RESUME_ACTION = { title: 'Resume', pressAction: { id: 'resume' } };
 const STOP_ACTION = { title: 'Stop', pressAction: { id: 'stop' } };
 
-/** Starts the microphone foreground service, or updates its notification. */
-export async function showTimerNotification(state: CaptureIndicatorState): Promise<void> {
+export function showTimerNotification(state: CaptureIndicatorState): Promise<void> {
   const { title, detail } = getIndicatorText(state);
   const isRecording = state.status === 'recording';
-  const timerStartMs = Date.now() - state.elapsedMs;
 
+  return showServiceNotification({
+    title: isRecording ? title : `${title} at ${formatTimer(state.elapsedMs)}`,
+    body: detail,
+    android: {
+      showChronometer: isRecording,
+      timestamp: Date.now() - state.elapsedMs,
+      actions: [isRecording ? PAUSE_ACTION : RESUME_ACTION, STOP_ACTION],
+    },
+  });
+}
+
+export function showUploadNotification(): Promise<void> {
+  return showServiceNotification({ title: 'Finishing up…', body: 'Recording has stopped.' });
+}
+
+/** Starts the microphone foreground service, or updates its notification. */
+async function showServiceNotification({ title, body, android }: Notification): Promise<void> {
   const channelId = await notifee.createChannel({
     id: TIMER_NOTIFICATION_ID,
     name: 'Capture timer',
@@ -31,10 +47,11 @@ export async function showTimerNotification(state: CaptureIndicatorState): Promi
   });
   await notifee.displayNotification({
     id: TIMER_NOTIFICATION_ID,
-    title: isRecording ? title : `${title} at ${formatTimer(state.elapsedMs)}`,
-    body: detail,
+    title,
+    body,
     android: {
       ...ANDROID_DEFAULTS,
+      ...android,
       channelId,
       asForegroundService: true,
       foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
@@ -42,9 +59,6 @@ export async function showTimerNotification(state: CaptureIndicatorState): Promi
       autoCancel: false,
       onlyAlertOnce: true,
       visibility: AndroidVisibility.PUBLIC,
-      showChronometer: isRecording,
-      timestamp: timerStartMs,
-      actions: [isRecording ? PAUSE_ACTION : RESUME_ACTION, STOP_ACTION],
     },
   });
 }
