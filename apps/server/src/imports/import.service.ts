@@ -49,7 +49,7 @@ async function importTranscript(
   fields: ImportedFields,
   file: AsyncIterable<Buffer>
 ): Promise<string> {
-  const { durationMs, ...transcript } = await parseTranscriptFile(await buffer(file));
+  const { durationMs, ...transcript } = parseTranscriptFile(await buffer(file));
   return runTransaction(dependencies, async transaction => {
     const context = await insertImportedContext(transaction, {
       ...fields,

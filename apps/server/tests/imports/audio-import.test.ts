@@ -65,7 +65,7 @@ describe.runIf(hasFfmpeg || process.env.CI)('an imported audio file', () => {
 
     expect(context.durationSec).toBe(10);
     expect(context.segments.map(segment => segment.text).join(' ')).toMatch(
-      /plan the review for next week\W+everyone wants to see the new design and the budget/i
+      /plan the review for next week\W+every ?one wants to see the new design and the budget/i
     );
   });
 

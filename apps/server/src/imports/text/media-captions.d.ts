@@ -1,9 +1,7 @@
 /** The package's own declarations omit file extensions, so NodeNext cannot resolve them. */
 declare module 'media-captions' {
-  /** Times are in seconds. */
-  export interface VTTCue {
-    startTime: number;
-    endTime: number;
+  export class VTTCue {
+    constructor(startSec: number, endSec: number, text: string);
   }
 
   export type VTTNode =
@@ -11,6 +9,7 @@ declare module 'media-captions' {
     | { type: 'v'; voice?: string; children: VTTNode[] }
     | { type: 'b' | 'c' | 'i' | 'lang' | 'rt' | 'ruby' | 'timestamp' | 'u'; children: VTTNode[] };
 
-  export function parseText(text: string, options: { type: 'srt' }): Promise<{ cues: VTTCue[] }>;
+  /** Returns seconds. */
+  export function parseVTTTimestamp(timestamp: string): number | null;
   export function tokenizeVTTCue(cue: VTTCue): VTTNode[];
 }

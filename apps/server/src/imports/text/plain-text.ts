@@ -30,9 +30,10 @@ export function parsePlainText(allLines: string[]): Utterance[] {
   const lines = allLines.filter(line => line !== '');
   const headedUtterances = dropHeader(parseHeadedParagraphs(lines));
   const labelledUtterances = dropHeader(parseLabelledLines(lines));
-  return countTurns(headedUtterances) >= countTurns(labelledUtterances)
-    ? headedUtterances
-    : labelledUtterances;
+  const headingCount = headedUtterances.filter(({ startMs }) => startMs !== undefined).length;
+  // A single heading above "Name: text" lines is a title that ends with a time.
+  const isHeaded = headingCount > 1 || headedUtterances.length > labelledUtterances.length;
+  return isHeaded ? headedUtterances : labelledUtterances;
 }
 
 function parseHeadedParagraphs(lines: string[]): Utterance[] {
@@ -50,7 +51,10 @@ function parseHeadedParagraphs(lines: string[]): Utterance[] {
 }
 
 function parseLabelledLines(lines: string[]): Utterance[] {
-  const bodyIndex = lines.findIndex(line => /[:：]/.test(line) && !HEADER_FIELD.test(line));
+  const bodyIndex = lines.findIndex(
+    (line, index) =>
+      /[:：]/.test(line) && !HEADER_FIELD.test(line) && !(index === 0 && hasTitle(lines))
+  );
   const utterances = lines.slice(Math.max(bodyIndex, 0)).map(line => {
     const label = matchTimedName(TIMED_LABELS, line);
     return {
@@ -60,6 +64,18 @@ function parseLabelledLines(lines: string[]): Utterance[] {
     };
   });
   return extractSpeakerLabels(utterances);
+}
+
+/** Tells "Acme renewal: pricing call" from speech: it is no sentence, and its label never recurs. */
+function hasTitle([firstLine = '', ...otherLines]: string[]): boolean {
+  const label = firstLine.slice(0, firstLine.indexOf(':'));
+  const isSentence = (line: string): boolean => /[.?!…]$/.test(line);
+  return (
+    /^\p{L}.* /u.test(label) &&
+    !isSentence(firstLine) &&
+    !otherLines.some(line => line.startsWith(label)) &&
+    (!isLikelyName(label) || (otherLines.length > 1 && otherLines.every(isSentence)))
+  );
 }
 
 function matchTimedName(patterns: RegExp[], line: string): TimedName | null {
@@ -77,11 +93,4 @@ function matchTimedName(patterns: RegExp[], line: string): TimedName | null {
 
 function dropHeader(utterances: Utterance[]): Utterance[] {
   return utterances.filter(utterance => utterance.speakerName !== null);
-}
-
-function countTurns(utterances: Utterance[]): number {
-  return utterances.filter(
-    ({ speakerName, startMs }, index) =>
-      startMs !== undefined || speakerName !== utterances[index - 1]?.speakerName
-  ).length;
 }

@@ -20,14 +20,15 @@ const NAME_PARTICLES = new Set([
 ]);
 const MAX_NAME_WORD_COUNT = 6;
 
-/** Accepts one word, or a few words of which none starts in lower case, ignoring parentheses. */
+/** Accepts one word, two lowercase words or a few capitalized ones, ignoring parentheses. */
 export function isLikelyName(label: string): boolean {
   const words = label
     .replace(/\(.*\)/, '')
     .trim()
     .split(/\s+/);
   const isCapitalized = words.every(word => !/^\p{Ll}+$/u.test(word) || NAME_PARTICLES.has(word));
-  return words.length === 1 || (words.length <= MAX_NAME_WORD_COUNT && isCapitalized);
+  const maxUncapitalizedCount = label === label.toLowerCase() ? 2 : 1;
+  return words.length <= (isCapitalized ? MAX_NAME_WORD_COUNT : maxUncapitalizedCount);
 }
 
 /**

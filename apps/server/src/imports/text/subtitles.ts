@@ -1,63 +1,78 @@
-import { parseText, tokenizeVTTCue, type VTTCue, type VTTNode } from 'media-captions';
+import { parseVTTTimestamp, tokenizeVTTCue, VTTCue, type VTTNode } from 'media-captions';
 
 import { BadRequestError } from '../../http/errors.js';
 import { extractSpeakerLabels } from './speaker-labels.js';
 import type { Utterance } from './utterance.js';
 
-/** Also matches a damaged timing line, so that it is reported and not skipped. */
-const TIMING_LINE = /^\d+:[\d:.,]+ *[-–—]+>/m;
-const CUE_SETTINGS = /(?<=--> [\d:.,]+)[ \t].*/;
+/** Also matches damaged times, so that they are reported and not skipped. */
+const TIMING_LINE = /^(\d+:\S{1,20}?) ?[-–—]{1,3}> ?(\S*)/;
 const METADATA_BLOCK = /^(NOTE|STYLE|REGION)(\s|$)/;
 const CUE_IDENTIFIER = /^[\w/-]*\d$/;
-const LITERAL_ANGLE_BRACKET = /<(?![/a-z\d][^<>\n]*>)/gi;
+const LITERAL_ANGLE_BRACKET = /<(?![/a-z\d][^<>]*>)/gi;
 
 export function hasCueTimings(lines: string[]): boolean {
   return lines.some(line => TIMING_LINE.test(line));
 }
 
-/** Reads WebVTT or SRT. Speakers come from voice tags, or else from "Name:" prefixes. */
-export async function parseSubtitles(lines: string[]): Promise<Utterance[]> {
-  const timingLines = lines.filter(line => TIMING_LINE.test(line));
-  const content = listCueBlocks(lines).join('\n\n').replace(LITERAL_ANGLE_BRACKET, '&lt;');
-  // The SRT parser accepts the timings of both formats, and needs no header.
-  const { cues } = await parseText(content, { type: 'srt' });
-  if (cues.length !== timingLines.length) {
-    const message = `${timingLines.length - cues.length} of ${timingLines.length} cues are corrupt: each needs a blank line before it and an end time after its start time`;
-    throw new BadRequestError('invalid_cue', message);
-  }
-
-  const utterances = cues.map(toUtterance).filter(utterance => utterance.text !== '');
+/**
+ * Reads WebVTT or SRT. Speakers come from voice tags, or else from "Name:" prefixes. The library
+ * reads the times and the markup. Its file parser is not used, because it silently drops cues of
+ * zero length and text after a blank line.
+ */
+export function parseSubtitles(lines: string[]): Utterance[] {
+  const utterances = splitCues(lines)
+    .map(parseCue)
+    .filter(utterance => utterance.text !== '');
   return utterances.some(utterance => utterance.speakerName)
     ? utterances
     : extractSpeakerLabels(utterances);
 }
 
-/** Drops headers, metadata and settings, and rejoins cue text that blank lines have split off. */
-function listCueBlocks(lines: string[]): string[] {
-  const blocks = lines
+/** Returns the timing line and the text lines of each cue. */
+function splitCues(allLines: string[]): string[][] {
+  const blocks = allLines
     .join('\n')
-    .trim()
-    .split(/\n{2,}/);
-  const cueBlocks: string[][] = [];
-  for (const [index, block] of blocks.entries()) {
-    const isIdentifier = CUE_IDENTIFIER.test(block) && blocks[index + 1]?.search(TIMING_LINE) === 0;
-    if (TIMING_LINE.test(block)) {
-      cueBlocks.push([block.replace(CUE_SETTINGS, '')]);
-    } else if (!isIdentifier && !METADATA_BLOCK.test(block)) {
-      cueBlocks.at(-1)?.push(block);
+    .split(/\n{2,}/)
+    .filter(block => !METADATA_BLOCK.test(block));
+  const lines = blocks.join('\n\n').split('\n');
+  const cues: string[][] = [];
+  for (const [index, line] of lines.entries()) {
+    if (TIMING_LINE.test(line)) {
+      cues.push([line]);
+    } else if (line !== '' && !isCueIdentifier(lines, index)) {
+      cues.at(-1)?.push(line);
     }
   }
-  return cueBlocks.map(parts => parts.join('\n'));
+  return cues;
 }
 
-function toUtterance(cue: VTTCue): Utterance {
-  const nodes = tokenizeVTTCue(cue).flatMap(flattenNode);
-  const text = nodes.map(node => (node.type === 'text' ? node.data : '')).join('');
+/** An identifier starts a block, directly above the timing line or, if numbered, a blank line above. */
+function isCueIdentifier(lines: string[], index: number): boolean {
+  const [line = '', nextLine = '', lineAfterNext = ''] = lines.slice(index, index + 3);
+  const timingCandidate = nextLine === '' && CUE_IDENTIFIER.test(line) ? lineAfterNext : nextLine;
+  const isBlockStart = lines[index - 1] === '' || (/^\d+$/.test(line) && nextLine !== '');
+  return isBlockStart && TIMING_LINE.test(timingCandidate);
+}
+
+function parseCue([timingLine = '', ...textLines]: string[]): Utterance {
+  const [, startTime = '', endTime = ''] = TIMING_LINE.exec(timingLine.replaceAll(',', '.')) ?? [];
+  const startSec = parseVTTTimestamp(startTime);
+  const endSec = parseVTTTimestamp(endTime);
+  if (startSec === null || endSec === null || endSec < startSec) {
+    const message = `cue timing "${timingLine.slice(0, 80)}" is corrupt: expected a start time and a later end time`;
+    throw new BadRequestError('invalid_cue', message);
+  }
+
+  const markup = textLines.join(' ').replace(LITERAL_ANGLE_BRACKET, '&lt;');
+  const nodes = tokenizeVTTCue(new VTTCue(startSec, endSec, markup)).flatMap(flattenNode);
   return {
     speakerName: nodes.find(node => node.type === 'v')?.voice?.trim() || null,
-    text: text.replaceAll('\n', ' ').trim(),
-    startMs: Math.round(cue.startTime * 1000),
-    endMs: Math.round(cue.endTime * 1000),
+    text: nodes
+      .map(node => (node.type === 'text' ? node.data : ''))
+      .join('')
+      .trim(),
+    startMs: Math.round(startSec * 1000),
+    endMs: Math.round(endSec * 1000),
   };
 }
 

@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { stripVTControlCharacters } from 'node:util';
 
 import { BadRequestError } from '../../http/errors.js';
 import type { Transcript } from '../../processing/transcript-store.js';
@@ -10,15 +11,13 @@ import { completeTimes } from './timing.js';
 const MAX_SPEAKER_COUNT = 200;
 
 /** Reads WebVTT, SRT or plain text. The content selects the format. */
-export async function parseTranscriptFile(
-  bytes: Buffer
-): Promise<Transcript & { durationMs: number }> {
-  const lines = decodeText(bytes)
+export function parseTranscriptFile(bytes: Buffer): Transcript & { durationMs: number } {
+  const lines = stripVTControlCharacters(decodeText(bytes))
     .normalize('NFC')
     .split(/\r\n|[\r\n]/)
-    .map(line => line.trim());
+    .map(line => line.replace(/\s+/g, ' ').trim());
   const utterances = completeTimes(
-    hasCueTimings(lines) ? await parseSubtitles(lines) : parsePlainText(lines)
+    hasCueTimings(lines) ? parseSubtitles(lines) : parsePlainText(lines)
   );
   const durationMs = utterances.reduce((maximum, { endMs }) => Math.max(maximum, endMs), 0);
   assertDurationWithinLimit(durationMs);
