@@ -16,7 +16,7 @@ import { runTransaction, type Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ConflictError, NotFoundError } from '../http/errors.js';
 import type { Page } from '../http/pagination.js';
-import { lockMembership } from '../workspaces/workspace-locks.js';
+import { lockMembership, lockWorkspaceAsMember } from '../workspaces/workspace-locks.js';
 import { lockRecipient } from './recipient-lock.js';
 import type { ContextShare } from './sharing.schemas.js';
 
@@ -59,6 +59,9 @@ export function shareContext(
 ): Promise<void> {
   return runTransaction(dependencies, async transaction => {
     const { manager } = transaction;
+    // The workspace lock keeps a transfer from locking the two memberships in the opposite order.
+    const { workspaceId } = await getOwnedContext(manager, userId, contextId);
+    await lockWorkspaceAsMember(manager, userId, workspaceId);
     const context = await lockOwnedContext(manager, userId, contextId);
     await lockMembership(manager, userId, context.workspaceId);
     await lockRecipient(manager, { ...context, recipientId });
