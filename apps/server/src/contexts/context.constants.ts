@@ -1,4 +1,5 @@
-export const MAX_TITLE_LENGTH = 120;
+export { MAX_TITLE_LENGTH } from '../summarization/conversation-types.js';
+
 export const MAX_TAG_LENGTH = 60;
 
 export const CONTEXT_STATUSES = [
