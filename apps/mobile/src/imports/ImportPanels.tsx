@@ -8,7 +8,7 @@ export function ImportFormats(): ReactElement {
     <Panel>
       <ListRow
         title="A recording"
-        detail="M4A, MP3, WAV, FLAC, Ogg or WebM, up to 4 hours and 500 MB"
+        detail="M4A, MP3, WAV, FLAC, Ogg or WebM, up to 4 hours and 500&nbsp;MB"
         leading={<IconTile icon="waveform" color="green" />}
       />
       <ListRow

@@ -9,7 +9,6 @@ import {
   Composer,
   EmptyState,
   formatCount,
-  getSoftColorName,
   IconButton,
   IconTile,
   Screen,
@@ -17,6 +16,7 @@ import {
 } from '../design';
 import { CaptureButton } from '../home/CaptureButton';
 import type { RootScreenProps } from '../navigation/routes';
+import { assignSpaceColors } from '../spaces/spaceColors';
 import { SpaceMenu } from '../spaces/SpaceMenu';
 
 export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): ReactElement {
@@ -24,6 +24,7 @@ export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): Re
   const { id: workspaceId } = useCurrentWorkspace();
   const spaces = useListSpacesQuery({ workspaceId }).currentData?.items;
   const space = spaces?.find(({ id }) => id === spaceId);
+  const color = assignSpaceColors(spaces ?? []).get(spaceId);
   const list = useContextSections({ workspaceId, spaceId });
   const startCapture = useStartCapture();
   const isCapturing = useIsCapturing();
@@ -53,7 +54,7 @@ export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): Re
       <StackHeader
         title={space?.name ?? 'Space'}
         subtitle={space && formatCount(space.contextCount, 'context')}
-        leading={<IconTile icon="folder-outline" color={getSoftColorName(spaceId)} size={36} />}
+        leading={<IconTile icon="folder-outline" color={color} size={36} />}
         actions={
           <>
             {!isCapturing && !isEmpty && (

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useListMembersQuery, type ContextListItem } from '../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
-import { BottomSheet, ConfirmDialog, QueryView, Skeleton, SkeletonBlock, radii } from '../design';
+import { DraftSheet, QueryView, radii, Skeleton, SkeletonBlock } from '../design';
 import { ContextShareList } from './ContextShareList';
 import { NoTeammatesState } from './NoTeammatesState';
 import { ShareForm } from './ShareForm';
@@ -19,8 +19,6 @@ export function ShareSheet({ isVisible, onClose, context }: ShareSheetProps): Re
   const currentWorkspace = useCurrentWorkspace();
   const workspaceId = context?.workspaceId ?? currentWorkspace.id;
   const membersQuery = useListMembersQuery({ id: workspaceId }, { skip: !isVisible });
-  const [isDirty, setIsDirty] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   const skeleton = (
     <Skeleton>
@@ -29,40 +27,28 @@ export function ShareSheet({ isVisible, onClose, context }: ShareSheetProps): Re
   );
 
   return (
-    <>
-      <BottomSheet
-        title="Share topic"
-        isVisible={isVisible}
-        onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
-      >
-        <QueryView
-          query={membersQuery}
-          skeleton={skeleton}
-          isEmpty={members => members.items.length === 1}
-          emptyState={<NoTeammatesState onNavigate={onClose} />}
-        >
-          {members => (
-            <ShareForm
-              workspaceId={workspaceId}
-              teammates={members.items.filter(member => member.id !== user.id)}
-              context={context?.status === 'ready' ? context : undefined}
-              onDirtyChange={setIsDirty}
-              onShared={onClose}
-            />
-          )}
-        </QueryView>
-        {context && <ContextShareList contextId={context.id} />}
-      </BottomSheet>
-      <ConfirmDialog
-        isVisible={isConfirmingClose}
-        onClose={() => setIsConfirmingClose(false)}
-        onConfirm={onClose}
-        title="Discard this topic?"
-        message="It hasn’t been shared with anyone."
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        isDestructive
-      />
-    </>
+    <DraftSheet title="Share topic" isVisible={isVisible} onClose={onClose}>
+      {onDirtyChange => (
+        <>
+          <QueryView
+            query={membersQuery}
+            skeleton={skeleton}
+            isEmpty={members => members.items.length === 1}
+            emptyState={<NoTeammatesState onNavigate={onClose} />}
+          >
+            {members => (
+              <ShareForm
+                workspaceId={workspaceId}
+                teammates={members.items.filter(member => member.id !== user.id)}
+                context={context?.status === 'ready' ? context : undefined}
+                onDirtyChange={onDirtyChange}
+                onShared={onClose}
+              />
+            )}
+          </QueryView>
+          {context && <ContextShareList contextId={context.id} />}
+        </>
+      )}
+    </DraftSheet>
   );
 }

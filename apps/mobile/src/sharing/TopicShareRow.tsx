@@ -5,15 +5,7 @@ import {
   useUpdateTopicShareMutation,
   type TopicShare,
 } from '../api/api.generated';
-import {
-  ActionSheet,
-  Badge,
-  ConfirmDialog,
-  Icon,
-  IconTile,
-  ListRow,
-  useErrorToast,
-} from '../design';
+import { ActionSheet, Badge, ConfirmDialog, Icon, IconTile, ListRow } from '../design';
 import { useOverlays } from '../state/useOverlays';
 
 interface TopicShareRowProps {
@@ -23,17 +15,10 @@ interface TopicShareRowProps {
 export function TopicShareRow({
   topicShare: { id, topic, recipient, active },
 }: TopicShareRowProps): ReactElement {
-  const showError = useErrorToast();
   const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'delete'>();
   const [updateTopicShare] = useUpdateTopicShareMutation();
   const [deleteTopicShare] = useDeleteTopicShareMutation();
   const recipientText = `With ${recipient.displayName}`;
-
-  function toggleActive(): void {
-    updateTopicShare({ id, body: { active: !active } })
-      .unwrap()
-      .catch(showError);
-  }
 
   return (
     <>
@@ -58,7 +43,7 @@ export function TopicShareRow({
           {
             label: active ? 'Pause' : 'Resume',
             icon: active ? 'pause' : 'play-outline',
-            onPress: toggleActive,
+            onPress: () => updateTopicShare({ id, body: { active: !active } }).unwrap(),
           },
           {
             label: 'Stop sharing',

@@ -1,43 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Space } from '../api/api.generated';
 import {
   formatCount,
   formatDay,
-  getSoftColorName,
   IconTile,
   Panel,
   spacing,
   Text,
   Touchable,
+  type SoftColorName,
 } from '../design';
 import { useTodayMs } from '../state/useTodayMs';
 import { SpaceMenu } from './SpaceMenu';
 
+const MIN_REGULAR_WIDTH = 390;
+
 interface SpaceCardProps {
   space: Space;
+  color?: SoftColorName;
 }
 
-export function SpaceCard({ space }: SpaceCardProps): ReactElement {
+export function SpaceCard({ space, color }: SpaceCardProps): ReactElement {
   const navigation = useNavigation();
   const activity = describeActivity(space, useTodayMs());
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <Panel hasDividers={false} style={styles.card}>
       <Touchable
-        aria-label={`${space.name}, ${activity}`}
+        aria-label={`${space.name}, ${activity.join(' · ')}`}
         onPress={() => navigation.navigate('Space', { spaceId: space.id })}
         style={styles.content}
       >
-        <IconTile icon="folder-outline" color={getSoftColorName(space.id)} />
+        <IconTile icon="folder-outline" color={color} />
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={2}>
             {space.name}
           </Text>
           <Text variant="detail" color="textSecondary">
-            {activity}
+            {activity.join(isNarrow ? '\n' : ' · ')}
           </Text>
         </View>
       </Touchable>
@@ -48,9 +52,9 @@ export function SpaceCard({ space }: SpaceCardProps): ReactElement {
   );
 }
 
-function describeActivity({ contextCount, lastContextAt }: Space, todayMs: number): string {
-  if (lastContextAt === null) return 'No contexts yet';
-  return `${formatCount(contextCount, 'context')} · ${formatDay(lastContextAt, todayMs)}`;
+function describeActivity({ contextCount, lastContextAt }: Space, todayMs: number): string[] {
+  if (lastContextAt === null) return ['No contexts yet'];
+  return [formatCount(contextCount, 'context'), formatDay(lastContextAt, todayMs)];
 }
 
 const styles = StyleSheet.create({

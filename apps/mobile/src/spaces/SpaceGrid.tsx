@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Space } from '../api/api.generated';
@@ -12,6 +13,7 @@ import {
   useRefreshControl,
 } from '../design';
 import { SpaceCard } from './SpaceCard';
+import { assignSpaceColors } from './spaceColors';
 
 const CELL_PADDING = 6;
 
@@ -23,16 +25,20 @@ interface SpaceGridProps {
 /** Two columns, or one with large text. */
 export function SpaceGrid({ spaces, onRefresh }: SpaceGridProps): ReactElement {
   const columnCount = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT ? 1 : 2;
+  const colorsById = assignSpaceColors(spaces);
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlatList<Space>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlatList
       key={columnCount}
+      ref={listRef}
       numColumns={columnCount}
       data={spaces}
       renderItem={({ item }) => (
         <View style={[styles.cell, columnCount === 2 && styles.halfWidth]}>
-          <SpaceCard space={item} />
+          <SpaceCard space={item} color={colorsById.get(item.id)} />
         </View>
       )}
       refreshControl={refreshControl}

@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { useListSpacesQuery } from '../api/api.generated';
 import { describeError } from '../api/errorMessages';
-import { ActionSheet, Button, InlineError, Spinner, type SheetAction } from '../design';
+import {
+  ActionSheet,
+  Button,
+  InlineError,
+  Spinner,
+  useErrorToast,
+  type SheetAction,
+} from '../design';
 import { SpaceNameSheet } from './SpaceNameSheet';
 
 interface SpacePickerSheetProps {
@@ -12,7 +19,7 @@ interface SpacePickerSheetProps {
   workspaceId: string;
   selectedSpaceId: string | null;
   /** Receives null for "No Space", and the id of a Space that the user has just created. */
-  onSelect: (spaceId: string | null) => void;
+  onSelect: (spaceId: string | null) => Promise<void>;
 }
 
 export function SpacePickerSheet({
@@ -24,6 +31,7 @@ export function SpacePickerSheet({
   onSelect,
 }: SpacePickerSheetProps): ReactElement {
   const { currentData, error } = useListSpacesQuery({ workspaceId }, { skip: !isVisible });
+  const showError = useErrorToast();
   const [isCreating, setIsCreating] = useState(false);
   const options = [{ id: null, name: 'No Space' }, ...(currentData?.items ?? [])];
 
@@ -60,7 +68,7 @@ export function SpacePickerSheet({
         isVisible={isCreating}
         onClose={() => setIsCreating(false)}
         workspaceId={workspaceId}
-        onCreated={space => onSelect(space.id)}
+        onCreated={space => void onSelect(space.id).catch(showError)}
       />
     </>
   );

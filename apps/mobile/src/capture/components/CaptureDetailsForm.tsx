@@ -61,7 +61,7 @@ export function CaptureDetailsForm({ manifest }: CaptureDetailsFormProps): React
         onClose={() => setIsPickingSpace(false)}
         workspaceId={workspaceId}
         selectedSpaceId={details.spaceId}
-        onSelect={spaceId => saveChanges({ spaceId })}
+        onSelect={spaceId => updateDetails(contextId, { spaceId })}
       />
     </View>
   );

@@ -19,6 +19,9 @@ const SPEEDS = [1, 1.25, 1.5, 2];
 /** `durationMs` is rounded to seconds, so a position this close to it counts as the end. */
 const END_TOLERANCE_MS = 1000;
 
+/** Without a step, Android's slider has only 128 positions. */
+const SEEK_STEP_MS = 1000;
+
 interface PlayerBarProps {
   playback: Playback;
   durationMs: number;
@@ -60,6 +63,7 @@ export function PlayerBar({ playback, durationMs }: PlayerBarProps): ReactElemen
       <Slider
         aria-label="Position"
         tapToSeek
+        step={SEEK_STEP_MS}
         value={dragPositionMs ?? positionMs}
         maximumValue={durationMs}
         minimumTrackTintColor={colors.primary}
