@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['tests/**/*.test.ts'],
+    exclude: ['tests/system/**'],
     globalSetup: 'tests/support/global-setup.ts',
     // Each test file holds up to 25 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { BYTES_PER_MS, BYTES_PER_SAMPLE } from '../../src/transcription/audio-format.js';
 
-const WAV_HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
 
 export function readFixture(name: string) {
   const wav = readFileSync(new URL(`../fixtures/audio/${name}.wav`, import.meta.url));
