@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Message, Person } from '../../api/api.generated';
 import { useCurrentUser } from '../../auth/signedInScope';
