@@ -20,7 +20,7 @@ test('acceptance 10: a context on a shared topic is sent only after approval', a
 
   await expect(page.getByRole('button', { name: 'Pricing call' })).toBeVisible();
   await theoPage.getByRole('tab', { name: 'Inbox' }).click();
-  await expect(theoPage.getByText('Nothing shared with you yet')).toBeVisible();
+  await expect(theoPage.getByText('Your Inbox is empty')).toBeVisible();
 
   await pressButtons(page, 'Approve');
 

@@ -5,7 +5,8 @@ import { formatTimer } from '../design';
 export function describeCitation(citation: Omit<Citation, 'canOpen'>, hasTitle = true): string {
   const speaker = citation.isViewerSpeaking ? 'You' : citation.speakerName;
   const title = hasTitle ? [citation.contextTitle] : [];
-  return [speaker, ...title, formatTimer(citation.startMs)].join(' · ');
+  // No-break spaces keep the time from wrapping onto a line of its own.
+  return `${[speaker, ...title].join(' · ')}\u00a0·\u00a0${formatTimer(citation.startMs)}`;
 }
 
 /** Returns the first citation of each context. */

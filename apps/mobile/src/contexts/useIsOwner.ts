@@ -1,6 +1,6 @@
 import type { Context } from '../api/api.generated';
 import { useCurrentUser } from '../auth/signedInScope';
 
-export function useIsOwner(context: Context): boolean {
+export function useIsOwner(context: Pick<Context, 'ownerId'>): boolean {
   return useCurrentUser().id === context.ownerId;
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { OfflineBadge } from './OfflineBadge';
+import { OfflineBadge, OfflineContext } from './OfflineBadge';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from './tokens';
@@ -54,6 +54,7 @@ export function StackHeader({
 }: StackHeaderProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isOffline = useContext(OfflineContext);
   return (
     <View style={[styles.bar, styles.stackBar, hasDivider && styles.divider]}>
       <IconButton
@@ -64,19 +65,27 @@ export function StackHeader({
       />
       <View style={styles.main}>
         {leading}
-        {title !== undefined && (
-          <View style={styles.titles}>
+        <View style={styles.stackTitles}>
+          {title !== undefined && (
             <Text role="heading" variant="rowTitle" {...singleLineProps}>
               {title}
             </Text>
-            {subtitle !== undefined && (
-              <Text variant="detail" color="textSecondary" {...singleLineProps}>
+          )}
+          {/* The badge replaces the subtitle, where it does not truncate the title. */}
+          <View style={styles.subtitle}>
+            <OfflineBadge />
+            {subtitle !== undefined && !isOffline && (
+              <Text
+                variant="detail"
+                color="textSecondary"
+                {...singleLineProps}
+                style={styles.titles}
+              >
                 {subtitle}
               </Text>
             )}
           </View>
-        )}
-        <OfflineBadge />
+        </View>
       </View>
       <HeaderEnd actions={actions} trailing={trailing} />
     </View>
@@ -108,6 +117,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   main: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap', paddingVertical: spacing.sm, rowGap: 0 },
   titles: { flexShrink: 1 },
+  stackTitles: { flex: 1 },
+  subtitle: { flexDirection: 'row' },
   trailing: { marginLeft: spacing.sm, maxWidth: '55%' },
   actions: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginRight: -10 },
 }));

@@ -16,6 +16,7 @@ import { useToggleAnimation } from './motion';
 import { useOverlayRegistration } from './OverlayHost';
 import { createThemedStyles } from './theme';
 import { durationsMs, spacing } from './tokens';
+import { useIsScreenCovered } from './useIsScreenCovered';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -32,7 +33,10 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { progress, isPresent } = useToggleAnimation(isVisible, durationsMs.medium);
-  useOverlayRegistration(isVisible);
+  // A shortcut or a notification can open another screen. The overlay then waits, with its input.
+  const isScreenCovered = useIsScreenCovered();
+  const isActive = isVisible && !isScreenCovered;
+  useOverlayRegistration(isActive);
 
   // The exit animation shows the last visible content, so callers can clear their state on close.
   const lastContent = useRef<ReactNode>(null);
@@ -48,21 +52,26 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
   // The latest listener runs first, so subscribing once lets Back close the topmost overlay.
   const requestClose = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') return undefined;
+    if (!isActive || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isVisible]);
+  }, [isActive]);
 
   if (!isPresent) return null;
   return (
     <Portal>
       <View
-        aria-hidden={!isVisible}
+        aria-hidden={!isActive}
         onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, styles.root, !isVisible && styles.closing]}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.root,
+          !isVisible && styles.closing,
+          isScreenCovered && styles.covered,
+        ]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]}>
           <Pressable
@@ -86,5 +95,6 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { overflow: 'hidden' },
   scrim: { backgroundColor: colors.scrim },
+  covered: { display: 'none' },
   closing: { pointerEvents: 'none' },
 }));

@@ -62,6 +62,7 @@ export function PanelList<Item>({
       onEndReached={onEndReached}
       initialNumToRender={20}
       stickySectionHeadersEnabled={false}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
     />

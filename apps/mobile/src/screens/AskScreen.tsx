@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { MAX_QUESTION_LENGTH } from '../ask/components/AskComposer';
 import { AskHistory } from '../ask/components/AskHistory';
 import { AskIntro } from '../ask/components/AskIntro';
 import { AnswerSkeleton } from '../ask/components/PendingTurn';
@@ -11,8 +12,6 @@ import { useKeywordMatches } from '../ask/useKeywordMatches';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { Composer, createThemedStyles, QueryView, Screen, StackHeader } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
-
-const MAX_QUESTION_LENGTH = 1000;
 
 export function AskScreen({ navigation, route }: RootScreenProps<'Ask'>): ReactElement {
   const styles = useStyles();
@@ -43,6 +42,7 @@ export function AskScreen({ navigation, route }: RootScreenProps<'Ask'>): ReactE
     <Screen>
       <StackHeader
         title="Ask"
+        hasDivider
         trailing={<ScopePicker target={target} onChange={params => navigation.setParams(params)} />}
       />
       <View style={styles.body}>

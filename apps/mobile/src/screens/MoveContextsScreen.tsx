@@ -18,6 +18,7 @@ import {
 } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { DatedContextRow } from '../sharing/DatedContextRow';
+import { ChooseWorkspaceButton } from '../workspaces/ChooseWorkspaceButton';
 import { MoveToWorkspaceSheet } from '../workspaces/MoveToWorkspaceSheet';
 import { useContextSelection } from '../workspaces/useContextSelection';
 
@@ -56,6 +57,7 @@ export function MoveContextsScreen({ navigation }: RootScreenProps<'MoveContexts
       illustration="waveform"
       title="Nothing to move"
       message="You can move the conversations you captured. Switch to the workspace that holds them."
+      action={<ChooseWorkspaceButton />}
     />
   );
 

@@ -1,19 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useListSpacesQuery } from '../api/api.generated';
+import { AskComposer } from '../ask/components/AskComposer';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { useIsCapturing, useStartCapture } from '../capture/hooks';
 import { ContextList } from '../contexts/list/ContextList';
 import { useContextSections } from '../contexts/list/useContextSections';
-import {
-  Composer,
-  EmptyState,
-  formatCount,
-  IconButton,
-  IconTile,
-  Screen,
-  StackHeader,
-} from '../design';
+import { EmptyState, formatCount, IconButton, IconTile, Screen, StackHeader } from '../design';
 import { CaptureButton } from '../home/CaptureButton';
 import type { RootScreenProps } from '../navigation/routes';
 import { assignSpaceColors } from '../spaces/spaceColors';
@@ -28,13 +21,7 @@ export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): Re
   const list = useContextSections({ workspaceId, spaceId });
   const startCapture = useStartCapture();
   const isCapturing = useIsCapturing();
-  const [draft, setDraft] = useState('');
   const isEmpty = list.currentData?.length === 0;
-
-  function askSpace(question: string): void {
-    setDraft('');
-    navigation.navigate('Ask', { scope: 'space', scopeId: spaceId, question });
-  }
 
   if (spaces && !space) {
     return (
@@ -79,15 +66,7 @@ export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): Re
           />
         }
       />
-      {!isEmpty && (
-        <Composer
-          placeholder="Ask this Space"
-          sendLabel="Ask"
-          value={draft}
-          onChangeText={setDraft}
-          onSend={askSpace}
-        />
-      )}
+      {!isEmpty && <AskComposer scope="space" scopeId={spaceId} />}
     </Screen>
   );
 }

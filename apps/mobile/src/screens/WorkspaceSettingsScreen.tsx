@@ -2,19 +2,20 @@ import type { ReactElement } from 'react';
 
 import { useListMembersQuery } from '../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
-import { PanelList, PanelNote, QueryView, Screen, StackHeader } from '../design';
+import { PanelList, PanelNote, QueryView, Screen, SectionLabel, StackHeader } from '../design';
+import { useOverlays } from '../state/useOverlays';
+import { AddWorkspacePanel } from '../workspaces/AddWorkspacePanel';
+import { AddWorkspaceSheets, type AddWorkspaceForm } from '../workspaces/AddWorkspaceSheets';
 import { InviteSection } from '../workspaces/settings/InviteSection';
 import { MemberRow } from '../workspaces/settings/MemberRow';
 import { WorkspaceExitSection } from '../workspaces/settings/WorkspaceExitSection';
 import { WorkspaceNameSection } from '../workspaces/settings/WorkspaceNameSection';
 
-const PERSONAL_NOTE =
-  'Nobody can join your personal workspace. To work with others, tap its name on Home and create a new one.';
-
 export function WorkspaceSettingsScreen(): ReactElement {
   const workspace = useCurrentWorkspace();
   const isOwner = workspace.ownerId === useCurrentUser().id;
   const membersQuery = useListMembersQuery({ id: workspace.id });
+  const { openOverlay, getOverlayProps } = useOverlays<AddWorkspaceForm>();
 
   const header = (
     <>
@@ -23,7 +24,11 @@ export function WorkspaceSettingsScreen(): ReactElement {
     </>
   );
   const footer = workspace.isPersonal ? (
-    <PanelNote text={PERSONAL_NOTE} />
+    <>
+      <SectionLabel title="Work with others" />
+      <AddWorkspacePanel onOpenForm={openOverlay} />
+      <PanelNote text="Nobody can join your personal workspace." />
+    </>
   ) : (
     <WorkspaceExitSection workspace={workspace} isOwner={isOwner} />
   );
@@ -44,6 +49,7 @@ export function WorkspaceSettingsScreen(): ReactElement {
           />
         )}
       </QueryView>
+      <AddWorkspaceSheets getOverlayProps={getOverlayProps} />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, Text } from '../design';
 
+const LONG_NAME_LENGTH = 24;
+
 interface IdentityHeaderProps {
   avatar: ReactNode;
   name: string;
@@ -21,7 +23,7 @@ export function IdentityHeader({
     <View style={styles.header}>
       {avatar}
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={3}>
+        <Text variant={name.length > LONG_NAME_LENGTH ? 'rowTitle' : 'heading'} numberOfLines={3}>
           {name}
         </Text>
         <Text selectable variant="bodySmall" color="textSecondary">

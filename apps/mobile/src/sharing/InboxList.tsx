@@ -12,7 +12,7 @@ export function InboxList(): ReactElement {
   const emptyState = (
     <EmptyState
       illustration="inbox"
-      title="Nothing shared with you yet"
+      title="Your Inbox is empty"
       message="Ask a teammate to share a topic. What they approve arrives here."
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { Button, EmptyState } from '../design';
 import { navigateWhenReady } from '../navigation/navigationRef';
+import { ChooseWorkspaceButton } from '../workspaces/ChooseWorkspaceButton';
 
 interface NoTeammatesStateProps {
   onNavigate?: () => void;
@@ -22,6 +23,7 @@ export function NoTeammatesState({ onNavigate }: NoTeammatesStateProps): ReactEl
         illustration="people"
         title="Only you are here"
         message="Sharing happens in team workspaces. Move a conversation to one to share it."
+        action={<ChooseWorkspaceButton onNavigate={onNavigate} />}
       />
     );
   }

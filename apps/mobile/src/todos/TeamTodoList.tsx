@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useListTeamTodoMembersQuery } from '../api/api.generated';
+import { useListTeamTodoMembersQuery, type TeamTodoMember } from '../api/api.generated';
 import { EmptyState, PanelList, QueryView } from '../design';
 import { CaptureButton } from '../home/CaptureButton';
 import { MemberTodos } from './MemberTodos';
@@ -26,7 +26,7 @@ export function TeamTodoList({ workspaceId }: TeamTodoListProps): ReactElement {
     >
       {({ items }) => (
         <PanelList
-          sections={items.map(member => ({ key: member.id, data: [member] }))}
+          sections={sortByOpenTodos(items).map(member => ({ key: member.id, data: [member] }))}
           getKey={member => member.id}
           renderRow={member => <MemberTodos workspaceId={workspaceId} member={member} />}
           onRefresh={query.refetch}
@@ -34,4 +34,12 @@ export function TeamTodoList({ workspaceId }: TeamTodoListProps): ReactElement {
       )}
     </QueryView>
   );
+}
+
+/** Members without open to-dos come last. The server's order is otherwise kept. */
+function sortByOpenTodos(members: TeamTodoMember[]): TeamTodoMember[] {
+  return [
+    ...members.filter(member => member.openTodoCount > 0),
+    ...members.filter(member => member.openTodoCount === 0),
+  ];
 }

@@ -7,6 +7,7 @@ import {
 } from '../api/api.generated';
 import { ActionSheet, ConfirmDialog, formatCount, useToast } from '../design';
 import type { OverlayProps } from '../state/useOverlays';
+import { ChooseWorkspaceButton } from './ChooseWorkspaceButton';
 import { WorkspaceAvatar } from './WorkspaceAvatar';
 import { describeMembers } from './workspaceDisplay';
 
@@ -48,8 +49,11 @@ export function MoveToWorkspaceSheet({
         title="Move to workspace"
         description={
           destinations.length === 0
-            ? 'You have no other workspace yet. To create or join one, tap the name at the top of Home.'
+            ? 'You have no other workspace yet. Create or join one first.'
             : undefined
+        }
+        footer={
+          destinations.length === 0 && <ChooseWorkspaceButton onNavigate={overlayProps.onClose} />
         }
         actions={destinations.map(workspace => ({
           key: workspace.id,

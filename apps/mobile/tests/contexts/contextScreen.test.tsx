@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigateWhenReady } from '../../src/navigation/navigationRef';
 import { getCurrentRoute, otherUser, pressButton } from '../support';
 import { CONTEXT_ID, openContext } from './contextFixtures';
 
@@ -40,6 +41,41 @@ describe('a ready context', () => {
     await pressButton('Interview');
 
     await waitFor(() => expect(context.type).toBe('interview'));
+  });
+
+  it('sets a due date from a shortcut', async () => {
+    const { getBodies } = await openContext();
+    await pressButton('Options for Send the revised quote');
+    await pressButton('Change the due date');
+
+    await pressButton(/^Next week/);
+
+    await waitFor(() => expect(getBodies('PATCH /points/:id')).toEqual([{ dueDate: '2027-01-18' }]));
+  });
+
+  it('keeps both names when a replacement matches no segment', async () => {
+    const { fakes } = await openContext();
+    fakes.server.setResponse('POST /contexts/:id/replacements', { changedSegmentCount: 0 });
+    await pressButton('More');
+    await pressButton('Fix a misheard name');
+    fireEvent.changeText(await screen.findByLabelText('Heard as'), 'Acne');
+    fireEvent.changeText(screen.getByLabelText('Should be'), 'Acme');
+
+    await pressButton('Replace all');
+
+    await screen.findByText('No line says “Acne”.');
+    expect(screen.getByLabelText('Should be')).toHaveDisplayValue('Acme');
+  });
+
+  it('hides an open sheet while a shortcut shows Capture', async () => {
+    await openContext();
+    await pressButton('More');
+    await screen.findByText('Change type');
+
+    act(() => navigateWhenReady('Capture'));
+
+    await screen.findByRole('button', { name: 'Start recording' });
+    expect(screen.queryByText('Change type')).toBeNull();
   });
 
   it('removes a topic tag', async () => {

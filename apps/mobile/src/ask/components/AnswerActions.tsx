@@ -2,8 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Rating } from '../../api/api.generated';
-import { describeError } from '../../api/errorMessages';
-import { IconButton, spacing, useToast } from '../../design';
+import { IconButton, spacing, useErrorToast, useToast } from '../../design';
 import { useDependencies } from '../../state/hooks';
 
 const CHECK_MARK_DURATION_MS = 2000;
@@ -22,6 +21,7 @@ interface AnswerActionsProps {
 export function AnswerActions({ text, rating, onRate }: AnswerActionsProps): ReactElement {
   const { clipboard } = useDependencies();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [isCopied, setIsCopied] = useState(false);
   const [chosenRating, setChosenRating] = useState<Rating | null>(null);
   const shownRating = chosenRating ?? rating;
@@ -43,7 +43,7 @@ export function AnswerActions({ text, rating, onRate }: AnswerActionsProps): Rea
     setChosenRating(newRating);
     onRate(newRating).catch((error: unknown) => {
       setChosenRating(null);
-      showToast({ message: describeError(error) });
+      showError(error);
     });
   }
 

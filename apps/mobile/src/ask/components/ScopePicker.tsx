@@ -8,7 +8,15 @@ import {
   type ContextListItem,
   type Space,
 } from '../../api/api.generated';
-import { ActionSheet, Chip, conversationTypeStyles, type IconName } from '../../design';
+import {
+  ActionSheet,
+  Chip,
+  conversationTypeStyles,
+  formatCount,
+  formatDay,
+  type IconName,
+} from '../../design';
+import { useTodayMs } from '../../state/useTodayMs';
 import type { AskTarget } from '../askTarget';
 
 const RECENT_CONTEXT_COUNT = 5;
@@ -17,10 +25,16 @@ type Scope = Omit<AskTarget, 'workspaceId'>;
 
 interface ScopeOption extends Scope {
   label: string;
+  detail?: string;
   icon: IconName;
 }
 
-const ALL_OPTION: ScopeOption = { scope: 'all', label: 'All', icon: 'layers-outline' };
+const ALL_OPTION: ScopeOption = {
+  scope: 'all',
+  label: 'All',
+  detail: 'Every conversation in this workspace',
+  icon: 'layers-outline',
+};
 
 interface ScopePickerProps {
   target: AskTarget;
@@ -34,10 +48,9 @@ export function ScopePicker({ target, onChange }: ScopePickerProps): ReactElemen
   const selected = options.find(option => option.scopeId === target.scopeId);
   const selectedLabel =
     selected?.label ?? (target.scope === 'space' ? 'This Space' : 'This conversation');
-  const actions = options.map(({ scope, scopeId, label, icon }) => ({
+  const actions = options.map(({ scope, scopeId, ...appearance }) => ({
+    ...appearance,
     key: scopeId ?? scope,
-    label,
-    icon,
     isSelected: scopeId === target.scopeId,
     onPress: () => onChange({ scope, scopeId }),
   }));
@@ -63,6 +76,7 @@ export function ScopePicker({ target, onChange }: ScopePickerProps): ReactElemen
 }
 
 function useScopeOptions({ workspaceId, scope, scopeId }: AskTarget): ScopeOption[] {
+  const todayMs = useTodayMs();
   const spaces = useListSpacesQuery({ workspaceId }).currentData?.items ?? [];
   const recent =
     useListContextsQuery({ workspaceId, limit: RECENT_CONTEXT_COUNT }).currentData?.items ?? [];
@@ -71,13 +85,32 @@ function useScopeOptions({ workspaceId, scope, scopeId }: AskTarget): ScopeOptio
   ).currentData;
   const others = recent.filter(({ id, status }) => status === 'ready' && id !== current?.id);
   const contexts = current ? [current, ...others] : others;
-  return [ALL_OPTION, ...spaces.map(toSpaceOption), ...contexts.map(toContextOption)];
+  return [
+    ALL_OPTION,
+    ...spaces.map(toSpaceOption),
+    ...contexts.map(context => toContextOption(context, todayMs)),
+  ];
 }
 
-function toSpaceOption({ id, name }: Space): ScopeOption {
-  return { scope: 'space', scopeId: id, label: name, icon: 'folder-outline' };
+function toSpaceOption({ id, name, contextCount }: Space): ScopeOption {
+  return {
+    scope: 'space',
+    scopeId: id,
+    label: name,
+    detail: formatCount(contextCount, 'context'),
+    icon: 'folder-outline',
+  };
 }
 
-function toContextOption({ id, title, type }: ContextListItem): ScopeOption {
-  return { scope: 'context', scopeId: id, label: title, icon: conversationTypeStyles[type].icon };
+function toContextOption(
+  { id, title, type, startedAt, timeZone }: ContextListItem,
+  todayMs: number
+): ScopeOption {
+  return {
+    scope: 'context',
+    scopeId: id,
+    label: title,
+    detail: formatDay(startedAt, todayMs, timeZone),
+    icon: conversationTypeStyles[type].icon,
+  };
 }

@@ -19,6 +19,7 @@ import { EditableText } from '../editing/EditableText';
 import { useIsOwner } from '../useIsOwner';
 
 const MAX_TITLE_LENGTH = 120;
+const LONG_TITLE_LENGTH = 60;
 
 interface ContextHeadingProps {
   context: Context;
@@ -35,7 +36,7 @@ export function ContextHeading({ context }: ContextHeadingProps): ReactElement {
     <View style={styles.heading}>
       <EditableText
         label="Title"
-        variant="contextTitle"
+        variant={context.title.length > LONG_TITLE_LENGTH ? 'heading' : 'contextTitle'}
         value={context.title}
         maxLength={MAX_TITLE_LENGTH}
         isEditable={isOwner}

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Context } from '../../api/api.generated';
+import { AskComposer } from '../../ask/components/AskComposer';
 import { SegmentedControl, spacing, StackHeader } from '../../design';
 import { useMarkContextRead } from '../../sharing/useMarkContextRead';
 import { PlayerBar } from '../playback/PlayerBar';
 import { usePlayback } from '../playback/usePlayback';
 import { SummaryTab } from '../summary/SummaryTab';
 import { TranscriptTab } from '../transcript/TranscriptTab';
-import { AskComposer } from './AskComposer';
 import { ContextMenu } from './ContextMenu';
 import { ShareMenu } from './ShareMenu';
 
@@ -54,7 +54,7 @@ export function ReadyContextView({ context, segmentId }: ReadyContextViewProps):
           tabControl={<SegmentedControl options={TABS} value={tab} onChange={openTab} />}
           onOpenSegment={id => openTab('transcript', id)}
         />
-        {context.hasSpeech && <AskComposer contextId={context.id} />}
+        {context.hasSpeech && <AskComposer scope="context" scopeId={context.id} />}
       </>
     );
   }

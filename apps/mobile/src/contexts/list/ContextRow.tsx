@@ -16,7 +16,11 @@ import {
   useErrorToast,
 } from '../../design';
 import { getProcessingProgress } from '../processingProgress';
+import { useIsOwner } from '../useIsOwner';
 import { StatusRow } from './StatusRow';
+
+const PRIVATE_MARKER = { icon: 'lock-outline', label: 'private' } as const;
+const RECEIVED_MARKER = { icon: 'account-multiple-outline', label: 'shared with you' } as const;
 
 interface ContextRowProps {
   context: ContextListItem;
@@ -65,14 +69,16 @@ function FailedContextRow({ context: { id, title } }: ContextRowProps): ReactEle
 
 function ReadyContextRow({ context }: ContextRowProps): ReactElement {
   const navigation = useNavigation();
-  const { id, title, startedAt, timeZone, durationSec, isPrivate } = context;
+  const { id, title, startedAt, timeZone, durationSec } = context;
+  const isReceived = !useIsOwner(context);
+  const marker = isReceived ? RECEIVED_MARKER : context.isPrivate && PRIVATE_MARKER;
   const { label, icon, color } = conversationTypeStyles[context.type];
   const timing = `${formatTime(startedAt, timeZone)} · ${formatDuration(durationSec)}`;
 
   return (
     <ListRow
       title={title}
-      aria-label={`${title}, ${label}, ${timing}${isPrivate ? ', private' : ''}`}
+      aria-label={`${title}, ${label}, ${timing}${marker ? `, ${marker.label}` : ''}`}
       leading={<IconTile icon={icon} color={color} />}
       detail={
         <View style={[styles.line, styles.wrapping]}>
@@ -81,7 +87,7 @@ function ReadyContextRow({ context }: ContextRowProps): ReactElement {
             <Text variant="detail" color="textSecondary">
               {timing}
             </Text>
-            {isPrivate && <Icon name="lock-outline" size={14} color="textSecondary" />}
+            {marker && <Icon name={marker.icon} size={14} color="textSecondary" />}
           </View>
         </View>
       }
