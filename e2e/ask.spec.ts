@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   createReadyContext,
+  createSeededOwner,
   createUser,
   expect,
   openTab,
@@ -10,19 +11,17 @@ import {
   type TestUser,
 } from './support';
 
-/** The seed's Acme Space holds two of Maya's contexts; contexts outside it mention the same topics. */
-const createSeededUser = () => createUser('Maya Okafor', 'maya');
-
 async function openAsk(page: Page, user: TestUser) {
   await signIn(page, user);
   await page.getByRole('button', { name: 'Search or ask anything' }).click();
   return page.getByPlaceholder('Ask or search');
 }
 
+// The seed's Acme Space holds two contexts; contexts outside it mention the same topics.
 test('acceptance 7: a Space answer cites only its contexts, and a quote opens its segment', async ({
   page,
 }) => {
-  const user = await createSeededUser();
+  const user = await createSeededOwner();
   await signIn(page, user);
   await openTab(page, 'Spaces');
   await page.getByRole('button', { name: /^Acme, / }).click();
@@ -59,7 +58,7 @@ test('acceptance 8: copy shows a check mark and puts the answer on the clipboard
 });
 
 test('a keyword match opens its segment', async ({ page }) => {
-  const field = await openAsk(page, await createSeededUser());
+  const field = await openAsk(page, await createSeededOwner());
 
   await field.fill('audit lo');
   await page.getByRole('button', { name: /We also need an audit log/ }).click();

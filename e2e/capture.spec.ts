@@ -4,14 +4,14 @@ import {
   createUser,
   expect,
   openTab,
+  pressButton,
   PROCESSING_TIMEOUT_MS,
   signIn,
   test,
   type TestUser,
 } from './support';
+import { AUDIO_SPEED, readElapsedSec, startCapture, waitForElapsedSec } from './support/capture';
 
-/** The preview's recorder delivers this many seconds of audio per second. */
-const AUDIO_SPEED = 10;
 const LONGEST_SAMPLE_SEC = 32;
 
 let user: TestUser;
@@ -107,34 +107,12 @@ test('recovers a capture after the app is killed', async ({ page }) => {
   expect(segments.items[0].text).toMatch(/good morning/i);
 });
 
-async function startCapture(page: Page, sampleName: string) {
-  await page.getByRole('combobox', { name: 'Preview audio source' }).selectOption(sampleName);
-  await page.evaluate(`localStorage.setItem('preview.audioSpeed', '${AUDIO_SPEED}')`);
-  await pressButton(page, 'Capture');
-  await expect(page.getByText('Recording', { exact: true })).toBeVisible();
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Headless Chromium never hides a page, so this simulates the Page Visibility API. */
 function setPageHidden(page: Page, isHidden: boolean) {
   return page.evaluate(`
     Object.defineProperty(document, 'hidden', { value: ${isHidden}, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   `);
-}
-
-async function readElapsedSec(page: Page) {
-  const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':');
-  return Number(minutes) * 60 + Number(seconds);
-}
-
-function waitForElapsedSec(page: Page, minimumSec: number) {
-  return expect
-    .poll(() => readElapsedSec(page), { intervals: [100] })
-    .toBeGreaterThanOrEqual(minimumSec);
 }
 
 async function listContexts() {

@@ -31,6 +31,9 @@ export async function createUser(
   };
 }
 
+/** The owner of the seeded team. */
+export const createSeededOwner = () => createUser('Maya Okafor', 'maya');
+
 /** Each method resolves to the JSON body, and rejects unless the status is 2xx. */
 function createApiClient(sessionToken?: string) {
   async function sendRequest(method: string, path: string, body?: object) {

@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import type { TestUser } from './api';
+import { SERVER_URL, type TestUser } from './api';
 
 interface Fixtures {
   /** Signs `user` in on another device, which has its own storage. */
@@ -41,6 +41,22 @@ export async function signIn(
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
-export async function openTab(page: Page, name: 'Home' | 'Spaces' | 'To-dos' | 'Conversations') {
+export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
+}
+
+/** Presses the first button with the accessible name `name`. */
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(page, name);
+}
+
+/** Restarts the app while the server is unreachable. */
+export async function restartOffline(page: Page) {
+  await page.route(`${SERVER_URL}/**`, route => route.abort());
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await page.reload();
 }

@@ -19,13 +19,14 @@ interface RecordingOptions {
 
 /** Uploads a spoken sample as `user`, and returns the context once the server has made it ready. */
 export async function createReadyContext(
-  { api, personalWorkspaceId }: TestUser,
+  user: TestUser,
   {
     sampleName = 'standup-one-voice',
-    workspaceId = personalWorkspaceId,
+    workspaceId = user.personalWorkspaceId,
     spaceId,
   }: RecordingOptions = {}
 ) {
+  const { api } = user;
   const id = randomUUID();
   const wav = await readFile(path.join(SERVER_DIRECTORY, `tests/fixtures/audio/${sampleName}.wav`));
 
@@ -38,7 +39,10 @@ export async function createReadyContext(
   });
   await api.put(`/contexts/${id}/chunks/0`, wav.subarray(WAV_HEADER_BYTES));
   await api.post(`/contexts/${id}/finish`, { chunkCount: 1 });
+  return waitUntilReady(user, id);
+}
 
+export async function waitUntilReady({ api }: TestUser, id: string) {
   const getContext = () => api.get(`/contexts/${id}`);
   await expect
     .poll(getContext, { timeout: PROCESSING_TIMEOUT_MS })
