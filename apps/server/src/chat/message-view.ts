@@ -35,9 +35,19 @@ export async function resolveMessages(
 }
 
 /** The view of a typed message, which is the same for every viewer. */
-export function toMessageView({ answerId: _answerId, ...row }: MessageRow): MessageView {
+export function toMessageView(row: MessageRow): MessageView {
+  const { id, chatId, sequence, clientId, authorId, author, isAgent, body, mentions } = row;
   return {
-    ...row,
+    id,
+    chatId,
+    sequence,
+    clientId,
+    authorId,
+    author,
+    isAgent,
+    body,
+    mentions,
+    createdAt: row.createdAt,
     agentOfUserId: null,
     answerStatus: null,
     emphasis: [],

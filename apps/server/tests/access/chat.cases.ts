@@ -9,7 +9,7 @@ const PARTICIPANTS: Caller[] = ['owner', 'recipient'];
 /** `removed` still has a participant row, so only the membership check can refuse them. */
 async function createScenarioChat({ workspace, owner, recipient, removed }: Scenario) {
   const chat = await createChat(workspace, owner, [recipient]);
-  await getTestServer().manager.insert(ChatParticipant, { chatId: chat.id, userId: removed.id });
+  await getTestServer().manager.save(ChatParticipant, { chatId: chat.id, userId: removed.id });
   return chat;
 }
 
