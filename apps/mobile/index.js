@@ -1,4 +1,4 @@
-// The entry point of release builds. Babel inlines the environment variables (releaseConfig.js).
+// The entry point of release builds. Babel inlines the variables that releaseConfig.js lists.
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
