@@ -65,7 +65,7 @@ export function createCaptureController(
     });
   }
 
-  async function start(target: CaptureTarget): Promise<void> {
+  async function startCapture(target: CaptureTarget): Promise<void> {
     if (!sendEvent('start')) return;
     let contextId: string | null = null;
     try {
@@ -103,7 +103,7 @@ export function createCaptureController(
   }
 
   return {
-    start,
+    start: startCapture,
     pause() {
       if (sendEvent('pause')) session?.pause();
     },

@@ -1,4 +1,4 @@
-/** The microphone's side of a capture. After `stopping`, the manifest's `stage` takes over. */
+/** The recording status. After `stopping`, the manifest's `stage` tracks the upload. */
 export type CaptureStatus =
   'idle' | 'starting' | 'recording' | 'paused' | 'interrupted' | 'stopping';
 

@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 
 import { navigationRef } from '../navigation/navigationRef';
 
-/** Opens the saved context, or closes Capture. A user who is busy on another screen stays there. */
+/** Opens the saved context, or closes Capture. Does nothing on routes other than Capture and Tabs. */
 export function navigateAfterCapture(savedContextId: string | null): void {
   if (!navigationRef.isReady()) return;
   const routeName = navigationRef.getRootState()?.routes.at(-1)?.name;

@@ -12,7 +12,7 @@ const START_TIMEOUT_MS = 5 * 60_000;
 
 export type RequestCapture = (source: CaptureRequestSource | 'button', spaceId?: string) => void;
 
-/** The one handler for every way into Capture. It waits for launch or sign-in to complete. */
+/** Handles capture requests from every source. Recording waits for a session and a workspace. */
 export function startCaptureRequests(
   { store, dependencies }: ServiceContext,
   controller: CaptureController

@@ -11,7 +11,7 @@ export interface CaptureProgress {
   warning: CaptureWarning | null;
 }
 
-/** An ending that needs an explanation. It stays in the state until its owner has been told. */
+/** A capture that ended automatically or was not saved. It is kept until `outcomeDismissed`. */
 export interface CaptureOutcome {
   contextId: string;
   userId: string;

@@ -22,7 +22,7 @@ export async function handleUploadError(
     return 'continue';
   }
   if (isMissing && manifest.isCreatedOnServer) {
-    // Repeating create tells a deletion from an ended membership and from a restored database.
+    // The response to create distinguishes a deletion, an ended membership and a restored database.
     await manifests.update(contextId, { isCreatedOnServer: false });
     return 'continue';
   }

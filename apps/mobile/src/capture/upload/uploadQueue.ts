@@ -58,11 +58,11 @@ export function startUploadQueue(context: ServiceContext, manifests: ManifestSto
 
   function scheduleRetry(): void {
     if (retryTimer !== undefined || !isOnline) return;
-    retryTimer = setTimeout(flush, retryDelayMs);
+    retryTimer = setTimeout(flushQueue, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
-  function flush(): void {
+  function flushQueue(): void {
     clearTimeout(retryTimer);
     retryTimer = undefined;
     deferredIds.clear();
@@ -77,16 +77,16 @@ export function startUploadQueue(context: ServiceContext, manifests: ManifestSto
   }
 
   const service = createService([
-    watchState(store, selectSessionToken, flush),
+    watchState(store, selectSessionToken, flushQueue),
     networkMonitor.subscribe(isNetworkAvailable => {
       isOnline = isNetworkAvailable;
-      flush();
+      flushQueue();
     }),
     appLifecycle.subscribe(isForeground => {
-      if (isForeground) flush();
+      if (isForeground) flushQueue();
     }),
     socket.onConnectionChange(isConnected => {
-      if (isConnected) flush();
+      if (isConnected) flushQueue();
     }),
     socket.onEvent('cache:invalidate', ({ tags }) => {
       if (tags.includes('Contexts')) checkProcessingContexts();
@@ -96,5 +96,5 @@ export function startUploadQueue(context: ServiceContext, manifests: ManifestSto
       clearTimeout(retryTimer);
     },
   ]);
-  return { ...service, flush };
+  return { ...service, flush: flushQueue };
 }

@@ -10,16 +10,16 @@ export function createBufferedEmitter<Event>(): BufferedEmitter<Event> {
   const listeners = new Set<(event: Event) => void>();
   let pendingEvent: Event | undefined;
 
-  function emit(event: Event): void {
+  function emitEvent(event: Event): void {
     pendingEvent = listeners.size === 0 ? event : undefined;
     listeners.forEach(listener => listener(event));
   }
 
   return {
-    emit,
+    emit: emitEvent,
     subscribe(listener) {
       listeners.add(listener);
-      if (pendingEvent !== undefined) emit(pendingEvent);
+      if (pendingEvent !== undefined) emitEvent(pendingEvent);
       return () => listeners.delete(listener);
     },
   };

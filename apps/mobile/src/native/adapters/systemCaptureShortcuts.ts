@@ -12,7 +12,7 @@ import {
 } from './notifications/startNotification';
 import { TIMER_NOTIFICATION_ID } from './notifications/timerNotification';
 
-/** A key pressed in a pocket must not start the microphone at the next unlock. */
+/** An accidental key press must not start the microphone at the next unlock. */
 export const REQUEST_TIMEOUT_MS = 30_000;
 
 export function createSystemCaptureShortcuts(

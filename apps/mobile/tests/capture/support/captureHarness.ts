@@ -24,7 +24,7 @@ export async function launchApp() {
   let process: ReturnType<typeof createProcess>;
   let sessionCount = 0;
 
-  async function launch() {
+  async function startProcess() {
     process = createProcess(fakes);
     runtime = await startAppRuntime(process.dependencies);
     await loadWorkspaces();
@@ -91,11 +91,11 @@ export async function launchApp() {
     async crashAndRelaunch() {
       process.kill();
       stopApp();
-      await launch();
+      await startProcess();
     },
   };
 
-  await launch();
+  await startProcess();
   return app;
 }
 

@@ -43,7 +43,11 @@ export function createFakeUploadServer({ server, fileStore, fileUploader }: Fake
     },
   };
 
-  function serve(requestName: string, sessionToken: string | undefined, apply: () => unknown) {
+  function serveRequest(
+    requestName: string,
+    sessionToken: string | undefined,
+    apply: () => unknown
+  ) {
     state.requestNames.push(requestName);
     const respond = () =>
       state.validTokens.has(sessionToken ?? '')
@@ -67,7 +71,7 @@ export function createFakeUploadServer({ server, fileStore, fileUploader }: Fake
     apply: (id: string, body: StoredContext) => unknown
   ) {
     server.setResponse(route, ({ params, body, sessionToken }: FakeRequest) =>
-      serve(name, sessionToken, () => apply(params.id ?? body.id, body))
+      serveRequest(name, sessionToken, () => apply(params.id ?? body.id, body))
     );
   }
 
@@ -105,7 +109,7 @@ export function createFakeUploadServer({ server, fileStore, fileUploader }: Fake
       const bytes = fileStore.files.get(fileUri);
       if (!bytes) throw new Error(`No file at ${fileUri}`);
       const sessionToken = headers.Authorization?.replace('Bearer ', '');
-      const result = await serve(`chunk ${chunkIndex}`, sessionToken, () =>
+      const result = await serveRequest(`chunk ${chunkIndex}`, sessionToken, () =>
         applyToContext(id, context => (context.chunks[Number(chunkIndex)] = bytes))
       );
       if (result instanceof Response) return { status: result.status, body: await result.text() };
