@@ -50,18 +50,21 @@ export function BottomSheet({
         aria-label={title}
         style={[styles.sheet, { paddingBottom, transform }]}
       >
-        <View style={styles.header} {...panHandlers}>
+        <View
+          style={[styles.header, description !== undefined && styles.shortPadding]}
+          {...panHandlers}
+        >
           <View style={styles.handle} />
           <Text role="heading" variant="section" numberOfLines={2}>
             {title}
           </Text>
+        </View>
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {description !== undefined && (
-            <Text variant="bodySmall" color="textSecondary">
+            <Text variant="bodySmall" color="textSecondary" style={styles.shortPadding}>
               {description}
             </Text>
           )}
-        </View>
-        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
         </FormScrollView>
         {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
@@ -89,6 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: 'auto',
   },
   header: { gap: spacing.xs, padding: spacing.gutter, paddingTop: spacing.sm },
+  shortPadding: { paddingBottom: spacing.xs },
   handle: {
     alignSelf: 'center',
     backgroundColor: colors.track,

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Switch } from './Switch';
 import { Text } from './Text';
 import { spacing, type ColorName } from './tokens';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface RowContentProps {
   title: string;
@@ -36,6 +37,7 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <View style={styles.row}>
       <RowContent {...{ title, detail, leading, titleColor, titleLineCount }} />
@@ -45,7 +47,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTextLarge && styles.wrapping]}>
       {onPress ? (
         <TouchableRipple
           role="button"
@@ -60,7 +62,9 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={[styles.action, isTextLarge && styles.actionBelow]}>{action}</View>
+      ) : null}
     </View>
   );
 }
@@ -92,11 +96,12 @@ function RowContent({
   titleColor,
   titleLineCount = 2,
 }: RowContentProps): ReactElement {
+  const lineCount = useIsTextLarge() ? titleLineCount * 2 : titleLineCount;
   return (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={titleLineCount}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
         {typeof detail === 'string' ? (
@@ -115,6 +120,7 @@ export const ROW_PADDING = 14;
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
   main: { flex: 1 },
   row: {
     alignItems: 'center',
@@ -126,4 +132,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 3 },
   action: { paddingRight: ROW_PADDING },
+  actionBelow: { alignItems: 'flex-end', paddingBottom: spacing.md, width: '100%' },
 });

@@ -21,7 +21,7 @@ export function QuoteBlock({ quote, attribution, onPress }: QuoteBlockProps): Re
     <>
       <Text variant="bodySmall">{`“${quote}”`}</Text>
       <View style={styles.footer}>
-        <Text variant="detail" color="textSecondary" numberOfLines={2} style={styles.attribution}>
+        <Text variant="detail" color="textSecondary" numberOfLines={4} style={styles.attribution}>
           {attribution}
         </Text>
         {onPress && <Icon name="chevron-right" size={18} color="textSecondary" />}

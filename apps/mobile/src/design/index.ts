@@ -66,6 +66,7 @@ export { Touchable } from './Touchable';
 export { typography, type TextVariant } from './typography';
 export { useErrorToast } from './useErrorToast';
 export { useIsMountedRef } from './useIsMountedRef';
+export { useIsTextLarge } from './useIsTextLarge';
 export { useRefreshControl } from './useRefreshControl';
 export { useSubmission } from './useSubmission';
 export { Waveform } from './Waveform';

@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsTextLarge,
 } from '../design';
 import { ImportButton } from '../imports/ImportButton';
 import { SharingButton } from '../sharing/SharingButton';
@@ -28,6 +29,7 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isOffline = useAppSelector(selectIsOffline);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.header}>
@@ -52,7 +54,7 @@ export function HomeHeader(): ReactElement {
         >
           <Icon name="magnify" size={22} color="textSecondary" />
           <Text color="textSecondary" numberOfLines={1} style={styles.searchText}>
-            {isOffline ? 'Search' : SEARCH_LABEL}
+            {isOffline || isTextLarge ? 'Search' : SEARCH_LABEL}
           </Text>
           <OfflineBadge />
         </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '../design';
+import { spacing, Text, useIsTextLarge } from '../design';
 
 const LONG_NAME_LENGTH = 24;
 
@@ -19,6 +19,7 @@ export function IdentityHeader({
   detail,
   action,
 }: IdentityHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.header}>
       {avatar}
@@ -29,8 +30,9 @@ export function IdentityHeader({
         <Text selectable variant="bodySmall" color="textSecondary">
           {detail}
         </Text>
+        {isTextLarge && action}
       </View>
-      {action}
+      {!isTextLarge && action}
     </View>
   );
 }
@@ -42,5 +44,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
+  texts: { alignItems: 'flex-start', flex: 1 },
 });

@@ -1,15 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Space } from '../api/api.generated';
 import {
-  COMPACT_FONT_SCALE_LIMIT,
   Panel,
   radii,
   Skeleton,
   SkeletonBlock,
   spacing,
+  useIsTextLarge,
   useRefreshControl,
 } from '../design';
 import { SpaceCard } from './SpaceCard';
@@ -24,7 +24,7 @@ interface SpaceGridProps {
 
 /** Two columns, or one with large text. */
 export function SpaceGrid({ spaces, onRefresh }: SpaceGridProps): ReactElement {
-  const columnCount = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT ? 1 : 2;
+  const columnCount = useIsTextLarge() ? 1 : 2;
   const colorsById = assignSpaceColors(spaces);
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlatList<Space>>(null);

@@ -58,7 +58,7 @@ function CandidatePanel({ candidate }: { candidate: TodoCandidate }): ReactEleme
           key={id}
           title={text}
           detail={speakerName}
-          trailing={
+          action={
             <Button
               label="That’s me"
               accessibilityLabel={`That’s me: ${text}`}

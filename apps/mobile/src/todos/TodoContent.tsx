@@ -9,6 +9,7 @@ import {
   Icon,
   spacing,
   Text,
+  useIsTextLarge,
 } from '../design';
 import { useTodayMs } from '../state/useTodayMs';
 import { formatDueDate } from './dueDates';
@@ -28,6 +29,7 @@ export function TodoContent({
   isDone = false,
 }: TodoContentProps): ReactElement {
   const todayMs = useTodayMs();
+  const sourceLineCount = useIsTextLarge() ? 3 : 1;
   const isOverdue = !isDone && dueDate !== null && getDayOffset(dueDate, todayMs) < 0;
   const dueLabel = dueDate !== null && (
     <Text
@@ -58,7 +60,12 @@ export function TodoContent({
             size={15}
             color="textSecondary"
           />
-          <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={sourceLineCount}
+            style={styles.text}
+          >
             {source.contextTitle}
           </Text>
           {dueLabel}

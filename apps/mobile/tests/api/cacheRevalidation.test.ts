@@ -6,7 +6,7 @@ import { createErrorResponse, createFakes, createPage, startAppRuntime } from '.
 
 const ROUTES = ['GET /contexts/:id', 'GET /contexts/:id/segments', 'GET /chats/:id/messages'];
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 /** Stores two contexts with their transcripts, and one chat, that no screen is showing. */

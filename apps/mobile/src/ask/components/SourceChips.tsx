@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Citation } from '../../api/api.generated';
-import { BottomSheet, Chip, conversationTypeStyles, Panel, spacing } from '../../design';
+import {
+  BottomSheet,
+  Chip,
+  conversationTypeStyles,
+  Panel,
+  spacing,
+  useIsTextLarge,
+} from '../../design';
 import { SourceRow } from './SourceRow';
 
 const MAX_CHIP_COUNT = 3;
@@ -15,6 +22,7 @@ interface SourceChipsProps {
 
 export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isHalfWidth = !useIsTextLarge() && sources.length > 1;
   const hiddenCount = sources.length - MAX_CHIP_COUNT;
 
   function openFromSheet(source: Citation): void {
@@ -25,10 +33,7 @@ export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement
   return (
     <View style={styles.chips}>
       {sources.slice(0, MAX_CHIP_COUNT).map(source => (
-        <View
-          key={source.contextId}
-          style={sources.length > 1 ? styles.halfWidth : styles.fullWidth}
-        >
+        <View key={source.contextId} style={isHalfWidth ? styles.halfWidth : styles.fullWidth}>
           <Chip
             icon={conversationTypeStyles[source.contextType].icon}
             label={source.contextTitle}

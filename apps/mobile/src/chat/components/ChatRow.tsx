@@ -14,6 +14,7 @@ import {
   ROW_PADDING,
   spacing,
   Text,
+  useIsTextLarge,
 } from '../../design';
 import { getChatTitle } from '../chatNames';
 import { getChatPreview } from '../chatPreview';
@@ -33,6 +34,7 @@ export const ChatRow = memo(function ChatRow({ chat, todayMs }: ChatRowProps): R
   const preview = getChatPreview(chat, userId, useOutboxEntries(chatId));
   const isToday = Date.parse(lastActivityAt) >= todayMs;
   const time = isToday ? formatTime(lastActivityAt) : formatDay(lastActivityAt, todayMs);
+  const lineCount = useIsTextLarge() ? 2 : 1;
   const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
 
   return (
@@ -45,7 +47,7 @@ export const ChatRow = memo(function ChatRow({ chat, todayMs }: ChatRowProps): R
         <ChatAvatar chat={chat} size={44} />
         <View style={styles.lines}>
           <View style={styles.line}>
-            <Text variant="rowTitle" numberOfLines={1} style={styles.text}>
+            <Text variant="rowTitle" numberOfLines={lineCount} style={styles.text}>
               {title}
             </Text>
             <Text
@@ -62,7 +64,7 @@ export const ChatRow = memo(function ChatRow({ chat, todayMs }: ChatRowProps): R
               variant="label"
               weight="regular"
               color={preview.color}
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={styles.text}
             >
               {preview.text}

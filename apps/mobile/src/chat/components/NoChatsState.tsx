@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentWorkspace } from '../../auth/signedInScope';
 import { Button, EmptyState } from '../../design';
+import { ChooseWorkspaceButton } from '../../workspaces/ChooseWorkspaceButton';
 
 interface NoChatsStateProps {
   onNewChat: () => void;
@@ -13,14 +14,12 @@ export function NoChatsState({ onNewChat }: NoChatsStateProps): ReactElement {
   const workspace = useCurrentWorkspace();
 
   if (workspace.isPersonal) {
-    const openWorkspaces = (): void =>
-      navigation.navigate('Tabs', { screen: 'Home', params: { sheet: 'workspaces' } });
     return (
       <EmptyState
         illustration="chat"
         title="Chats live in team workspaces"
         message="This workspace is just for you. Switch to a team, or create one, to chat with teammates and their agents."
-        action={<Button label="Choose a workspace" onPress={openWorkspaces} />}
+        action={<ChooseWorkspaceButton />}
       />
     );
   }

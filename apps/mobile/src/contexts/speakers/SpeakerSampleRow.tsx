@@ -56,7 +56,7 @@ export function SpeakerSampleRow({
           </Text>
         )
       }
-      trailing={
+      action={
         <Button
           label="That’s me"
           accessibilityLabel={`That’s me: ${displayName}`}
