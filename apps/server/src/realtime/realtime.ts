@@ -6,6 +6,7 @@ import { Server } from 'socket.io';
 
 import { closePool } from '../database/connection-pool.js';
 import { createAdapterPool } from './adapter-pool.js';
+import { createEventRelay } from './event-relay.js';
 import type { ServerEvents } from './event.schemas.js';
 
 const JOB_EVENT = 'job:enqueued';
@@ -39,13 +40,14 @@ export async function connectRealtime(databaseUrl: string, logger: Logger): Prom
   // Events sent while the listener was disconnected are lost. A client whose transport closes
   // reconnects, authenticates again and refetches.
   listenerEvents.on('listening', () => io.sockets.sockets.forEach(socket => socket.conn.close()));
+  const { relayEvent, flushEvents } = createEventRelay(io, () => pool.waitingCount > 0);
 
   return {
     io,
     emitEvent(userIds, eventName, payload) {
       // An empty room list would broadcast to every socket.
       if (userIds.length > 0) {
-        io.to(userIds.map(getUserRoom)).emit<string>(eventName, payload);
+        relayEvent({ rooms: userIds.map(getUserRoom), eventName, payload });
       }
     },
     disconnectUser: userId => io.in(getUserRoom(userId)).disconnectSockets(true),
@@ -53,6 +55,7 @@ export async function connectRealtime(databaseUrl: string, logger: Logger): Prom
     announceJob: queueName => io.serverSideEmit(JOB_EVENT, queueName),
     onJobAnnounced: listener => io.on(JOB_EVENT, listener),
     async close() {
+      flushEvents();
       // `io.close` throws for a server that only emits and was never attached, as in a worker.
       await (io.engine ? io.close() : io.sockets.adapter.close());
       await closePool(pool);
