@@ -9,11 +9,11 @@ import { closeDependencies, openDependencies, type Dependencies } from '../depen
 import { acceptSockets } from '../realtime/accept-sockets.js';
 import { DRAIN_TIMEOUT_MS, type Closable } from '../run-process.js';
 import { handleError } from './error-handler.js';
-import { NotFoundError } from './errors.js';
 import { listenOnPort } from './listen.js';
 import { createRequestLogger } from './request-logger.js';
 import type { ApiDependencies } from './route.js';
 import { createRouter } from './router.js';
+import { rejectUnknownRoute } from './unknown-route.js';
 
 const HTTP_TIMEOUTS_MS = {
   // Exceeds the 60 s for which common proxies reuse an idle connection.
@@ -75,9 +75,7 @@ function createApp(dependencies: ApiDependencies, middleware: RequestHandler[]):
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.use(createRequestLogger(dependencies.logger), helmet(), forbidCaching, ...middleware);
   app.use(createRouter(dependencies));
-  app.use(request => {
-    throw new NotFoundError('route', `${request.method} ${request.path}`);
-  });
+  app.use(rejectUnknownRoute);
   app.use(handleError);
   return app;
 }

@@ -38,11 +38,13 @@ const SUPPORTED_YEAR_MESSAGE = 'year must be between 1000 and 2999';
 export const timestampInputSchema = z.iso
   .datetime({ offset: true })
   .refine(value => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE)
+  .meta({ pattern: SUPPORTED_YEAR_PATTERN.source })
   .transform(value => new Date(value));
 
 export const dateSchema = z.iso
   .date()
-  .refine(value => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE);
+  .refine(value => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE)
+  .meta({ pattern: SUPPORTED_YEAR_PATTERN.source });
 
 export const timeZoneSchema = z
   .string()
@@ -52,6 +54,9 @@ export const timeZoneSchema = z
 
 export const booleanQuerySchema = z.enum(['true', 'false']).transform(value => value === 'true');
 
+const TEXT_PATTERN = String.raw`^[^\x00]*$`;
+const NON_BLANK_TEXT_PATTERN = String.raw`^\s*[^\s\x00][^\x00]*$`;
+
 /** Trimmed user text. PostgreSQL cannot store U+0000. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
@@ -59,7 +64,8 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .trim()
     .min(minLength)
     .max(maxLength)
-    .refine(text => !text.includes('\u0000'), 'must not contain U+0000');
+    .refine(text => !text.includes('\u0000'), 'must not contain U+0000')
+    .meta({ pattern: minLength > 0 ? NON_BLANK_TEXT_PATTERN : TEXT_PATTERN });
 }
 
 export const errorResponseSchema = z

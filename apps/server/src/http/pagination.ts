@@ -15,9 +15,14 @@ export interface Cursor {
 
 export const limitSchema = z.coerce.number().int().min(1).max(100).default(30);
 
+const DATE_PATTERN = '[12][0-9]{3}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
+const TIME_PATTERN = '([01][0-9]|2[0-3])(:[0-5][0-9]){2}[.][0-9]{3}Z';
+const ID_PATTERN = z.regexes.uuid().source.slice('^'.length);
+const CURSOR_PATTERN = `^${DATE_PATTERN}T${TIME_PATTERN}_${ID_PATTERN}`;
+
 const cursorSchema = z
   .string()
-  .meta({ description: 'The `nextCursor` of the previous page' })
+  .meta({ description: 'The `nextCursor` of the previous page', pattern: CURSOR_PATTERN })
   .transform(cursor => {
     const [timestamp = '', id = ''] = cursor.split('_');
     return { timestamp, id };

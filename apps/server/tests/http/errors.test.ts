@@ -14,6 +14,12 @@ describe('the error format', () => {
     });
   });
 
+  it('covers an unsupported method, and names the supported ones', async () => {
+    const response = await createAnonymousApi().put('/contexts');
+
+    expect(response).toMatchObject({ status: 405, headers: { allow: 'POST, GET' } });
+  });
+
   it('covers malformed JSON', async () => {
     const response = await createAnonymousApi().post('/auth/session').type('json').send('{');
 
