@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import dotenv from 'dotenv';
@@ -37,7 +36,7 @@ export const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ENDPOINT: httpUrlSchema.optional(),
   SPEECH_MODEL_DIRECTORY: z.string().default(path.join(MODELS_DIRECTORY, 'recognizer')),
-  SPEECH_THREAD_COUNT: positiveIntegerSchema.default(Math.min(2, availableParallelism())),
+  SPEECH_THREAD_COUNT: positiveIntegerSchema.default(1),
   LANGUAGE_MODEL_URL: httpUrlSchema.optional(),
   LANGUAGE_MODEL_NAME: z.string().optional(),
   LANGUAGE_MODEL_API_KEY: z.string().optional(),

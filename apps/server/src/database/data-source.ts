@@ -1,9 +1,16 @@
+import type { ClientBase } from 'pg';
 import { DataSource } from 'typeorm';
 
 import { CONNECT_TIMEOUT_MS } from './connection-pool.js';
 import * as entities from './entities/index.js';
 import { migrations } from './migrations/index.js';
 import { SnakeCaseNamingStrategy } from './naming-strategy.js';
+
+/**
+ * The default page cost assumes a spinning disk, and selects table scans for 30-row lists. JIT
+ * compilation takes longer than any of these queries.
+ */
+const PLANNER_SETTINGS = 'SET random_page_cost = 1.1; SET jit = off';
 
 export function createDataSource(databaseUrl: string): DataSource {
   return new DataSource({
@@ -16,5 +23,6 @@ export function createDataSource(databaseUrl: string): DataSource {
     uuidExtension: 'pgcrypto',
     installExtensions: false,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    extra: { onConnect: (client: ClientBase) => client.query(PLANNER_SETTINGS) },
   });
 }
