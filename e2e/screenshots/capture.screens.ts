@@ -24,3 +24,12 @@ test('recording', async ({ page }) => {
   await page.context().setOffline(true);
   await saveScreen(page, 'capture-waiting-for-connection', 'Stop');
 });
+
+test('recovery', async ({ page }) => {
+  await signIn(page, await createUser());
+  await startCapture(page, 'code-word');
+  await waitForElapsedSec(page, 20);
+  await page.reload();
+  await page.getByRole('alertdialog').waitFor();
+  await saveScreen(page, 'capture-recovered');
+});

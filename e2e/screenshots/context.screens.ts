@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import {
@@ -11,6 +13,8 @@ import {
 } from '../support';
 import { returnHome } from '../support/screens';
 import { saveOverlay, saveScreen, saveVariants } from './screenshot';
+
+const SILENCE_BYTES = 320_000;
 
 const UNFINISHED_CONTEXTS = [
   { status: 'processing', chunkCount: 4, processedChunkCount: 3 },
@@ -89,6 +93,25 @@ test('unfinished', async ({ page }) => {
     await saveVariants(page, `unfinished-${context.status}`);
     await returnHome(page);
   }
+});
+
+test('no speech', async ({ page }) => {
+  const user = await createUser();
+  const id = randomUUID();
+  const startedAt = new Date().toISOString();
+  await user.api.post('/contexts', {
+    id,
+    workspaceId: user.personalWorkspaceId,
+    startedAt,
+    timeZone: 'UTC',
+  });
+  await user.api.put(`/contexts/${id}/chunks/0`, new Uint8Array(SILENCE_BYTES));
+  await user.api.post(`/contexts/${id}/finish`, { chunkCount: 1 });
+  await signIn(page, user);
+  await saveScreen(page, 'context-no-speech', /^No speech heard/);
+  await user.api.delete(`/contexts/${id}`);
+  await page.getByText('No longer available').waitFor();
+  await saveScreen(page, 'context-deleted');
 });
 
 test('received', async ({ page }) => {

@@ -1,9 +1,17 @@
-import { createSeededOwner, openTab, pressButton, signIn, test } from '../support';
+import {
+  createReadyContext,
+  createSeededOwner,
+  createUser,
+  openTab,
+  pressButton,
+  signIn,
+  test,
+} from '../support';
+import { createDirectChat } from '../support/chats';
 import { saveOverlay, saveScreen } from './screenshot';
 
-test.beforeEach(async ({ page }) => signIn(page, await createSeededOwner()));
-
 test('ask', async ({ page }) => {
+  await signIn(page, await createSeededOwner());
   await saveOverlay(page, 'ask-scope', /^Search or ask/, /^Look in/);
   await page.getByRole('textbox').fill('pilot');
   await page.getByRole('heading', { name: /·/ }).first().waitFor();
@@ -20,6 +28,7 @@ test('ask', async ({ page }) => {
 });
 
 test('chat', async ({ page }) => {
+  await signIn(page, await createSeededOwner());
   await openTab(page, 'Conversations');
   await saveOverlay(page, 'chat-new', 'New chat');
   await saveScreen(page, 'chat-agent-reply', /^Theo Lind/);
@@ -32,4 +41,37 @@ test('chat', async ({ page }) => {
   await saveScreen(page, 'chat-mention');
   await page.getByRole('menuitem', { name: /^Priya Nair/ }).click();
   await saveOverlay(page, 'chat-add-member', 'Send');
+});
+
+test('removed source', async ({ page }) => {
+  const user = await createUser();
+  const { id } = await createReadyContext(user);
+  await signIn(page, user);
+  await pressButton(page, /^Search or ask/);
+  await page.getByRole('button', { name: /\?$/ }).first().waitFor();
+  await saveScreen(page, 'ask-suggestions');
+  await saveScreen(page, 'ask-first-answer', /\?$/, 'Good answer', 'Copy answer');
+  await user.api.delete(`/contexts/${id}`);
+  await page.getByText('Source removed').waitFor();
+  await saveScreen(page, 'ask-source-removed');
+});
+
+test('first message', async ({ page }) => {
+  const rejection = JSON.stringify([{ status: 'rejected', error: { code: 'invalid_request' } }]);
+  await page.routeWebSocket(/socket\.io/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(packet => {
+      // In Socket.IO's protocol, 42 starts an event and 43 its acknowledgement.
+      const packetId = /^42(\d+)\["message:send"/.exec(String(packet))?.[1];
+      if (packetId) socket.send(`43${packetId}${rejection}`);
+      else server.send(packet);
+    });
+  });
+  await signIn(page, (await createDirectChat()).maya);
+  await openTab(page, 'Conversations');
+  await saveScreen(page, 'chat-empty', /^Theo Lind/);
+  await page.getByRole('textbox').fill('Do you have a minute?');
+  await pressButton(page, 'Send');
+  await page.getByRole('alert').waitFor();
+  await saveScreen(page, 'chat-rejected');
 });

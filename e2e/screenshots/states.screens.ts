@@ -12,6 +12,11 @@ test('seeded and offline', async ({ page }) => {
   await saveEachScreen(page, DATA_SCREENS, 'offline');
 });
 
+test('member', async ({ page }) => {
+  await signIn(page, await createUser('Theo Lind', 'theo'));
+  await saveEachScreen(page, LIST_SCREENS, 'member');
+});
+
 test('empty', async ({ page }) => {
   await signIn(page, await createUser('Robin Park'));
   await saveEachScreen(page, LIST_SCREENS, 'empty');

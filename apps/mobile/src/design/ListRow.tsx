@@ -121,7 +121,7 @@ export const ROW_PADDING = 14;
 const styles = StyleSheet.create({
   container: { alignItems: 'center', flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap' },
-  main: { flex: 1 },
+  main: { flex: 1, minWidth: '50%' },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

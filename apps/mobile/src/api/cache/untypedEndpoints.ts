@@ -20,9 +20,12 @@ export function hasEndpoint(query: CachedQuery): boolean {
   return query.endpointName in api.endpoints;
 }
 
+/** Subscribes meanwhile, or a concurrent invalidation would drop the result before it is stored. */
 export async function refetchQuery(store: AppStore, query: CachedQuery): Promise<void> {
   const endpoint = api.endpoints[query.endpointName as QueryEndpointName];
-  await store.dispatch(
-    endpoint.initiate(query.args as undefined, { forceRefetch: true, subscribe: false })
+  const request = store.dispatch(
+    endpoint.initiate(query.args as undefined, { forceRefetch: true })
   );
+  await request;
+  request.unsubscribe();
 }
