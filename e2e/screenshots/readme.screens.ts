@@ -26,7 +26,7 @@ test('light', async ({ page }) => {
   await returnHome(page);
   await page.route(/\/contexts$/, () => undefined);
   await startCapture(page, 'standup-two-voices', 1);
-  await pressButton(page, 'Got it');
+  await pressButtons(page, 'Got it', /^Space:/, 'Acme');
   await waitForElapsedSec(page, 12);
   const capture = await takeLoadedScreenshot(page);
 
@@ -46,7 +46,7 @@ test('dark', async ({ page }) => {
   await pressButtons(page, 'Back', /^Acme.*Sales call/);
   await page
     .getByRole('button', { name: /^Show the source line/ })
-    .nth(2)
+    .nth(3)
     .click();
   const transcript = await takeLoadedScreenshot(page);
 

@@ -73,7 +73,7 @@ export const DATA_SCREENS: DataScreen[] = [
     requestPattern: /\/messages/,
     async open(page) {
       await openTab(page, 'Conversations');
-      await pressButton(page, /, \d+:\d+$/);
+      await pressButton(page, /, (\d+:\d+|Yesterday)$/);
     },
   },
 ];

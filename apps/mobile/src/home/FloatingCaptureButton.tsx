@@ -30,7 +30,7 @@ export function FloatingCaptureButton({
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-              <Stop offset="0.8" stopColor={colors.background} stopOpacity={0.95} />
+              <Stop offset="0.6" stopColor={colors.background} stopOpacity={1} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

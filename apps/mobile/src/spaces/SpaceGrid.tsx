@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Space } from '../api/api.generated';
+import { useCurrentUser } from '../auth/signedInScope';
 import {
   Panel,
   radii,
@@ -25,6 +26,7 @@ interface SpaceGridProps {
 /** Two columns, or one with large text. */
 export function SpaceGrid({ spaces, onRefresh }: SpaceGridProps): ReactElement {
   const columnCount = useIsTextLarge() ? 1 : 2;
+  const userId = useCurrentUser().id;
   const colorsById = assignSpaceColors(spaces);
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlatList<Space>>(null);
@@ -35,7 +37,7 @@ export function SpaceGrid({ spaces, onRefresh }: SpaceGridProps): ReactElement {
       key={columnCount}
       ref={listRef}
       numColumns={columnCount}
-      data={spaces}
+      data={sortByUse(spaces, userId)}
       renderItem={({ item }) => (
         <View style={[styles.cell, columnCount === 2 && styles.halfWidth]}>
           <SpaceCard space={item} color={colorsById.get(item.id)} />
@@ -61,6 +63,12 @@ export function SpaceGridSkeleton(): ReactElement {
       ))}
     </Skeleton>
   );
+}
+
+/** Teammates' Spaces that hold nothing for the user come last. The order is otherwise kept. */
+function sortByUse(spaces: Space[], userId: string): Space[] {
+  const isUsed = (space: Space): boolean => space.contextCount > 0 || space.createdBy === userId;
+  return [...spaces.filter(isUsed), ...spaces.filter(space => !isUsed(space))];
 }
 
 const styles = StyleSheet.create({
