@@ -16,6 +16,9 @@ export const NON_FINAL_WORDS = createWordSet(
 export const QUESTION_START_PATTERN =
   /^((what|how) about|(what|how|why|where|when|who) (do|does|did|is|are|was|can|should|would)|(does|did|is|are|can|could|shall|should|will|would) (i|you|we|they|he|she|it|there)|do (you|we|they))\b/i;
 
+export const TIME_ADVERBIAL_END_PATTERN =
+  /\b(yesterday|today|tomorrow|tonight|(this|last|next|yesterday|tomorrow) (morning|afternoon|evening|night|week|month)|(mon|tues|wednes|thurs|fri|satur|sun)day)$/;
+
 export function normalizeWord(word: string): string {
   return word.toLowerCase().replace(/[^\p{L}\p{N}']/gu, '');
 }

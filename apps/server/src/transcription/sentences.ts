@@ -7,6 +7,7 @@ import {
 } from './english-words.js';
 import { findMaxIndex, groupConsecutive, mapAdjacentPairs } from './sequences.js';
 import { joinTimedTexts, type TimedText } from './time-span.js';
+import { MAX_PAUSE_MS } from './utterances.js';
 
 const MAX_SENTENCE_WORD_COUNT = 28;
 /** A pause of this length is as much evidence for a boundary as a full stop. */
@@ -34,13 +35,17 @@ export function endsSentence(text: string): boolean {
   );
 }
 
+export function isCapitalized(word: string): boolean {
+  return CAPITALIZED_PATTERN.test(word);
+}
+
 /** Scores the textual evidence for a boundary between two words; a full stop scores 1. */
 export function scoreWordBoundary(previousWord: string, nextWord: string): number {
   if (endsSentence(previousWord)) return BOUNDARY_SCORES.fullStop;
   if (CLAUSE_END_PATTERN.test(previousWord)) return BOUNDARY_SCORES.comma;
   if (NON_FINAL_WORDS.has(normalizeWord(previousWord))) return BOUNDARY_SCORES.nonFinal;
   if (!SENTENCE_OPENERS.has(normalizeWord(nextWord))) return 0;
-  return CAPITALIZED_PATTERN.test(nextWord) ? BOUNDARY_SCORES.capital : BOUNDARY_SCORES.opener;
+  return isCapitalized(nextWord) ? BOUNDARY_SCORES.capital : BOUNDARY_SCORES.opener;
 }
 
 /**
@@ -57,11 +62,13 @@ export function buildSentences(words: TimedText[]): TimedText[] {
 function splitClauses(words: TimedText[]): TimedText[][] {
   const isSentence = endsSentence(words.at(-1)!.text) && words.length <= MAX_SENTENCE_WORD_COUNT;
   const scores = mapAdjacentPairs(words, (previous, next, index) => {
-    const pauseScore = (next.startMs - previous.endMs) / SENTENCE_PAUSE_MS;
+    const pauseMs = next.startMs - previous.endMs;
+    // An opening word such as "Maya," or "Yesterday," belongs to the sentence after its pause.
+    if (isSentence && index === 0 && pauseMs < MAX_PAUSE_MS) return 0;
     // The longer both sides are, the less evidence a split needs.
     const shorterSideWordCount = Math.min(index + 1, words.length - index - 1);
     const lengthScore = isSentence ? 0 : (2 * shorterSideWordCount) / MAX_SENTENCE_WORD_COUNT;
-    return scoreWordBoundary(previous.text, next.text) + pauseScore + lengthScore;
+    return scoreWordBoundary(previous.text, next.text) + pauseMs / SENTENCE_PAUSE_MS + lengthScore;
   });
   if (scores.every(score => score < BOUNDARY_SCORES.fullStop)) return [words];
 

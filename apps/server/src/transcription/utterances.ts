@@ -35,8 +35,13 @@ export function bisectUtterance(utterance: Utterance): Utterance[] {
     );
     return (pauseMs + 1) * Math.sqrt(shorterSideMs);
   });
-  const splitIndex = findMaxIndex(scores) + 1;
-  return padSpanGroups([spans.slice(0, splitIndex), spans.slice(splitIndex)], utterance);
+  return splitUtterance(utterance, [spans[findMaxIndex(scores) + 1]!]);
+}
+
+/** Splits an utterance before each of `startSpans`. */
+export function splitUtterance(utterance: Utterance, startSpans: VoiceSpan[]): Utterance[] {
+  const groups = groupConsecutive(utterance.spans, (_previous, span) => !startSpans.includes(span));
+  return padSpanGroups(groups, utterance);
 }
 
 function limitDuration(utterance: Utterance): Utterance[] {

@@ -48,6 +48,23 @@ describe('transcribeChunk', () => {
     expect(pieces.map(piece => piece.text)).toEqual(['First half.', 'Second half.']);
   });
 
+  it.each([
+    ['a time', 'I fixed the old printer today. I am testing it.', 'Today I am testing it.'],
+    ['a name', 'I fixed the old printer, Maya. What about you?', 'Maya, what about you?'],
+  ])('splits at the pause when a full stop follows %s near it', async (_kind, text, second) => {
+    const { pieces } = await transcribeWithFakes([text, 'I fixed the old printer.', second]);
+
+    expect(pieces.map(piece => piece.text)).toEqual(['I fixed the old printer.', second]);
+  });
+
+  it('keeps a full stop after a time when no pause is near it', async () => {
+    const text = 'On Monday. We can release the new version of the app after lunch.';
+
+    const { pieces } = await transcribeWithFakes([text]);
+
+    expect(pieces.map(piece => piece.text).join(' ')).toBe(text);
+  });
+
   it('drops the word that the recognizer returns for noise', async () => {
     const { pieces } = await transcribeWithFakes(['You'], { regions: TWO_REGIONS.slice(1) });
 

@@ -31,6 +31,10 @@ describe('buildSentences', () => {
     expect(buildSentenceTexts('I will send it to', 'Maya')).toEqual(['I will send it to Maya.']);
   });
 
+  it('keeps an opening name with the question after its pause', () => {
+    expect(buildSentenceTexts('Maya,', 'what about you?')).toEqual(['Maya, what about you?']);
+  });
+
   it('splits long unpunctuated text at a clause start', () => {
     const texts = buildSentenceTexts(
       'the remote control has to cost less than twelve euros each ' +
