@@ -96,6 +96,15 @@ describe('points', () => {
     ]);
   });
 
+  it.each([
+    ['This morning I am testing the new design.', 'Testing the new design'],
+    ['I spent yesterday on the customer report.', 'Spent yesterday on the customer report'],
+  ])('words the update "%s"', async (text, expected) => {
+    const { points } = await summarizeScript([`Speaker 1: ${text}`], { type: 'standup' });
+
+    expect(getTexts(points)).toEqual([expected]);
+  });
+
   it('separates needs from objections', async () => {
     const { points } = await summarizeScript(SCRIPTS.sales_call);
 

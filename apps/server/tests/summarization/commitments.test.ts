@@ -28,6 +28,7 @@ describe('commitment detection', () => {
     ['a condition', ["Ana: If we win the tender I'll book a bigger office."]],
     ['reported speech', ["Ana: The courier said I'll deliver the parcel tomorrow."]],
     ['a hedge', ["Ana: I'll probably send the report on Friday."]],
+    ['a routine', ['Ana: I send the invoices by Friday every week.']],
     ['a refused request', ['Ana: Can you write the minutes?', "Ben: Sorry, I can't this week."]],
     ['a retraction', ["Ana: I'll email the landlord today.", 'Ana: Actually no, scratch that.']],
     ['a request to speak', ['Ana: Can you walk me through the plan?', 'Ben: Sure.']],
@@ -95,6 +96,29 @@ describe('commitment detection', () => {
 
     expect(getTexts(commitments)).toEqual(['Send the report']);
   });
+
+  it('joins an object that the recognizer cut from its preposition', async () => {
+    const { commitments } = await summarizeScript([
+      'Ana: I will share the slides with.',
+      'Ana: The design team.',
+    ]);
+
+    expect(getTexts(commitments)).toEqual(['Share the slides with the design team']);
+  });
+
+  it('finds a pledge whose "will" the recognizer missed', async () => {
+    const { commitments } = await summarizeScript(['Ana: I update the price list by tomorrow.']);
+
+    expect(commitments).toMatchObject([{ text: 'Update the price list', dueDate: '2026-03-04' }]);
+  });
+
+  it('finds a pledge with an adverb inside its cue', async () => {
+    const { commitments } = await summarizeScript([
+      "Ana: I'm definitely going to send the contract.",
+    ]);
+
+    expect(getTexts(commitments)).toEqual(['Send the contract']);
+  });
 });
 
 describe('commitment owners', () => {
@@ -155,10 +179,25 @@ describe('commitment wording', () => {
     ],
     [["Speaker 1: I'll email you the agenda tonight.", 'Speaker 2: Thanks.'], 'Email the agenda'],
     [["Ana: I'll have the contract signed by Friday."], 'Sign the contract'],
+    [["Ana: I'll call the customer on Monday, Ben.", 'Ben: Thanks.'], 'Call the customer'],
+    [
+      ["Ana: I'll send the report by Friday, Ben, how about you?", 'Ben: No news.'],
+      'Send the report',
+    ],
     [["Ana: I'll move the review to Thursday."], 'Move the review to Thursday'],
   ])('words %j as a task', async (script, expected) => {
     const { commitments } = await summarizeScript(script);
 
     expect(getTexts(commitments)).toEqual([expected]);
+  });
+
+  it('appends the subject under discussion to a task that names none', async () => {
+    const { commitments } = await summarizeScript([
+      'Ana: The projector is broken again.',
+      'Ben: A projector is not cheap.',
+      "Ana: I'll figure out what it needs.",
+    ]);
+
+    expect(getTexts(commitments)).toEqual(['Figure out what it needs (projector)']);
   });
 });

@@ -22,6 +22,21 @@ describe('decisions', () => {
     expect(decisions).toEqual(['Use the smaller venue']);
   });
 
+  it('omits a rejected proposal not to act', async () => {
+    const decisions = await getDecisions([
+      'Ana: We will not renew the lease.',
+      'Ben: I disagree, the location is good.',
+    ]);
+
+    expect(decisions).toEqual([]);
+  });
+
+  it('keeps a rule that is stated with "always"', async () => {
+    const decisions = await getDecisions(['Ana: We decided that releases always need a reviewer.']);
+
+    expect(decisions).toEqual(['Releases always need a reviewer']);
+  });
+
   it('omits a rejected proposal', async () => {
     const decisions = await getDecisions([
       "Ana: Let's drop the free plan.",

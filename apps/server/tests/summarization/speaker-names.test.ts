@@ -31,6 +31,16 @@ describe('inferSpeakerNames', () => {
   });
 
   it.each([
+    ['a full stop after the name', ['1: Maya.', '1: What about you?']],
+    ['a late full stop', ['1: I will call them on Monday, Maya.', '1: What about you?']],
+    ['a comma splice', ['1: I will call them on Monday, Maya, what about you?']],
+  ])('names the speaker who answers an address with %s', (_kind, address) => {
+    const names = inferNames([...address, '2: I finished the search page.'], ['Maya Okafor']);
+
+    expect(names).toEqual({ 'Speaker 2': 'Maya Okafor' });
+  });
+
+  it.each([
     ['an adjective', ["1: I'm Canadian.", "2: I'm Sorry."]],
     ['a one-word sentence', ['1: Pastry?', '2: All done.', '1: Wonderful.', '2: Thanks.']],
     ['a possessive', ["1: I'm Maya's manager."]],

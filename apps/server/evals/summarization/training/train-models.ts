@@ -78,7 +78,7 @@ function trainTypeModels({
 function trainCommitmentModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
   const examples = [
     ...typed.flatMap(parsed => createCommitmentExamples(parsed, TYPED_WEIGHTS)),
-    ...icsi.flatMap(parsed => createCommitmentExamples(parsed, { positive: 0.6, negative: 0.12 })),
+    ...icsi.flatMap(parsed => createCommitmentExamples(parsed, { positive: 0.8, negative: 0.16 })),
     ...ami.flatMap(parsed => createCommitmentExamples(parsed, { positive: 0.1, negative: 0.025 })),
   ];
   return fitLogisticRegression(examples, { l2Penalty: 1.5, minConversationCount: 4 });

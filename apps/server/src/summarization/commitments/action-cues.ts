@@ -5,12 +5,15 @@ import {
   IDIOMS,
   TASK_VERBS,
 } from '../cues/commitment-cues.js';
+import { INVARIANT_VERBS, WEEKDAYS } from '../cues/grammar-cues.js';
 import { findSpeakerNamed } from '../text/addressees.js';
+import { splitClauses } from '../text/clauses.js';
 import type { Conversation } from '../text/conversation.js';
 import { isPersonName } from '../text/lexicon.js';
 import { isTimeWord } from '../text/noun-phrases.js';
 import {
   definePhrases,
+  hasPhrase,
   isListed,
   matchPhraseAt,
   skipPhrases,
@@ -19,7 +22,7 @@ import {
 } from '../text/phrases.js';
 import type { Token } from '../text/tokens.js';
 import { removeOpeners } from '../wording/clean-speech.js';
-import { findDeadline } from './deadlines.js';
+import { findDeadline, getDeadlineTokens } from './deadlines.js';
 
 export type Frame =
   keyof typeof CUES_BY_FRAME | (typeof IDIOMS)[number]['frame'] | 'imperative' | 'assignment';
@@ -32,6 +35,9 @@ export interface ActionCue extends Span {
 }
 
 const PROGRESSIVE_CUES = definePhrases(`i am`);
+const CUE_ADVERBS = definePhrases(`also, just, still, really, actually, definitely, then, now`);
+const HABIT_WORDS = definePhrases(`every, each, weekly, monthly, most`);
+const UPCOMING_DAYS = definePhrases(`tomorrow, tonight, next week`);
 const FUTURE_AUXILIARIES = definePhrases(`will, is going to, can, needs to, agreed to`);
 
 const CUE_DEFINITIONS: { frame: Frame; phrases: PhraseSet; impliedAction?: string }[] = [
@@ -86,7 +92,7 @@ export function isHandoverInProgress(token: Token | undefined): boolean {
 
 function matchPhraseCue(tokens: Token[], start: number): ActionCue | null {
   for (const { frame, phrases, impliedAction } of CUE_DEFINITIONS) {
-    const length = matchPhraseAt(tokens, start, phrases);
+    const length = matchCueAt(tokens, start, phrases);
     if (length > 0 && (impliedAction === undefined || opensClause(tokens, start))) {
       return { frame, impliedAction, start, end: start + length };
     }
@@ -95,7 +101,36 @@ function matchPhraseCue(tokens: Token[], start: number): ActionCue | null {
     matchPhraseAt(tokens, start, PROGRESSIVE_CUES) > 0 &&
     isHandoverInProgress(tokens[start + 2]) &&
     findDeadline(tokens.slice(start)) !== null;
-  return isArrangement ? { frame: 'pledge', start, end: start + 2 } : null;
+  if (isArrangement) return { frame: 'pledge', start, end: start + 2 };
+  return isReducedPledge(tokens, start) ? { frame: 'pledge', start, end: start + 1 } : null;
+}
+
+/** Like `matchPhraseAt`, but allows one adverb inside the phrase: "I am actually going to". */
+function matchCueAt(tokens: Token[], start: number, phrases: PhraseSet): number {
+  const length = matchPhraseAt(tokens, start, phrases);
+  if (length > 0 || tokens[start]?.tag !== 'PRON') return length;
+  const adverbOffset = [1, 2].find(offset => isListed(tokens[start + offset], CUE_ADVERBS));
+  if (adverbOffset === undefined) return 0;
+  const bareLength = matchPhraseAt(tokens.toSpliced(start + adverbOffset, 1), start, phrases);
+  return bareLength > adverbOffset ? bareLength + 1 : 0;
+}
+
+/** The recognizer often misses an unstressed "'ll", which leaves "I send it by Friday". */
+function isReducedPledge(tokens: Token[], start: number): boolean {
+  return (
+    tokens[start]?.word === 'i' &&
+    matchPhraseAt(tokens, start + 1, TASK_VERBS) > 0 &&
+    !isListed(tokens[start + 1], INVARIANT_VERBS) &&
+    opensClause(tokens, start) &&
+    !hasPhrase(tokens, HABIT_WORDS) &&
+    namesDueDay(getDeadlineTokens(splitClauses(tokens.slice(start))[0] ?? []))
+  );
+}
+
+/** "On Friday" and "by nine" also describe routines; "by Friday" and "tomorrow" rarely do. */
+function namesDueDay(deadline: Token[]): boolean {
+  const isByWeekday = deadline[0]?.word === 'by' && hasPhrase(deadline, WEEKDAYS);
+  return isByWeekday || hasPhrase(deadline, UPCOMING_DAYS);
 }
 
 /** Matches "Theo will" and the "Theo," of "Theo, book the room". */

@@ -75,8 +75,11 @@ function endsAction(tokens: Token[], { frame, start }: ActionCue): boolean {
   return opensClause(tokens, start) || (frame === 'pledge' && followsNoun);
 }
 
-function findActionStart(tokens: Token[], { end }: ActionCue): number {
-  const isFiller = tokens[end]?.word === 'like' && tokens[end].punctuation === ',';
+function findActionStart(tokens: Token[], { frame, end }: ActionCue): number {
+  // In "we should probably", the adverb is politeness; in "I will probably", it is doubt.
+  const isSoftener =
+    frame === 'group' && tokens[end - 1]?.word === 'should' && tokens[end]?.word === 'probably';
+  const isFiller = isSoftener || (tokens[end]?.word === 'like' && tokens[end].punctuation === ',');
   const isProgressive = tokens[end]?.word === 'be' && isHandoverInProgress(tokens[end + 1]);
   return skipPhrases(tokens, isFiller || isProgressive ? end + 1 : end, cues.ACTION_PREFIXES);
 }

@@ -9,6 +9,7 @@ import type { Token } from '../text/tokens.js';
 import { hasSameObject, isSameAction } from './action-mentions.js';
 import { findCommitmentCandidates, getSourceSentence } from './commitment-candidates.js';
 import { describeCommitment } from './commitment-features.js';
+import { appendTopic } from './task-topic.js';
 import { composeTask } from './task-wording.js';
 import { isVague } from './trim-action.js';
 
@@ -46,7 +47,13 @@ export function extractCommitments(
       task: composeTask(conversation, candidate),
       deadline: candidate.deadline,
     }))
-    .filter(isActionable);
+    .flatMap(commitment => {
+      const { sentence, task } = commitment;
+      const completeTask = isActionable(commitment)
+        ? task
+        : appendTopic(conversation, sentence, task);
+      return completeTask ? [{ ...commitment, task: completeTask }] : [];
+    });
   return mergeDuplicates(
     commitments.filter(
       (commitment, index) => !isRetracted(conversation, commitment, commitments[index + 1])

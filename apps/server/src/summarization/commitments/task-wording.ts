@@ -2,6 +2,7 @@ import { findAddressee, getName } from '../text/addressees.js';
 import { getPreceding, type Conversation } from '../text/conversation.js';
 import { isNoun, isVerb, tokenize, type Token } from '../text/tokens.js';
 import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
+import { removeVocatives } from '../wording/clean-speech.js';
 import { findActionMentions, type ActionMention } from './action-mentions.js';
 import type { CommitmentCandidate } from './commitment-candidates.js';
 import { isVague, rewriteCausative, trimAction } from './trim-action.js';
@@ -11,7 +12,7 @@ const MAX_TASK_DISTANCE = 4;
 /** Words `candidate` as an imperative without its deadline: "send Dana the revised quote". */
 export function composeTask(conversation: Conversation, candidate: CommitmentCandidate): Token[] {
   const mention = findSpecificMention(conversation, candidate);
-  const spokenAction = rewriteCausative(trimAction(mention.action));
+  const spokenAction = rewriteCausative(trimAction(removeVocatives(conversation, mention.action)));
   const action = isVague(spokenAction)
     ? [...tokenize('take care of'), ...getObjectPronoun(spokenAction)]
     : spokenAction;

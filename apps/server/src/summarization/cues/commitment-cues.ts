@@ -3,15 +3,14 @@ import { defineLemmaPhrases, definePhrases } from '../text/phrases.js';
 /** The words that precede an action, by the speech act that they perform. */
 export const CUES_BY_FRAME = {
   pledge: definePhrases(`
-    i will, i shall, i am going to, i am also going to, i am just going to, i promise to,
+    i will, i shall, i am going to, i am about to, i promise to,
     i promised to, i commit to, i plan to, i intend to, i agreed to, i said i would, remind me to,
     i am planning to, my action is to, my action item is to, action item for me is to`),
   offer: definePhrases(`
     let me, i can, i could, i am happy to, i would be happy to, why do not i, shall i, should i,
     want me to, like me to`),
   obligation: definePhrases(`
-    i need to, i also need to, i still need to, i have to, i have got to, i must, i should,
-    note to self`),
+    i need to, i have to, i have got to, i got to, i must, i should, i ought to, note to self`),
   request: definePhrases(`
     can you, could you, would you, will you, please, i need you to, i want you to, you will,
     i would like you to, if you could, would you be able to, are you able to, you need to,
@@ -20,7 +19,8 @@ export const CUES_BY_FRAME = {
     who wants to, who is going to, someone needs to, somebody needs to, someone has to,
     we need someone to, do not forget to, remember to, you are going to, would you mind, you can`),
   group: definePhrases(`
-    we will, we are going to, we need to, we have to, we should, we have got to, we can, let us`),
+    we will, we are going to, we need to, we have to, we should, we have got to, we can, let us,
+    we ought to, we must, the next step is to`),
 };
 
 /** Cues without a verb of their own, with the verb phrase that each stands for. */
@@ -70,13 +70,19 @@ export const ACTION_PREFIXES = definePhrases(`
   just, also, then, definitely, certainly, quickly, please, actually, personally, happily, still,
   really, now, first, kindly, absolutely, obviously, all, both, go ahead and, go and, come and,
   make sure to, make sure i, be sure to, be able to, have to, need to, remember to, try to,
-  try and, sort of, kind of, you know, basically, at least`);
+  try and, sort of, kind of, you know, basically, at least, do is, do is to, do then is,
+  do now is`);
 
-export const HEDGES = definePhrases(`
+const DOUBT_LIST = `
   maybe, perhaps, possibly, probably, might, hopefully, someday, some day, one day, at some point,
   eventually, no promises, not sure, i doubt, i do not think, i do not know, if i have time,
   if i get time, if there is time, if i get a chance, in theory, one of these days, i wish,
-  usually, sometimes, normally, typically, always, often, can not promise, not going to promise`);
+  usually, sometimes, normally, typically, often, can not promise, not going to promise`;
+
+export const DOUBTS = definePhrases(DOUBT_LIST);
+
+/** "Always" describes a habit, which is no commitment, but it can state a decided rule. */
+export const HEDGES = definePhrases(`${DOUBT_LIST}, always`);
 
 export const CONDITIONS = definePhrases(`if, unless, suppose, imagine, whenever`);
 

@@ -55,6 +55,8 @@ export const AGREEMENTS = definePhrases(`
   go for it, we will do that, i can live with that, no objection, no objections, fair enough,
   yes please, fine, perfect, done`);
 
+export const ASSENT_SOUNDS = definePhrases(`mm-hmm, mm-hm, uh-huh`);
+
 /** Steer the conversation and decide nothing: "let us move on". */
 export const PROCEDURAL_ACTIONS = definePhrases(`
   move on, get started, get going, begin, start there, dive in, kick off, wrap up, see, hear,

@@ -20,6 +20,10 @@ export const DANGLING_WORDS = definePhrases(`
   the, a, an, and, or, but, so, because, if, of, to, my, our, your, their, i, we, they, which,
   than, very, whether`);
 
+/** The past tense of these equals the base form, and is the likelier reading in a report. */
+export const INVARIANT_VERBS = definePhrases(`
+  put, cut, set, let, hit, read, split, shut, quit, reset`);
+
 export const WEEKDAYS = defineLemmaPhrases(`
   monday, tuesday, wednesday, thursday, friday, saturday, sunday, mondays, tuesdays, wednesdays,
   thursdays, fridays, saturdays, sundays`);

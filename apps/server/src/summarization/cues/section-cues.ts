@@ -15,7 +15,7 @@ export const EXPLICIT_SECTION_CUES: Partial<Record<SummarySection, PhraseSet>> =
   needs: definePhrases(`we need, we also need, we really need, we are looking for, we require`),
   objections: definePhrases(`
     too expensive, too high, over our budget, my concern, our concern, i am worried,
-    we are worried, i am concerned, i am not convinced`),
+    we are worried, also worried, i am concerned, also concerned, i am not convinced`),
   next_steps: definePhrases(`next step, next steps are`),
 };
 

@@ -38,7 +38,10 @@ export function isAdopted(conversation: Conversation, sentence: Sentence): boole
     responses.some(
       other =>
         expressesAssent(other) ||
-        (other.speaker !== speaker && startsWithPhrase(other.tokens, ACCEPTANCES))
+        (other.speaker !== speaker &&
+          [ACCEPTANCES, cues.ASSENT_SOUNDS].some(phrases =>
+            startsWithPhrase(other.tokens, phrases)
+          ))
     )
   );
 }
@@ -48,7 +51,8 @@ export function isRejected(conversation: Conversation, sentence: Sentence): bool
   const reply = getFollowing(conversation, sentence, 2).find(
     ({ speaker }) => speaker !== sentence.speaker
   );
-  if (!reply || sentence.tokens.some(({ word }) => word === 'not')) return false;
+  const isNegative = sentence.tokens.some(({ word }) => word === 'not');
+  if (!reply || (isNegative && reply.tokens[0]?.word === 'no')) return false;
   return startsWithPhrase(reply.tokens, cues.REJECTIONS) && !expressesAssent(reply);
 }
 

@@ -1,5 +1,5 @@
 import { isImperative } from '../commitments/action-cues.js';
-import { HEDGES } from '../cues/commitment-cues.js';
+import { DOUBTS } from '../cues/commitment-cues.js';
 import * as cues from '../cues/decision-cues.js';
 import { getTense } from '../models/form-features.js';
 import { predictProbability, type Weights } from '../models/linear-model.js';
@@ -28,9 +28,10 @@ interface ScoredDecision extends DecisionStatement {
   score: number;
 }
 
-type CueStrength = 'strong' | 'weak' | 'none';
+/** `contrary` marks a report of past or ongoing events. */
+type CueStrength = 'strong' | 'weak' | 'none' | 'contrary';
 
-const THRESHOLD_BY_CUE_STRENGTH = { strong: 0.26, weak: 0.4, none: 0.65 };
+const THRESHOLD_BY_CUE_STRENGTH = { strong: 0.26, weak: 0.4, none: 0.45, contrary: 0.65 };
 const ADJACENT_DECISION_THRESHOLD = 0.55;
 const DECLARATION_SCORE = 0.9;
 const MAX_DECISION_COUNT = 10;
@@ -84,7 +85,8 @@ function getCueStrength(conversation: Conversation, sentence: Sentence): CueStre
     hasPhrase(tokens, cues.DECISION_LEADS) ||
     LEADS.some(leads => startsWithPhrase(statement, leads));
   if (hasLead || expressesAssent(sentence)) return 'strong';
-  if (getTense(tokens) === 'past') return 'none';
+  const tense = getTense(tokens);
+  if (tense === 'past') return 'contrary';
   const isAgreedTo = getFollowing(conversation, sentence, 2).some(expressesAssent);
   if (
     isAgreedTo ||
@@ -98,7 +100,8 @@ function getCueStrength(conversation: Conversation, sentence: Sentence): CueStre
       (expressesAssent(other) || startsWithPhrase(other.tokens, cues.CONCLUSION_OPENERS))
   );
   const isDirective = hasPhrase(tokens, cues.INTENTIONS) || isImperative(statement, 0);
-  return followsOwnVerdict || isDirective ? 'weak' : 'none';
+  if (followsOwnVerdict || isDirective) return 'weak';
+  return tense === 'progressive' ? 'contrary' : 'none';
 }
 
 /** Returns `sentence` with its content, or the proposal that it agrees to. */
@@ -122,7 +125,7 @@ function canBeDecided(content: Token[]): boolean {
     !reportsQuantity &&
     !startsWithPhrase(content, cues.PROCEDURAL_ACTIONS) &&
     !startsWithPhrase(content, cues.COMMENT_OPENERS) &&
-    !hasPhrase(content, HEDGES)
+    !hasPhrase(content, DOUBTS)
   );
 }
 

@@ -131,6 +131,11 @@ function findRespondent(
     other => other.isQuestion && other.speaker !== speaker
   );
   const isHandover = hasPhrase(tokens, HANDOVERS) || (tokens.length === 1 && !answersQuestion);
-  const isAnswered = isDialogue || reply === following[0];
+  // A late full stop leaves the name with the previous sentence: "on Monday, Maya. And you?"
+  const [next, afterNext] = following;
+  const precedesQuestion =
+    nameIndex === tokens.length - 1 && next?.isQuestion === true && reply === afterNext;
+  if (precedesQuestion && isDialogue && !answersQuestion) return reply.speaker;
+  const isAnswered = isDialogue || reply === next;
   return isAnswered && (sentence.isQuestion || isGreeting || isHandover) ? reply.speaker : null;
 }

@@ -24,8 +24,10 @@ import { condenseStatement, resolveSubject } from '../wording/statements.js';
 
 /** Openings that the section's heading already expresses. */
 const IMPLIED_OPENINGS: Partial<Record<SummarySection, PhraseSet>> = {
-  yesterday: definePhrases(`yesterday, yesterday was`),
-  today: definePhrases(`today, today is, today it is, today's, for today, plan for today is`),
+  yesterday: definePhrases(`yesterday, yesterday was, yesterday morning, yesterday afternoon`),
+  today: definePhrases(`
+    today, today is, today it is, today's, for today, plan for today is, this morning,
+    this afternoon`),
   blockers: definePhrases(`
     my blocker is, my blocker is that, my only blocker is, my only blocker is that, one blocker,
     the blocker is, the only blocker is, blocker is, i have got a blocker, i have a blocker`),
@@ -115,7 +117,9 @@ function removeImpliedWords(statement: Token[], section: SummarySection): Token[
   if (section !== 'yesterday' && section !== 'today') return remainder;
   const start = remainder.findIndex(
     ({ word }, index) =>
-      word === section && !['ADP', 'AUX'].includes(remainder[index - 1]?.tag ?? '')
+      word === section &&
+      !['ADP', 'AUX'].includes(remainder[index - 1]?.tag ?? '') &&
+      remainder[index - 1]?.lemma !== 'spend'
   );
   return start === -1 ? remainder : removeSpans(remainder, [{ start, end: start + 1 }]);
 }

@@ -1,12 +1,11 @@
-import { DISCOURSE_MARKERS, PROMPTS, QUESTION_OPENERS } from '../cues/discourse-cues.js';
-import { DANGLING_WORDS } from '../cues/grammar-cues.js';
 import type { Weights } from '../models/linear-model.js';
 import type { TranscriptSegment } from '../summarization.types.js';
+import { joinFragments } from './fragments.js';
 import { isHonorific, isPossibleName } from './lexicon.js';
-import { isListed, matchPhraseAt, skipPhrases } from './phrases.js';
+import { isQuestion } from './questions.js';
 import { splitSentences } from './sentence-boundaries.js';
 import { findMostFrequent } from './statistics.js';
-import { isNoun, tokenize, type Token } from './tokens.js';
+import { tokenize, type Token } from './tokens.js';
 
 export interface Sentence {
   /** Index into `Conversation.sentences`. */
@@ -26,7 +25,6 @@ export interface Conversation {
 }
 
 const ANONYMOUS_LABEL = /^speaker[ _]?\w{1,3}$/i;
-const MAX_JOINED_TOKEN_COUNT = 30;
 
 export function parseConversation(
   segments: TranscriptSegment[],
@@ -36,9 +34,10 @@ export function parseConversation(
   segments.forEach(({ speaker, text }, segmentIndex) => {
     for (const tokens of splitSentences(tokenize(text), boundaryWeights)) {
       const previous = sentences.at(-1);
-      if (previous?.speaker === speaker && isContinuation(previous.tokens, tokens)) {
-        previous.tokens = [...removeFinalPunctuation(previous.tokens), ...tokens];
-        previous.isQuestion = isQuestion(previous.tokens);
+      const joined = previous?.speaker === speaker ? joinFragments(previous.tokens, tokens) : null;
+      if (previous && joined) {
+        previous.tokens = joined;
+        previous.isQuestion = isQuestion(joined);
       } else {
         const index = sentences.length;
         sentences.push({ index, segmentIndex, speaker, tokens, isQuestion: isQuestion(tokens) });
@@ -72,31 +71,6 @@ export function getFollowing(
   count: number
 ): Sentence[] {
   return sentences.slice(index + 1, index + 1 + count);
-}
-
-/** The recognizer cuts at pauses, which also fall inside a sentence: "I will send the. Report". */
-function isContinuation(previousTokens: Token[], tokens: Token[]): boolean {
-  const lastToken = previousTokens.at(-1);
-  return (
-    isListed(lastToken, DANGLING_WORDS) &&
-    (lastToken?.tag === 'DET' || lastToken?.punctuation === '') &&
-    previousTokens.length > 2 &&
-    previousTokens.length + tokens.length <= MAX_JOINED_TOKEN_COUNT
-  );
-}
-
-function removeFinalPunctuation(tokens: Token[]): Token[] {
-  return tokens.map(token => (token === tokens.at(-1) ? { ...token, punctuation: '' } : token));
-}
-
-function isQuestion(tokens: Token[]): boolean {
-  if (tokens.at(-1)?.punctuation.includes('?')) return true;
-  const markerEnd = skipPhrases(tokens, 0, DISCOURSE_MARKERS);
-  const starts = isNoun(tokens[markerEnd]) ? [markerEnd, markerEnd + 1] : [markerEnd];
-  return starts.some(
-    start =>
-      matchPhraseAt(tokens, start, QUESTION_OPENERS) + matchPhraseAt(tokens, start, PROMPTS) > 0
-  );
 }
 
 function getShortName(speaker: string, speakers: string[]): string | null {

@@ -46,6 +46,8 @@ function isPossessive(token: Token): boolean {
 
 function isHead(tokens: Token[], index: number): boolean {
   const [previous, token] = [tokens[index - 1], tokens[index]];
+  // The tagger reads the verb of "let us move" as a noun.
+  if (previous?.word === 'us' && tokens[index - 2]?.word === 'let') return false;
   return (
     isSpecificNoun(token) ||
     (isListed(token, COMPOUND_HEADS) && previous?.punctuation === '' && isSpecificNoun(previous))

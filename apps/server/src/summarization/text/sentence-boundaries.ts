@@ -1,3 +1,5 @@
+import { DISCOURSE_MARKERS } from '../cues/discourse-cues.js';
+import { SUBORDINATORS } from '../cues/grammar-cues.js';
 import { STATUS_OPENERS } from '../cues/section-cues.js';
 import {
   createFeatures,
@@ -5,8 +7,9 @@ import {
   type Features,
   type Weights,
 } from '../models/linear-model.js';
-import { matchPhraseAt } from './phrases.js';
-import type { Token } from './tokens.js';
+import { matchPhraseAt, skipPhrases } from './phrases.js';
+import { opensQuestion } from './questions.js';
+import { isVerb, type Token } from './tokens.js';
 
 const UNPUNCTUATED_THRESHOLD = 0.45;
 const PUNCTUATED_THRESHOLD = 0.8;
@@ -19,6 +22,7 @@ const MAX_SENTENCE_TOKEN_COUNT = 80;
 export function splitSentences(tokens: Token[], weights: Weights): Token[][] {
   return splitAfter(tokens, endsSentence)
     .flatMap(run => splitAfter(run, (_token, index) => precedesStatusUpdate(run, index)))
+    .flatMap(splitTrailingQuestion)
     .flatMap(run => splitRunOn(run, weights))
     .flatMap(run => splitAfter(run, (_, index) => (index + 1) % MAX_SENTENCE_TOKEN_COUNT === 0));
 }
@@ -63,6 +67,22 @@ function precedesStatusUpdate(run: Token[], index: number): boolean {
   const isBreak =
     index >= MIN_CLAUSE_TOKEN_COUNT && (isCoordinated || run[index]?.punctuation !== '');
   return isBreak && matchPhraseAt(run, index + (isCoordinated ? 2 : 1), STATUS_OPENERS) > 0;
+}
+
+/** Separates "I will send it, Maya, how about you?", where a comma stands for a full stop. */
+function splitTrailingQuestion(run: Token[]): Token[][] {
+  const isConditional =
+    matchPhraseAt(run, skipPhrases(run, 0, DISCOURSE_MARKERS), SUBORDINATORS) > 0;
+  if (run.at(-1)?.punctuation !== '?' || isConditional || opensQuestion(run, 0)) return [run];
+  const verbIndex = run.findIndex(isVerb);
+  const start = run.findIndex(
+    (_token, index) =>
+      index > Math.max(verbIndex, MIN_CLAUSE_TOKEN_COUNT) &&
+      run.length - index >= MIN_CLAUSE_TOKEN_COUNT &&
+      run[index - 1]?.punctuation === ',' &&
+      opensQuestion(run, index)
+  );
+  return start === -1 ? [run] : [run.slice(0, start), run.slice(start)];
 }
 
 function splitRunOn(run: Token[], weights: Weights): Token[][] {

@@ -60,9 +60,10 @@ function composeOneOnOneTitle({
 }
 
 function composeSalesTitle({ conversation, keyPhrases, capturingSpeaker }: TitleSources): string {
-  // A name spoken in passing is as likely to be a competitor or a place as the customer.
+  // A name spoken in passing is as likely to be a competitor or a misheard word as the customer.
   const company = keyPhrases.find(
-    ({ isProperName, mentionCount }, rank) => isProperName && (mentionCount > 1 || rank === 0)
+    ({ isProperName, mentionCount, isInOpening }, rank) =>
+      isProperName && (mentionCount > 1 || (rank === 0 && isInOpening))
   )?.text;
   const subjects = keyPhrases.filter(phrase => !phrase.isProperName);
   if (company) return `${company} ${listTopics(subjects, `${company} `) || 'sales call'}`;

@@ -19,6 +19,8 @@ export interface KeyPhrase {
   lemmas: string[];
   /** True for the name of a company, product or project. */
   isProperName: boolean;
+  /** True when the first mention is among the introductions. */
+  isInOpening: boolean;
   mentionCount: number;
   score: number;
 }
@@ -48,18 +50,19 @@ export function rankKeyPhrases(
         (token, index) => isProperWord(token) && !isProperWord(words[index + 1])
       )
         .filter(tokens => !tokens.some(({ lemma }) => personWords.has(lemma)) && isTopic(tokens))
-        .map(tokens => ({ tokens, weight, lemmas: tokens.map(({ lemma }) => lemma) }));
+        .map(tokens => ({ sentence, tokens, weight, lemmas: tokens.map(({ lemma }) => lemma) }));
     })
   );
   const lemmaCounts = countOccurrences(mentions.flatMap(({ lemmas }) => lemmas));
   const phraseByKey = new Map<string, KeyPhrase>();
-  for (const { tokens, weight, lemmas } of mentions) {
+  for (const { sentence, tokens, weight, lemmas } of mentions) {
     const isProperName = tokens.every(isProperWord) && !isPlaceName(joinTokens(tokens));
     const recurrence = sum(lemmas.map(lemma => Math.log2(lemmaCounts.get(lemma) ?? 1)));
     const phrase = phraseByKey.get(lemmas.join(' ')) ?? {
       text: joinTokens(tokens),
       lemmas,
       isProperName,
+      isInOpening: sentence.index < OPENING_SENTENCE_COUNT / 2,
       mentionCount: 0,
       score: recurrence,
     };

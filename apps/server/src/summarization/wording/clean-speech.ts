@@ -24,13 +24,17 @@ const LITERAL_CONTEXTS = definePhrases(`
 
 /** Removes openers, forms of address, fillers and a dangling ending. */
 export function cleanSpeech(conversation: Conversation, tokens: Token[]): Token[] {
+  const statement = removeOpeners(removeVocatives(conversation, tokens));
+  return removeDanglingWords(removeOpeners(removeDisfluencies(removeFillers(statement))));
+}
+
+export function removeVocatives(conversation: Conversation, tokens: Token[]): Token[] {
   const vocatives = tokens.flatMap((token, index) =>
     findSpeakerNamed(conversation, token) && isVocativePosition(tokens, index)
       ? [{ start: index, end: index + 1 }]
       : []
   );
-  const statement = removeOpeners(removeSpans(tokens, vocatives));
-  return removeDanglingWords(removeOpeners(removeDisfluencies(removeFillers(statement))));
+  return removeSpans(tokens, vocatives);
 }
 
 export function removeOpeners(tokens: Token[]): Token[] {

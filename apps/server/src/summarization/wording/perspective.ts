@@ -1,4 +1,4 @@
-import { COORDINATORS, MODALS } from '../cues/grammar-cues.js';
+import { COORDINATORS, INVARIANT_VERBS, MODALS } from '../cues/grammar-cues.js';
 import { findAddressee, getName } from '../text/addressees.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
 import { conjugateThirdPerson } from '../text/lexicon.js';
@@ -37,9 +37,6 @@ const PLURAL_BY_VERB = new Map([
 
 /** Omitted together with their subject: "Working on the tests". */
 const OMITTED_AUXILIARIES = definePhrases(`am, are, am going to`);
-
-/** The past tense of these equals the base form, and is the likelier reading in a report. */
-const INVARIANT_VERBS = definePhrases(`put, cut, set, let, hit, read, split, shut, quit, reset`);
 
 /**
  * Rewrites each party's pronouns in the third person. The first party mentioned is named once and
