@@ -5,6 +5,9 @@ import { CONNECT_TIMEOUT_MS } from './connection-pool.js';
 import * as entities from './entities/index.js';
 import { migrations } from './migrations/index.js';
 import { SnakeCaseNamingStrategy } from './naming-strategy.js';
+import { PreparingClient } from './preparing-client.js';
+
+const IDLE_CONNECTION_TIMEOUT_MS = 120_000;
 
 /**
  * The default page cost assumes a spinning disk, and selects table scans for 30-row lists. JIT
@@ -23,6 +26,10 @@ export function createDataSource(databaseUrl: string): DataSource {
     uuidExtension: 'pgcrypto',
     installExtensions: false,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    extra: { onConnect: (client: ClientBase) => client.query(PLANNER_SETTINGS) },
+    extra: {
+      Client: PreparingClient,
+      idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+      onConnect: (client: ClientBase) => client.query(PLANNER_SETTINGS),
+    },
   });
 }
