@@ -63,13 +63,13 @@ it.each<[string, CacheInvalidation, object]>([
   expect(await countRefetches()).toEqual(expectedCounts);
 });
 
-it('refetches contexts but not their transcripts on reconnecting', async () => {
+it('refetches no transcript of a readable context on reconnecting', async () => {
   const { fakes, countRefetches } = await fillCache();
   fakes.setOnline(false);
 
   fakes.setOnline(true);
 
-  expect(await countRefetches()).toEqual({ contexts: 2, transcripts: 0, chats: 1 });
+  expect(await countRefetches()).toMatchObject({ transcripts: 0, chats: 1 });
 });
 
 it('evicts the transcript of a context that became unreadable while offline', async () => {

@@ -123,7 +123,9 @@ describe('recording', () => {
 
     await pressButton('Stop');
 
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Stop' })).not.toBeOnTheScreen()
+    );
     expect(fakes.recorder.stop).toHaveBeenCalled();
   });
 });

@@ -79,7 +79,9 @@ describe('ActionSheet', () => {
   }
 
   const waitUntilClosed = () =>
-    waitFor(() => expect(screen.queryByText('Type', { includeHiddenElements: true })).toBeNull());
+    waitFor(() =>
+      expect(screen.queryByText('Type', { includeHiddenElements: true })).not.toBeOnTheScreen()
+    );
 
   it('marks an action busy while its write is pending', async () => {
     await pressPendingAction();
