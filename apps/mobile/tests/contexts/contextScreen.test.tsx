@@ -50,7 +50,9 @@ describe('a ready context', () => {
 
     await pressButton(/^Next week/);
 
-    await waitFor(() => expect(getBodies('PATCH /points/:id')).toEqual([{ dueDate: '2027-01-18' }]));
+    await waitFor(() =>
+      expect(getBodies('PATCH /points/:id')).toEqual([{ dueDate: '2027-01-18' }])
+    );
   });
 
   it('keeps both names when a replacement matches no segment', async () => {

@@ -101,7 +101,7 @@ describe('an approved request', () => {
   });
 
   it("invalidates the recipient's cached transcript when revoked", async () => {
-    const { recipient, sendDecision } = await createPendingShare();
+    const { recipient, context, sendDecision } = await createPendingShare();
     await sendDecision('approve').expect(204);
     const { listPayloads } = await connectSocket(recipient);
 
@@ -109,7 +109,7 @@ describe('an approved request', () => {
 
     await expect
       .poll(() => listPayloads('cache:invalidate'))
-      .toContainEqual({ tags: ['Segments'] });
+      .toContainEqual({ tags: ['Segments'], contextId: context.id });
   });
 });
 
