@@ -1,5 +1,5 @@
 import { ensureModels } from './models/ensure-models.js';
-import { MODELS_DIRECTORY } from './models/model-directories.js';
+import { MODELS_DIRECTORY } from '../src/config.js';
 
 try {
   await ensureModels();

@@ -4,7 +4,7 @@ import type {
   Summary,
   SummaryInput,
 } from '../../src/summarization/summarization.types.js';
-import { sum } from '../../src/summarization/text/statistics.js';
+import { sumValues } from '../../src/transcription/sequences.js';
 import type { LabelledConversation, LabelledItem } from './labelled-conversations.js';
 
 export interface Result {
@@ -49,9 +49,9 @@ export function summarizeAll(
 
 /** Micro-averages one-to-one matches within `tolerance` segments of a labelled segment. */
 export function scoreItems(results: Result[], kind: ItemKind, tolerance: number): ItemScore {
-  const matchCount = sum(results.map(result => matchItems(result, kind, tolerance).size));
-  const predictionCount = sum(results.map(({ summary }) => summary[kind].length));
-  const labelCount = sum(results.map(result => getLabels(result, kind).length));
+  const matchCount = sumValues(results.map(result => matchItems(result, kind, tolerance).size));
+  const predictionCount = sumValues(results.map(({ summary }) => summary[kind].length));
+  const labelCount = sumValues(results.map(result => getLabels(result, kind).length));
   return {
     precision: matchCount / predictionCount,
     recall: matchCount / labelCount,

@@ -1,4 +1,5 @@
-import { MODELS_DIRECTORY, RECOGNIZER_DIRECTORY } from '../../scripts/models/model-directories.js';
+import { RECOGNIZER_DIRECTORY } from '../../scripts/models/model-directories.js';
+import { MODELS_DIRECTORY } from '../../src/config.js';
 import { loadTranscriber } from '../../src/transcription/transcriber.js';
 import type { Transcriber } from '../../src/transcription/transcription.types.js';
 

@@ -1,4 +1,4 @@
 import path from 'node:path';
+import { MODELS_DIRECTORY } from '../../src/config.js';
 
-export const MODELS_DIRECTORY = path.resolve(import.meta.dirname, '../../.models');
 export const RECOGNIZER_DIRECTORY = path.join(MODELS_DIRECTORY, 'recognizer');

@@ -17,7 +17,7 @@ import {
 } from './prompting/completion-requests.js';
 import { splitIntoWindows, type TranscriptWindow } from './prompting/transcript-windows.js';
 import type { ExtractedItem, Summarizer, Summary, SummaryInput } from './summarization.types.js';
-import { tokenize } from './text/tokens.js';
+import { tokenizeText } from './text/tokens.js';
 import { containsWholeWords } from './text/whole-words.js';
 import { selectTopicTags } from './topics/select-topic-tags.js';
 
@@ -58,7 +58,7 @@ async function generateSummary(
     commitments: extraction.commitments.map(({ owner, dueText, ...item }) => ({
       ...omitQuote(item),
       owner: owner !== null && speakers.has(owner) ? owner : null,
-      dueDate: resolveDueDate(getDeadlineTokens(tokenize(dueText ?? '')), input),
+      dueDate: resolveDueDate(getDeadlineTokens(tokenizeText(dueText ?? '')), input),
     })),
   };
 }

@@ -1,8 +1,8 @@
+import { sumValues } from '../transcription/sequences.js';
 import { TRAINED_MODELS } from './models/trained-models.js';
 import { findNameEvidence, type NameEvidence } from './names/name-evidence.js';
 import type { TranscriptSegment } from './summarization.types.js';
 import { parseConversation } from './text/conversation.js';
-import { sum } from './text/statistics.js';
 import { normalizeWords } from './text/whole-words.js';
 
 /** A name needs this many times the evidence of all competing readings together. */
@@ -27,7 +27,8 @@ export function inferSpeakerNames(
         other !== claim &&
         (other.speaker === claim.speaker || getFirstName(other.name) === getFirstName(claim.name))
     );
-    const isFirm = claim.weight >= MIN_EVIDENCE_RATIO * sum(rivals.map(({ weight }) => weight));
+    const isFirm =
+      claim.weight >= MIN_EVIDENCE_RATIO * sumValues(rivals.map(({ weight }) => weight));
     const name = isFirm ? resolveKnownName(claim.name, knownNames) : null;
     if (name !== null) nameBySpeaker.set(claim.speaker, name);
   }

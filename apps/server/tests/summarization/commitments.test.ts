@@ -195,9 +195,9 @@ describe('commitment wording', () => {
     const { commitments } = await summarizeScript([
       'Ana: The projector is broken again.',
       'Ben: A projector is not cheap.',
-      "Ana: I'll figure out what it needs.",
+      "Ana: We'll have to contact them.",
     ]);
 
-    expect(getTexts(commitments)).toEqual(['Figure out what it needs (projector)']);
+    expect(getTexts(commitments)).toEqual(['Contact them (projector)']);
   });
 });

@@ -2,10 +2,10 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { getDeadlineTokens } from '../../src/summarization/commitments/deadlines.js';
 import { resolveDueDate } from '../../src/summarization/commitments/due-dates.js';
-import { tokenize } from '../../src/summarization/text/tokens.js';
+import { tokenizeText } from '../../src/summarization/text/tokens.js';
 
 function getDueDate(text: string, startedAt = '2026-03-03T10:00:00Z', timeZone = 'UTC') {
-  const deadline = getDeadlineTokens(tokenize(`send the report ${text}`));
+  const deadline = getDeadlineTokens(tokenizeText(`send the report ${text}`));
   return resolveDueDate(deadline, { startedAt: new Date(startedAt), timeZone });
 }
 

@@ -31,7 +31,7 @@ describe('inferSpeakerNames', () => {
   });
 
   it.each([
-    ['a full stop after the name', ['1: Maya.', '1: What about you?']],
+    ['a full stop after the name', ['3: No news.', '1: Maya.', '1: What about you?']],
     ['a late full stop', ['1: I will call them on Monday, Maya.', '1: What about you?']],
     ['a comma splice', ['1: I will call them on Monday, Maya, what about you?']],
   ])('names the speaker who answers an address with %s', (_kind, address) => {

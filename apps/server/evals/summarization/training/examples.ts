@@ -8,7 +8,7 @@ import {
   endsSentence,
   getBoundaryFeatures,
 } from '../../../src/summarization/text/sentence-boundaries.js';
-import { getContentLemmas, tokenize } from '../../../src/summarization/text/tokens.js';
+import { getContentLemmas, tokenizeText } from '../../../src/summarization/text/tokens.js';
 import {
   degradeConversation,
   type LabelledConversation,
@@ -31,7 +31,7 @@ const WINDOW_STRIDE = 5;
 /** Labels each gap of the unpunctuated text by whether the original has a sentence end there. */
 export function createBoundaryExamples(labelled: LabelledConversation): Example[] {
   const [original = [], degraded = []] = [labelled, degradeConversation(labelled)].map(
-    ({ segments }) => segments.map(({ text }) => tokenize(text))
+    ({ segments }) => segments.map(({ text }) => tokenizeText(text))
   );
   const isAligned = (_tokens: unknown, index: number): boolean =>
     original[index]?.length === degraded[index]?.length;
@@ -108,7 +108,7 @@ export function createSentenceExamples(
 
 /** Returns the sentences of `item` that share the most words with its text, or all without one. */
 function findStatingSentences({ sentences }: Conversation, item: LabelledItem): Sentence[] {
-  const itemLemmas = getContentLemmas(tokenize(item.text ?? ''));
+  const itemLemmas = getContentLemmas(tokenizeText(item.text ?? ''));
   const segmentIndexes = new Set(item.segmentIndexes);
   const countSharedLemmas = ({ tokens }: Sentence): number =>
     [...getContentLemmas(tokens)].filter(lemma => itemLemmas.has(lemma)).length;

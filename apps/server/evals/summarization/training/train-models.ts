@@ -45,15 +45,15 @@ function parseCorpora(
   corpora: Corpora<LabelledConversation>,
   boundaryWeights: Weights
 ): Corpora<ParsedConversation> {
-  const parse = (labelled: LabelledConversation): ParsedConversation => {
+  const parseLabelled = (labelled: LabelledConversation): ParsedConversation => {
     const conversation = parseConversation(labelled.segments, boundaryWeights);
     return { ...labelled, conversation, describedSentences: describeSentences(conversation) };
   };
   return {
-    typed: [...corpora.typed, ...corpora.typed.map(degradeConversation)].map(parse),
-    ami: corpora.ami.map(parse),
-    icsi: corpora.icsi.map(parse),
-    primock57: corpora.primock57.map(parse),
+    typed: [...corpora.typed, ...corpora.typed.map(degradeConversation)].map(parseLabelled),
+    ami: corpora.ami.map(parseLabelled),
+    icsi: corpora.icsi.map(parseLabelled),
+    primock57: corpora.primock57.map(parseLabelled),
   };
 }
 

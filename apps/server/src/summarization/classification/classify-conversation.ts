@@ -1,10 +1,11 @@
+import { sumValues } from '../../transcription/sequences.js';
 import { CONVERSATION_TYPES, PRIVATE_TYPES, type ConversationType } from '../conversation-types.js';
 import { TYPE_CUES } from '../cues/type-cues.js';
 import { predictProbability, type Features } from '../models/linear-model.js';
 import type { SummarizationModels } from '../models/trained-models.js';
 import type { Conversation } from '../text/conversation.js';
 import { hasPhrase } from '../text/phrases.js';
-import { sortByScore, sum } from '../text/statistics.js';
+import { sortByScore } from '../text/statistics.js';
 import { describeWindows } from './window-features.js';
 
 export interface Classification {
@@ -41,7 +42,7 @@ export function classifyConversation(
   const [best] = sortByScore(scores);
   const type = best && best.score >= MIN_TYPE_PROBABILITY ? best.type : 'meeting';
   const privateScores = scores.filter(entry => PRIVATE_TYPES.includes(entry.type));
-  const isPublic = sum(privateScores.map(({ score }) => score)) <= PRIVACY_THRESHOLD;
+  const isPublic = sumValues(privateScores.map(({ score }) => score)) <= PRIVACY_THRESHOLD;
   // Structure alone, such as four speakers, does not tell a meeting from a family dinner.
   const hasWorkCue = conversation.sentences.some(({ tokens }) =>
     PUBLIC_TYPE_CUES.some(phrases => hasPhrase(tokens, phrases))
@@ -60,8 +61,8 @@ function scoreTypes(
       (features, index) =>
         predictProbability(weightsByType[type], features) * (index === 0 ? openingWeight : 1)
     );
-    return { type, score: sum(probabilities) };
+    return { type, score: sumValues(probabilities) };
   });
-  const total = sum(scores.map(({ score }) => score));
+  const total = sumValues(scores.map(({ score }) => score));
   return scores.map(({ type, score }) => ({ type, score: score / total }));
 }

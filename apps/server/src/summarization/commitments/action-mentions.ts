@@ -11,7 +11,7 @@ import {
   skipPhrases,
   startsWithPhrase,
 } from '../text/phrases.js';
-import { getContentLemmas, measureOverlap, tokenize, type Token } from '../text/tokens.js';
+import { getContentLemmas, measureOverlap, tokenizeText, type Token } from '../text/tokens.js';
 import {
   findActionCues,
   isHandoverInProgress,
@@ -87,7 +87,7 @@ function findActionStart(tokens: Token[], { frame, end }: ActionCue): number {
 function getAction({ frame, impliedAction }: ActionCue, clause: Token[]): Token[] {
   const spokenWords = frame === 'takeover' ? [] : clause;
   const [verb, ...complement] = impliedAction
-    ? [...tokenize(impliedAction), ...spokenWords]
+    ? [...tokenizeText(impliedAction), ...spokenWords]
     : clause;
   if (!verb || (NON_VERB_TAGS.includes(verb.tag) && !isListed(verb, cues.TASK_VERBS))) return [];
   const baseForm = verb.word.endsWith('ing') && verb.tag === 'VERB' ? verb.lemma : verb.word;

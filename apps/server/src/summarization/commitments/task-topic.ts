@@ -1,10 +1,11 @@
+import { sumValues } from '../../transcription/sequences.js';
 import { PRO_VERBS } from '../cues/commitment-cues.js';
 import { EVENT_NOUNS, WEAK_MODIFIERS, WEAK_TOPICS } from '../cues/topic-cues.js';
 import { findSpeakerNamed } from '../text/addressees.js';
 import { getPreceding, type Conversation, type Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { definePhrases, hasPhrase, isListed, startsWithPhrase } from '../text/phrases.js';
-import { countOccurrences, sortByScore, sum } from '../text/statistics.js';
+import { countOccurrences, sortByScore } from '../text/statistics.js';
 import { createToken, joinTokens, toMidSentenceCase, type Token } from '../text/tokens.js';
 import { isAnaphor } from '../wording/antecedents.js';
 import { rateFluency } from '../wording/fluency.js';
@@ -33,7 +34,7 @@ export function appendTopic(
   return [...task.with(-1, { ...lastToken, punctuation: '' }), label];
 }
 
-/** True for "look into it" and "find out what they want", but not for "do with that". */
+/** True for "look into it" and "find out how they work", but not for "do with that". */
 function lacksOnlyTopic(sentence: Sentence, task: Token[]): boolean {
   const hasOwnVerb = isVague(task) || !startsWithPhrase(task, PRO_VERBS);
   const hasComplement =
@@ -69,7 +70,7 @@ function findTopic(conversation: Conversation, sentence: Sentence): Token[] | un
       .filter(({ head }) => getCount(head) >= MIN_MENTION_COUNT)
       .map(({ tokens, distance }) => ({
         tokens,
-        score: sum(tokens.map(getCount)) - distance * SCORE_LOSS_PER_SENTENCE,
+        score: sumValues(tokens.map(getCount)) - distance * SCORE_LOSS_PER_SENTENCE,
       }))
   );
   return topic?.tokens;

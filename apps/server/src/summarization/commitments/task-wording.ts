@@ -1,6 +1,6 @@
 import { findAddressee, getName } from '../text/addressees.js';
 import { getPreceding, type Conversation } from '../text/conversation.js';
-import { isNoun, isVerb, tokenize, type Token } from '../text/tokens.js';
+import { isNoun, isVerb, tokenizeText, type Token } from '../text/tokens.js';
 import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
 import { removeVocatives } from '../wording/clean-speech.js';
 import { findActionMentions, type ActionMention } from './action-mentions.js';
@@ -14,7 +14,7 @@ export function composeTask(conversation: Conversation, candidate: CommitmentCan
   const mention = findSpecificMention(conversation, candidate);
   const spokenAction = rewriteCausative(trimAction(removeVocatives(conversation, mention.action)));
   const action = isVague(spokenAction)
-    ? [...tokenize('take care of'), ...getObjectPronoun(spokenAction)]
+    ? [...tokenizeText('take care of'), ...getObjectPronoun(spokenAction)]
     : spokenAction;
   const objectIndex = action.findIndex((_token, index) => isAnaphor(action, index));
   const isDirectObject =
@@ -38,12 +38,12 @@ function nameUnidentifiedOwner({
   owner,
 }: CommitmentCandidate): Token[] {
   const name = sentence.tokens[cue.start];
-  return name && owner === null && cue.frame === 'assignment' ? [name, ...tokenize('to')] : [];
+  return name && owner === null && cue.frame === 'assignment' ? [name, ...tokenizeText('to')] : [];
 }
 
 function getObjectPronoun(action: Token[]): Token[] {
   const pronoun = action.find((_token, index) => isAnaphor(action, index));
-  return pronoun ? [pronoun] : tokenize('it');
+  return pronoun ? [pronoun] : tokenizeText('it');
 }
 
 /** For "I will do it", finds the mention that says what "it" is. */

@@ -1,6 +1,7 @@
+import { sumValues } from '../../transcription/sequences.js';
 import type { Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
-import { countOccurrences, sum } from '../text/statistics.js';
+import { countOccurrences } from '../text/statistics.js';
 import { describeMagnitude } from './linear-model.js';
 
 /** Returns, per sentence, feature names for how far it uses and introduces recurring topics. */
@@ -11,7 +12,7 @@ export function describeTopicality(sentences: Sentence[]): string[][] {
   });
   const countByLemma = countOccurrences(topicLemmas.flat());
   const measureRecurrence = (lemmas: string[]): number =>
-    sum(lemmas.map(lemma => Math.log(countByLemma.get(lemma) ?? 1))) /
+    sumValues(lemmas.map(lemma => Math.log(countByLemma.get(lemma) ?? 1))) /
     Math.log(sentences.length + 1);
   const seenLemmas = new Set<string>();
   return topicLemmas.map(lemmas => {

@@ -7,7 +7,7 @@ import {
   type Conversation,
   type Sentence,
 } from '../text/conversation.js';
-import { capitalize, isPersonName, isPossibleName } from '../text/lexicon.js';
+import { capitalizeText, isPersonName, isPossibleName } from '../text/lexicon.js';
 import { isTimeWord } from '../text/noun-phrases.js';
 import {
   definePhrases,
@@ -56,7 +56,7 @@ export function findNameEvidence(
       const isKnown = knownFirstNames.has(normalizeWords(token.word));
       if (!isVocativePosition(tokens, index) || (!isKnown && mayBeOrdinaryWord(tokens, index)))
         return [];
-      const name = capitalize(token.text);
+      const name = capitalizeText(token.text);
       const respondent = findRespondent(conversation, sentence, index);
       return [
         { speaker, name, weight: -1 },
@@ -111,7 +111,7 @@ function readFullName(firstName: Token, next: Token | undefined): string {
     next?.tag === 'PROPN' &&
     isCapitalized(next) &&
     !isTimeWord(next);
-  return capitalize(firstName.text) + (hasSurname ? ` ${next.text}` : '');
+  return capitalizeText(firstName.text) + (hasSurname ? ` ${next.text}` : '');
 }
 
 /** Returns the speaker who answers a question, greeting or handover that names them. */
@@ -135,7 +135,8 @@ function findRespondent(
   const [next, afterNext] = following;
   const precedesQuestion =
     nameIndex === tokens.length - 1 && next?.isQuestion === true && reply === afterNext;
-  if (precedesQuestion && isDialogue && !answersQuestion) return reply.speaker;
+  const hasOneAddressee = isDialogue || tokens.length === 1;
+  if (precedesQuestion && hasOneAddressee && !answersQuestion) return reply.speaker;
   const isAnswered = isDialogue || reply === next;
   return isAnswered && (sentence.isQuestion || isGreeting || isHandover) ? reply.speaker : null;
 }

@@ -12,7 +12,13 @@ import {
   removeSpans,
   type PhraseSet,
 } from '../text/phrases.js';
-import { isVerb, measureOverlap, toMidSentenceCase, tokenize, type Token } from '../text/tokens.js';
+import {
+  isVerb,
+  measureOverlap,
+  toMidSentenceCase,
+  tokenizeText,
+  type Token,
+} from '../text/tokens.js';
 import { removeOpeners } from '../wording/clean-speech.js';
 import {
   getDialogueParties,
@@ -130,7 +136,7 @@ function restoreSubject(statement: Token[]): Token[] {
   if (verb?.tag !== 'VERB' || verb.word === verb.lemma || verb.word.endsWith('s')) return statement;
   const needsAuxiliary =
     verb.word.endsWith('ing') || ['blocked', 'stuck', 'meant'].includes(verb.word);
-  return [...tokenize(needsAuxiliary ? 'I am' : 'I'), ...toMidSentenceCase(statement)];
+  return [...tokenizeText(needsAuxiliary ? 'I am' : 'I'), ...toMidSentenceCase(statement)];
 }
 
 /** An elliptical answer gets the subject of its question as a label: "Fleet size: 45 vehicles". */

@@ -5,7 +5,7 @@ import { isHonorific, isPossibleName } from './lexicon.js';
 import { isQuestion } from './questions.js';
 import { splitSentences } from './sentence-boundaries.js';
 import { findMostFrequent } from './statistics.js';
-import { tokenize, type Token } from './tokens.js';
+import { tokenizeText, type Token } from './tokens.js';
 
 export interface Sentence {
   /** Index into `Conversation.sentences`. */
@@ -32,7 +32,7 @@ export function parseConversation(
 ): Conversation {
   const sentences: Sentence[] = [];
   segments.forEach(({ speaker, text }, segmentIndex) => {
-    for (const tokens of splitSentences(tokenize(text), boundaryWeights)) {
+    for (const tokens of splitSentences(tokenizeText(text), boundaryWeights)) {
       const previous = sentences.at(-1);
       const joined = previous?.speaker === speaker ? joinFragments(previous.tokens, tokens) : null;
       if (previous && joined) {

@@ -44,7 +44,7 @@ export function parseNumber(words: string): number | null {
   return values.length === 1 ? (values[0] ?? null) : null;
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -23,7 +23,3 @@ export function measureSpeakerShares(sentences: Sentence[]): Map<string, number>
 export function sortByScore<Item extends { score: number }>(items: Item[]): Item[] {
   return items.toSorted((first, second) => second.score - first.score);
 }
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}

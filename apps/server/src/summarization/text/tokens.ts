@@ -2,7 +2,7 @@ import englishModel from 'wink-eng-lite-web-model';
 import winkNLP, { type ItemToken, type PartOfSpeech } from 'wink-nlp';
 
 import { removeDisfluencies } from './disfluencies.js';
-import { capitalize } from './lexicon.js';
+import { capitalizeText } from './lexicon.js';
 import { expandNounContractions } from './noun-contractions.js';
 import { normalizeSpeech, splitPunctuation } from './spoken-forms.js';
 
@@ -23,7 +23,7 @@ const ABBREVIATION = /^(mrs?|ms|dr|prof|st|vs|e\.g|i\.e)\.$/i;
 
 const nlp = winkNLP(englishModel, ['pos']);
 
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const groups: Token[][] = [];
   nlp
     .readDoc(normalizeSpeech(text))
@@ -86,7 +86,8 @@ export function joinTokens(tokens: Token[]): string {
 /** Undoes the capital letter that the first token has only because it started a sentence. */
 export function toMidSentenceCase(tokens: Token[]): Token[] {
   const [first] = tokens;
-  const isOrdinaryWord = first && first.tag !== 'PROPN' && first.text === capitalize(first.word);
+  const isOrdinaryWord =
+    first && first.tag !== 'PROPN' && first.text === capitalizeText(first.word);
   return isOrdinaryWord ? tokens.with(0, { ...first, text: first.word }) : tokens;
 }
 

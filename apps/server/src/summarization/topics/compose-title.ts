@@ -3,7 +3,7 @@ import { EVENT_NOUNS, JOB_NOUNS, WEAK_MODIFIERS } from '../cues/topic-cues.js';
 import { TYPE_CUES } from '../cues/type-cues.js';
 import { getName } from '../text/addressees.js';
 import type { Conversation } from '../text/conversation.js';
-import { capitalize } from '../text/lexicon.js';
+import { capitalizeText } from '../text/lexicon.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { isListed, type PhraseSet } from '../text/phrases.js';
 import { findMostFrequent } from '../text/statistics.js';
@@ -31,7 +31,7 @@ const COMPOSER_BY_TYPE: Record<ConversationType, (sources: TitleSources) => stri
 };
 
 export function composeTitle(type: ConversationType, sources: TitleSources): string {
-  return capitalize(COMPOSER_BY_TYPE[type](sources)).slice(0, MAX_TITLE_LENGTH);
+  return capitalizeText(COMPOSER_BY_TYPE[type](sources)).slice(0, MAX_TITLE_LENGTH);
 }
 
 function composeStandupTitle({ conversation, keyPhrases }: TitleSources): string {

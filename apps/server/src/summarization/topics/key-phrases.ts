@@ -1,3 +1,4 @@
+import { sumValues } from '../../transcription/sequences.js';
 import {
   AGENDA_LEADS,
   EVENT_NOUNS,
@@ -11,7 +12,7 @@ import { isPersonName, isPlaceName } from '../text/lexicon.js';
 import { findNounPhrases, type NounPhrase } from '../text/noun-phrases.js';
 import { hasPhrase, isListed } from '../text/phrases.js';
 import { splitAfter } from '../text/sentence-boundaries.js';
-import { countOccurrences, sortByScore, sum } from '../text/statistics.js';
+import { countOccurrences, sortByScore } from '../text/statistics.js';
 import { isCapitalized, joinTokens, type Token } from '../text/tokens.js';
 
 export interface KeyPhrase {
@@ -57,7 +58,7 @@ export function rankKeyPhrases(
   const phraseByKey = new Map<string, KeyPhrase>();
   for (const { sentence, tokens, weight, lemmas } of mentions) {
     const isProperName = tokens.every(isProperWord) && !isPlaceName(joinTokens(tokens));
-    const recurrence = sum(lemmas.map(lemma => Math.log2(lemmaCounts.get(lemma) ?? 1)));
+    const recurrence = sumValues(lemmas.map(lemma => Math.log2(lemmaCounts.get(lemma) ?? 1)));
     const phrase = phraseByKey.get(lemmas.join(' ')) ?? {
       text: joinTokens(tokens),
       lemmas,

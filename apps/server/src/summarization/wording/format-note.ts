@@ -1,5 +1,5 @@
 import { WEEKDAYS } from '../cues/grammar-cues.js';
-import { capitalize, parseNumber } from '../text/lexicon.js';
+import { capitalizeText, parseNumber } from '../text/lexicon.js';
 import { definePhrases, isListed } from '../text/phrases.js';
 import { splitAfter } from '../text/sentence-boundaries.js';
 import { createToken, joinTokens, type Token } from '../text/tokens.js';
@@ -22,9 +22,9 @@ const MULTIPLIERS = definePhrases(`hundred, thousand`);
 /** Renders tokens as a note: written forms, digits from 10 up, sentence case, no full stop. */
 export function formatNote(tokens: Token[]): string {
   const words = convertNumbers(removeDanglingWords(tokens)).map(token =>
-    isListed(token, WEEKDAYS) ? { ...token, text: capitalize(token.text) } : token
+    isListed(token, WEEKDAYS) ? { ...token, text: capitalizeText(token.text) } : token
   );
-  return capitalize(
+  return capitalizeText(
     WRITTEN_FORMS.reduce(
       (text, [spoken, written]) => text.replaceAll(spoken, written),
       joinTokens(words)
