@@ -29,7 +29,7 @@ const cursorSchema = z
   })
   .pipe(z.object({ timestamp: timestampInputSchema, id: idSchema }));
 
-export const pageQuerySchema = z.object({ before: cursorSchema.optional(), limit: limitSchema });
+const pageQuerySchema = z.object({ before: cursorSchema.optional(), limit: limitSchema });
 
 export const workspacePageQuerySchema = pageQuerySchema.extend({ workspaceId: idSchema });
 

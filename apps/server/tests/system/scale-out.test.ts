@@ -29,7 +29,11 @@ async function startLongImport({ firstApi, workspaceId }: SystemUser) {
     startedAt,
     timeZone: 'UTC',
   });
-  const { id } = await firstApi.fetchJson<ContextView>('POST', `/contexts/import?${query}`, wav);
+  const { id } = await firstApi.fetchJson<ContextView>(
+    'POST',
+    `/contexts/import?${query.toString()}`,
+    wav
+  );
   onTestFinished(async () => void (await firstApi.fetchBytes('DELETE', `/contexts/${id}`)));
   return async () => (await firstApi.getContext(id)).processedChunkCount;
 }
