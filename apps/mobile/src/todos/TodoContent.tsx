@@ -29,7 +29,7 @@ export function TodoContent({
   isDone = false,
 }: TodoContentProps): ReactElement {
   const todayMs = useTodayMs();
-  const sourceLineCount = useIsTextLarge() ? 3 : 1;
+  const isTextLarge = useIsTextLarge();
   const isOverdue = !isDone && dueDate !== null && getDayOffset(dueDate, todayMs) < 0;
   const dueLabel = dueDate !== null && (
     <Text
@@ -51,7 +51,7 @@ export function TodoContent({
         >
           {text}
         </Text>
-        {!source && dueLabel}
+        {!source && !isTextLarge && dueLabel}
       </View>
       {source && (
         <View style={styles.line}>
@@ -63,14 +63,15 @@ export function TodoContent({
           <Text
             variant="detail"
             color="textSecondary"
-            numberOfLines={sourceLineCount}
+            numberOfLines={isTextLarge ? 2 : 1}
             style={styles.text}
           >
             {source.contextTitle}
           </Text>
-          {dueLabel}
+          {!isTextLarge && dueLabel}
         </View>
       )}
+      {isTextLarge && dueLabel}
     </View>
   );
 }

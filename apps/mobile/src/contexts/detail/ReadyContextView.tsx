@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Context } from '../../api/api.generated';
+import { api, type Context } from '../../api/api.generated';
 import { AskComposer } from '../../ask/components/AskComposer';
 import { SegmentedControl, spacing, StackHeader } from '../../design';
 import { useMarkContextRead } from '../../sharing/useMarkContextRead';
@@ -30,6 +30,8 @@ export function ReadyContextView({ context, segmentId }: ReadyContextViewProps):
   const [citedSegmentId, setCitedSegmentId] = useState(segmentId);
   const playback = usePlayback(context);
   useMarkContextRead(context);
+  // Loads the transcript early, so a source link opens at once and also offline.
+  api.endpoints.listSegments.useQuerySubscription({ id: context.id });
 
   function openTab(nextTab: Tab, nextSegmentId?: string): void {
     playback?.pause();
