@@ -59,7 +59,7 @@ export async function askWorkspaceQuestions(api: RunningApi): Promise<Outcome[]>
   return outcomes;
 }
 
-async function storeConversation(
+export async function storeConversation(
   api: RunningApi,
   user: ApiUser,
   segments: TranscriptSegment[],

@@ -2,6 +2,7 @@ import { runWithTemporaryApi } from '../../dev/temporary-api.js';
 import { getDataDirectory, readConversations } from '../summarization/labelled-conversations.js';
 import { formatShare, printTable } from '../summarization/report.js';
 import { askConversationQuestions, askWorkspaceQuestions, type Outcome } from './ask-questions.js';
+import { readCases } from './case-questions.js';
 
 const dataDirectory = getDataDirectory('evaluate:retrieval');
 const split = process.argv[3] ?? 'validation';
@@ -11,6 +12,7 @@ await runWithTemporaryApi(async api => {
     askConversationQuestions(api, readConversations(dataDirectory, setName, split));
 
   printOutcomes(`Typed set, ${split} split`, await askSet('typed'), '80%', '70%');
+  printOutcomes('Held-out cases', await askConversationQuestions(api, readCases('held-out')));
   printOutcomes('Seed conversations, asked across the workspace', await askWorkspaceQuestions(api));
   printOutcomes(`AMI, ${split} split`, await askSet('ami'), '70%');
   printOutcomes(`ICSI, ${split} split`, await askSet('icsi'), '70%');

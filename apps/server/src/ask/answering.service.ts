@@ -72,8 +72,14 @@ export async function answerQuestion(
   };
 }
 
-/** An agent discloses each quote, so it cites only what it states and one segment per other source. */
+/**
+ * An agent discloses each quote, so it offers no approximate match, and cites only what it states
+ * and one segment per other source.
+ */
 function limitDisclosure(findings: Finding[]): Finding[] {
+  if (findings[0]?.isApproximate) {
+    return [];
+  }
   return findings.filter(
     (finding, index) =>
       !finding.isSupporting ||

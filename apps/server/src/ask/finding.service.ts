@@ -9,11 +9,10 @@ import { readFollowUp } from './questions/follow-ups.js';
 import { parseQuestion } from './questions/parse-question.js';
 import type { Query } from './questions/query.types.js';
 import { isSmallTalk } from './questions/utterances.js';
-import { CONTEXT_THRESHOLDS, WORKSPACE_THRESHOLDS } from './selection/evidence-check.js';
 import { CUE_WORDS, POINT_FILTERS } from './selection/intents.js';
 import { selectDetails } from './selection/select-details.js';
 import { selectFindings } from './selection/select-findings.js';
-import type { Finding } from './selection/selection.types.js';
+import type { Finding, SelectionInput } from './selection/selection.types.js';
 import { getSubjectUserId } from './selection/speaker-matching.js';
 
 export interface FindingRequest extends RetrievalScope {
@@ -92,8 +91,17 @@ async function findForQuery(
   manager: EntityManager,
   scope: RetrievalScope,
   query: Query,
-  contextIds = scope.contextIds
+  contextIds?: string[]
 ): Promise<Finding[]> {
+  return selectFindings(await retrieveForQuery(manager, scope, query, contextIds));
+}
+
+export async function retrieveForQuery(
+  manager: EntityManager,
+  scope: RetrievalScope,
+  query: Query,
+  contextIds = scope.contextIds
+): Promise<SelectionInput> {
   const { access } = scope;
   const { intent, startedRange, dueRange } = query;
   const isOneContext = scope.contextIds?.length === 1;
@@ -112,8 +120,5 @@ async function findForQuery(
       cueStems: listStems(CUE_WORDS[intent] ?? ''),
     }
   );
-  return selectFindings(
-    { ...evidence, query, access },
-    isOneContext ? CONTEXT_THRESHOLDS : WORKSPACE_THRESHOLDS
-  );
+  return { ...evidence, query, access, isOneContext };
 }

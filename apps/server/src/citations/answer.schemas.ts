@@ -25,8 +25,6 @@ export const citationSchema = z
   })
   .meta({ id: 'Citation' });
 
-export type CitationView = z.output<typeof citationSchema>;
-
 /** What an AskTurn and an agent's Message carry beside the answer's text. */
 export const answerDetailsSchema = z.object({
   answerStatus: z.enum(['answered', 'not_found', 'source_removed']).meta({ id: 'AnswerStatus' }),

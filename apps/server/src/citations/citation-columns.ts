@@ -1,5 +1,5 @@
 /**
- * Selects the fields of a `CitationView`, except `canOpen`, from the aliases `context`, `segment`
+ * Selects the fields of `citationSchema`, except `canOpen`, from the aliases `context`, `segment`
  * and `speaker`. `viewerIdSql` is a placeholder, never user input.
  */
 export function buildCitationColumns(viewerIdSql: string): string {

@@ -11,6 +11,8 @@ import { readScopeStatistics } from './term-statistics.js';
 import { listSynonyms } from './text/synonyms.js';
 
 const NEIGHBOUR_SEGMENT_COUNT = 3;
+/** Contexts up to this size are read whole, since a paraphrase may share no word with its source. */
+const MAX_UNRANKED_SEGMENT_COUNT = 300;
 
 /** Retrieves the passages that best match `stems`, and the contexts that hold requested points. */
 export async function retrieveEvidence(
@@ -23,7 +25,14 @@ export async function retrieveEvidence(
   const cueStems = [...markers, ...(pointRequest?.cueStems ?? [])];
   const expandedStems = [...new Set([...stems, ...stems.flatMap(listSynonyms), ...cueStems])];
   const statistics = await readScopeStatistics(manager, scope, expandedStems);
-  const ranges = await rankPassages(manager, scope, stems, statistics);
+  const ranges =
+    scope.contextIds && statistics.segmentCount <= MAX_UNRANKED_SEGMENT_COUNT
+      ? scope.contextIds.map(contextId => ({
+          contextId,
+          firstIndex: 0,
+          lastIndex: statistics.segmentCount - 1,
+        }))
+      : await rankPassages(manager, scope, stems, statistics);
   const contextIds = pointRequest
     ? await listContextsWithPoints(manager, scope, pointRequest, stems)
     : [];

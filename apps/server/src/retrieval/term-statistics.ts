@@ -12,6 +12,8 @@ export interface TermStatistics {
 }
 
 export interface ScopeStatistics {
+  /** An upper bound, from the number of passages; 0 without `terms`. */
+  segmentCount: number;
   averageStemCount: number;
   terms: TermStatistics[];
 }
@@ -52,6 +54,7 @@ export async function readScopeStatistics(
   );
   const { passageCount = 0, stemCount = 0 } = rows[0] ?? {};
   return {
+    segmentCount: passageCount * SEGMENTS_PER_PASSAGE,
     averageStemCount: Math.max(1, stemCount / Math.max(1, passageCount)),
     terms: rows.map(toTermStatistics),
   };

@@ -46,10 +46,10 @@ export const ANSWER_TYPE_CUES: [AnswerType, RegExp][] = [
     'any',
     /^(?:summar|recap|describe)|^what (?:\S+ ){1,5}(?:say|said|think|discuss(?:ed)?|decided?) (?:about|of|on)\b/i,
   ],
-  ['duration', /\bhow (?:long|soon|often)\b/i],
+  ['duration', /\bhow (?:long|soon|often|quickly)\b/i],
   [
     'price',
-    /\bhow much (?:is|was|are|did|does|will|would)\b|^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:price|cost|budget|salary|rent|fee|revenue)\b/i,
+    /\bhow (?:much (?:is|was|are|did|does|will|would)|expensive)\b|^what (?:do|does|did|will|would) .{1,60}\b(?:cost|charge|pay|earn)\W*$|^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:price|cost|budget|salary|rent|fee|revenue)\b/i,
   ],
   [
     'quantity',

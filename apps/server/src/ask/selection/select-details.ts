@@ -48,7 +48,11 @@ export function selectDetails(
     return neighbours.filter(isNewStatement).slice(0, MAX_DETAIL_COUNT);
   }
   const adjacent = neighbours.filter(finding => getDistance(finding) === 1);
-  const detail = [...cited, ...adjacent].find(finding => hasDetail(finding, answerType));
+  // A distant quote from the same context may be about something else.
+  const related = cited.filter(
+    finding => finding.excerpt !== first.excerpt || neighbours.includes(finding)
+  );
+  const detail = [...related, ...adjacent].find(finding => hasDetail(finding, answerType));
   if (!detail && answerType === 'reason' && listPoints(first, 'decision').length > 0) {
     // The reasons for a decision are the statements that led up to it.
     return neighbours.filter(

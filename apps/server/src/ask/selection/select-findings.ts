@@ -1,34 +1,45 @@
 import type { Query } from '../questions/query.types.js';
-import { isEligible, type EvidenceThresholds } from './evidence-check.js';
+import { isEligible } from './evidence-check.js';
 import { scoreSegments } from './segment-scoring.js';
 import { selectPoints } from './select-points.js';
 import { QUOTE_COUNT, selectSegments } from './select-segments.js';
 import type { Finding, SelectionInput } from './selection.types.js';
-import { matchExcerpts, type MatchedExcerpt } from './term-matching.js';
+import { isLongExcerpt, matchExcerpts, type MatchedExcerpt } from './term-matching.js';
 
 /** Answers from the summary's points where they fit the question, and else from the transcript. */
-export function selectFindings(input: SelectionInput, thresholds: EvidenceThresholds): Finding[] {
+export function selectFindings(input: SelectionInput): Finding[] {
   const { query } = input;
   const matches = matchExcerpts(input);
   const points = selectPoints(matches, query);
   if (points.length === 0) {
-    return selectSegments(matches, query, thresholds);
+    return selectSegments(matches, input);
   }
   if (query.intent === 'blockers' || query.intent === 'concerns') {
     return [...points, ...selectOmittedSegments(matches, points, query)];
   }
-  if (
-    points.length >= QUOTE_COUNT ||
-    (query.intent !== 'decisions' && query.intent !== 'summary')
-  ) {
+  const isAboutDiscussion = query.intent === 'decisions' || query.intent === 'summary';
+  return isAboutDiscussion ? addDiscussion(points, matches, input) : points;
+}
+
+/** Quotes the discussion of a topic beside its points. */
+function addDiscussion(
+  points: Finding[],
+  matches: MatchedExcerpt[],
+  input: SelectionInput
+): Finding[] {
+  const topicMatches = matches.filter(match => match.topicTerms.length > 0);
+  // A long context has so few points that those on a topic are often only passing mentions.
+  const isLongTopicSummary =
+    input.isOneContext && input.query.intent === 'summary' && topicMatches.some(isLongExcerpt);
+  const leadingCount = isLongTopicSummary ? 1 : points.length;
+  if (leadingCount >= QUOTE_COUNT) {
     return points;
   }
-  // The discussion of a topic is quoted beside its few points.
-  const topicMatches = matches.filter(match => match.topicTerms.length > 0);
-  const discussion = selectSegments(topicMatches, query, thresholds)
+  const discussion = selectSegments(topicMatches, input)
     .filter(finding => !points.some(({ segment }) => segment === finding.segment))
+    .slice(0, QUOTE_COUNT - leadingCount)
     .map(finding => ({ ...finding, isSupporting: true }));
-  return [...points, ...discussion].slice(0, QUOTE_COUNT);
+  return points.toSpliced(leadingCount, 0, ...discussion);
 }
 
 /** Returns what was voiced in the contexts of `points`, but did not become a point. */

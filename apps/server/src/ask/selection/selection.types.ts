@@ -10,6 +10,8 @@ import type { Query } from '../questions/query.types.js';
 export interface SelectionInput extends Evidence {
   query: Query;
   access: Access;
+  /** True when the asker limited the scope to one context. */
+  isOneContext: boolean;
 }
 
 /** A segment that an answer cites. */
@@ -20,4 +22,6 @@ export interface Finding {
   point?: ExcerptPoint;
   /** True when the segment is quoted, but not stated in the answer's text. */
   isSupporting?: boolean;
+  /** True when the best segment is related to the question, but has few of its words. */
+  isApproximate?: boolean;
 }

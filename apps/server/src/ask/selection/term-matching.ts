@@ -2,6 +2,7 @@ import { SYNONYM_WEIGHT } from '../../retrieval/retrieval.constants.js';
 import type { Excerpt } from '../../retrieval/retrieval.types.js';
 import { listStems } from '../../retrieval/text/stems.js';
 import { listSynonyms } from '../../retrieval/text/synonyms.js';
+import { measureRarity } from '../../retrieval/text/word-vectors.js';
 import type { QueryTerm } from '../questions/query.types.js';
 import type { SelectionInput } from './selection.types.js';
 import { listNamedSpeakers, listSubjectSpeakers } from './speaker-matching.js';
@@ -25,7 +26,8 @@ export interface MatchedExcerpt {
   subjectSpeakerIds: string[];
   /** The speakers that the question names in any role. */
   namedSpeakerIds: string[];
-  stemCounts: Map<number, number>;
+  /** The stems of each segment and of its points, by segment index. */
+  stemsByIndex: Map<number, Set<string>>;
 }
 
 const ROLE_WEIGHTS: Record<QueryTerm['role'], number> = {
@@ -34,6 +36,8 @@ const ROLE_WEIGHTS: Record<QueryTerm['role'], number> = {
   topic: 1,
   generic: 0.3,
 };
+
+const LONG_EXCERPT_SEGMENT_COUNT = 100;
 
 /** Matches each excerpt, and drops those that lack every name in the question. */
 export function matchExcerpts(input: SelectionInput): MatchedExcerpt[] {
@@ -64,6 +68,10 @@ export function getStrength(term: MatchedTerm, firstIndex: number, lastIndex = f
   return strength;
 }
 
+export function isLongExcerpt({ excerpt }: MatchedExcerpt): boolean {
+  return (excerpt.segments.at(-1)?.index ?? 0) >= LONG_EXCERPT_SEGMENT_COUNT;
+}
+
 function matchExcerpt(
   excerpt: Excerpt,
   { query, access, idfByStem }: SelectionInput
@@ -79,7 +87,7 @@ function matchExcerpt(
     return {
       stem,
       role,
-      weight: (idfByStem.get(stem) ?? 1) * ROLE_WEIGHTS[role],
+      weight: (idfByStem.get(stem) ?? 1) * measureRarity(stem) * ROLE_WEIGHTS[role],
       isLabel: isSpeakerName || titleStems.includes(stem),
       isSpeakerName,
       strengths: findStrengths(stem, stemsByIndex),
@@ -92,7 +100,7 @@ function matchExcerpt(
     topicTerms: terms.filter(isTopicTerm),
     subjectSpeakerIds: listSubjectSpeakers(excerpt, query.subject, access).map(({ id }) => id),
     namedSpeakerIds: listNamedSpeakers(speakers, nameStems).map(({ id }) => id),
-    stemCounts: new Map([...stemsByIndex].map(([index, stems]) => [index, stems.size])),
+    stemsByIndex,
   };
 }
 

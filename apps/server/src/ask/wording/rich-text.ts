@@ -5,7 +5,7 @@ export interface RichText {
   emphasis: TextRange[];
 }
 
-export function emphasize(text: string): RichText {
+export function emphasizeText(text: string): RichText {
   return { text, emphasis: [{ start: 0, end: text.length }] };
 }
 

@@ -38,6 +38,7 @@ export function suggestQuestions(input: SuggestionInput): string[] {
         access,
         excerpts: [pointExcerpt],
         idfByStem: new Map(),
+        isOneContext: true,
       });
       const findings = selectPoints(matches, query);
       const newCount = findings.filter(

@@ -3,7 +3,7 @@ import type { Intent } from '../questions/query.types.js';
 import { MAX_POINT_COUNT } from '../selection/select-points.js';
 import type { Finding } from '../selection/selection.types.js';
 import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
-import { emphasize, joinRichText, type RichText } from './rich-text.js';
+import { emphasizeText, joinRichText, type RichText } from './rich-text.js';
 
 const CUT_NOTE = `These are the latest ${MAX_POINT_COUNT}. Add a topic or a date to find others.`;
 
@@ -33,7 +33,7 @@ export function wordPoints(findings: Finding[], input: WordingInput): RichText {
     const items = stated
       .filter((_finding, index) => headings[index] === heading)
       .map(finding => joinRichText(['• ', writeItem(finding, false, input)]));
-    return joinRichText([emphasize(`${heading}:`), ...items], '\n');
+    return joinRichText([emphasizeText(`${heading}:`), ...items], '\n');
   });
   const mayBeCut = stated.length === MAX_POINT_COUNT && input.query.intent !== 'summary';
   return joinRichText(mayBeCut ? [...lists, CUT_NOTE] : lists, '\n\n');
@@ -54,14 +54,14 @@ function writeItem(
 ): RichText | string {
   if (input.query.intent === 'participants') {
     const names = excerpt.speakers.map(({ id }) => describeSpeaker(excerpt, id, input.access));
-    return emphasize(new Intl.ListFormat('en-GB').format(names.map(toMidSentence)));
+    return emphasizeText(new Intl.ListFormat('en-GB').format(names.map(toMidSentence)));
   }
   if (!point) {
     return `${describeSpeaker(excerpt, segment.speakerId, input.access)}: “${segment.text}”`;
   }
   const text = point.text.replace(/\.$/, '');
   const state = describeState(point, input);
-  return joinRichText([isLead && state.emphasis.length === 0 ? emphasize(text) : text, state]);
+  return joinRichText([isLead && state.emphasis.length === 0 ? emphasizeText(text) : text, state]);
 }
 
 function describeState({ isDone, dueDate }: ExcerptPoint, { query, now }: WordingInput): RichText {
@@ -69,5 +69,5 @@ function describeState({ isDone, dueDate }: ExcerptPoint, { query, now }: Wordin
     return joinRichText(isDone ? [' (done)'] : []);
   }
   const deadline = `due ${describeDay(dueDate, now).replace(/^on /, '')}`;
-  return joinRichText([', ', query.answerType === 'date' ? emphasize(deadline) : deadline]);
+  return joinRichText([', ', query.answerType === 'date' ? emphasizeText(deadline) : deadline]);
 }

@@ -3,10 +3,11 @@ import type { Query } from '../questions/query.types.js';
 import { findAnswerValues, VALUE_TYPES } from '../selection/answer-values.js';
 import type { Finding } from '../selection/selection.types.js';
 import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
-import { emphasize, joinRichText, type RichText } from './rich-text.js';
+import { emphasizeText, joinRichText, type RichText } from './rich-text.js';
 import { capitalizeText, shortenStatement, splitSentences } from './sentences.js';
 import { wordPoints } from './word-points.js';
 
+const APPROXIMATE_PREFIX = 'This is the closest I found. ';
 const MAX_EMPHASIS_LENGTH = 100;
 const MAX_BARE_REPLY_STEM_COUNT = 2;
 const QUALIFIER =
@@ -26,8 +27,9 @@ export function wordStatements(findings: Finding[], input: WordingInput): RichTe
         : `Before that, ${toMidSentence(speaker)} said ${describeDay(excerpt.startedAt, input.now)}`;
     return `${lead}: “${shortenStatement(segment.text, input.query)}”`;
   });
+  const statement = wordAsPoint(first, input) ?? wordStatement(first, input);
   return joinRichText(
-    [wordAsPoint(first, input) ?? wordStatement(first, input), ...additions],
+    [joinRichText([first.isApproximate ? APPROXIMATE_PREFIX : '', statement]), ...additions],
     '\n\n'
   );
 }
@@ -65,7 +67,7 @@ function wordStatement(finding: Finding, { query, access, now }: WordingInput): 
   const [value] = values;
   if (value && values.length === 1 && isPlainFact(text, value.end, query)) {
     const valueText = capitalizeText(text.slice(value.start, value.end));
-    return joinRichText([emphasize(valueText), `, as ${toMidSentence(speaker)} said ${day}.`]);
+    return joinRichText([emphasizeText(valueText), `, as ${toMidSentence(speaker)} said ${day}.`]);
   }
 
   const isEmphasized = values.length === 0 && text.length <= MAX_EMPHASIS_LENGTH;
@@ -73,7 +75,7 @@ function wordStatement(finding: Finding, { query, access, now }: WordingInput): 
   const lead = question ? `Asked “${question}”, ${toMidSentence(speaker)}` : speaker;
   return joinRichText([
     `${lead} said ${day}: “`,
-    isEmphasized ? emphasize(text) : { text, emphasis: values },
+    isEmphasized ? emphasizeText(text) : { text, emphasis: values },
     '”',
   ]);
 }

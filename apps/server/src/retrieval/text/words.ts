@@ -29,7 +29,7 @@ const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'a
  * Splits text into words without case, accents and punctuation: "Réunion" gives "reunion" and
  * "$15,000" gives "15000". Indexing and queries both use it.
  */
-export function findWords(text: string): Word[] {
+function findWords(text: string): Word[] {
   const words: Word[] = [];
   for (const { 0: run, 1: unspacedRun, index } of text.matchAll(WORD_PATTERN)) {
     if (unspacedRun) words.push(...findBigrams(run, index));
