@@ -13,7 +13,6 @@ export { DesignProvider } from './DesignProvider';
 export { DraftSheet } from './DraftSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
-export { ErrorState } from './ErrorState';
 export { FloatingBar } from './FloatingBar';
 export {
   formatCount,
@@ -35,7 +34,7 @@ export { ListRow, ROW_PADDING, SwitchRow } from './ListRow';
 export { useReducedMotion } from './motion';
 export { OfflineBadge, OfflineContext } from './OfflineBadge';
 export { OverlayHost } from './OverlayHost';
-export { Panel, PanelItem } from './Panel';
+export { Panel } from './Panel';
 export { PanelList, type PanelSection } from './PanelList';
 export { PanelNote } from './PanelNote';
 export { ProgressBar } from './ProgressBar';
@@ -55,7 +54,6 @@ export { Tile } from './Tile';
 export { useToast, useToastClearance } from './ToastProvider';
 export {
   COMPACT_FONT_SCALE_LIMIT,
-  durationsMs,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
