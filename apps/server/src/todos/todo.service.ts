@@ -32,10 +32,17 @@ export async function listTodoCandidates(
   userId: string,
   { workspaceId, before, limit }: WorkspacePageQuery
 ): Promise<Page<TodoCandidate>> {
+  // The inner ORDER BY lets the join stop after one page, instead of aggregating every context.
   const rows = await dataSource.query<TodoCandidate[]>(
     `SELECT context.id AS "contextId", context.title AS "contextTitle",
        context.type AS "contextType", context.started_at AS "startedAt", candidate.commitments
-     FROM contexts context
+     FROM (
+       SELECT id, title, type, started_at FROM contexts
+       WHERE workspace_id = $2 AND owner_id = $1
+         AND needs_speaker_confirmation AND ${buildMemberCondition('$2', '$1')}
+         AND ($3::timestamptz IS NULL OR (started_at, id) < ($3, $4))
+       ORDER BY started_at DESC, id DESC
+     ) context
      JOIN LATERAL (
        SELECT json_agg(json_build_object(
          'id', point.id, 'text', point.text, 'speakerId', speaker.id,
@@ -44,9 +51,6 @@ export async function listTodoCandidates(
        FROM points point JOIN speakers speaker ON speaker.id = point.owner_speaker_id
        WHERE point.context_id = context.id AND point.done_at IS NULL AND speaker.user_id IS NULL
      ) candidate ON candidate.commitments IS NOT NULL
-     WHERE context.workspace_id = $2 AND context.owner_id = $1
-       AND context.needs_speaker_confirmation AND ${buildMemberCondition('$2', '$1')}
-       AND ($3::timestamptz IS NULL OR (context.started_at, context.id) < ($3, $4))
      ORDER BY context.started_at DESC, context.id DESC
      LIMIT $5`,
     [userId, workspaceId, before?.timestamp, before?.id, limit + 1]
