@@ -60,10 +60,10 @@ test('acceptance 8: copy shows a check mark and puts the answer on the clipboard
 test('a keyword match opens its segment', async ({ page }) => {
   const field = await openAsk(page, await createSeededOwner());
 
-  await field.fill('audit lo');
-  await page.getByRole('button', { name: /We also need an audit log/ }).click();
+  await field.fill('forty quest');
+  await page.getByRole('button', { name: /about forty questions/ }).click();
 
-  await expect(page.getByLabel(/^Cited line: We also need an audit log/)).toBeInViewport();
+  await expect(page.getByLabel(/^Cited line: .*about forty questions/)).toBeInViewport();
 });
 
 test('Back from a source restores the position in the history', async ({ page }) => {

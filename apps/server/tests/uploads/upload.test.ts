@@ -190,15 +190,17 @@ describe('POST /contexts/:id/finish', () => {
   it('finalizes every capture whose finish races with its last chunk', async () => {
     const owner = await createUser();
 
-    const transcripts = await Promise.all(
+    const contextIds = await Promise.all(
       Array.from({ length: 30 }, async () => {
         const capture = await startCapture({ owner });
         await Promise.all([capture.uploadChunk(0, encodeSpeech('Only.')), capture.finish(1)]);
-        return waitForTranscript(owner, capture.id);
+        return capture.id;
       })
     );
 
-    expect(transcripts).toEqual(Array(30).fill(['Only.']));
+    for (const contextId of contextIds) {
+      expect(await waitForTranscript(owner, contextId)).toEqual(['Only.']);
+    }
   });
 });
 
