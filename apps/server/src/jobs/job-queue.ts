@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
@@ -9,6 +11,7 @@ import { createPooledExecutor, createTransactionExecutor } from './sql-executors
 
 const DEAD_LETTER_BATCH_SIZE = 20;
 const DEAD_LETTER_RETRY_DELAY_SECONDS = 2;
+const DRAIN_POLL_INTERVAL_MS = 10;
 
 export type PayloadHandler = (payload: object) => Promise<void>;
 
@@ -51,6 +54,7 @@ export async function connectJobQueue(config: Config, logger: Logger): Promise<J
   boss.on('error', logError);
   await boss.start();
 
+  let activeJobCount = 0;
   const workerIdsByQueue = new Map<string, string>();
   function pollQueue(queueName: string): void {
     const workerId = workerIdsByQueue.get(queueName);
@@ -78,7 +82,8 @@ export async function connectJobQueue(config: Config, logger: Logger): Promise<J
       const options = { pollingIntervalSeconds: 1 };
       const workerId = await boss.work<object>(queueName, options, async fetchedJobs => {
         for (const job of fetchedJobs) {
-          await handle(job.data);
+          activeJobCount += 1;
+          await handle(job.data).finally(() => (activeJobCount -= 1));
         }
         pollQueue(queueName);
       });
@@ -96,7 +101,12 @@ export async function connectJobQueue(config: Config, logger: Logger): Promise<J
     },
     pollQueue,
     async close() {
+      const drainTimeout = AbortSignal.timeout(DRAIN_TIMEOUT_MS);
       await boss.stop({ timeout: DRAIN_TIMEOUT_MS });
+      // `boss.stop` does not wait for a fetch in progress, which can still start a job.
+      while ((pooledExecutor.isBusy() || activeJobCount > 0) && !drainTimeout.aborted) {
+        await sleep(DRAIN_POLL_INTERVAL_MS);
+      }
       await pooledExecutor.close();
     },
   };

@@ -19,7 +19,7 @@ const PERMANENT_CODE_PATTERN = /^(22|23|42)/;
 export function createPooledExecutor(
   databaseUrl: string,
   onError: (error: Error) => void
-): PgBoss.Db & Closable {
+): PgBoss.Db & Closable & { isBusy: () => boolean } {
   const pool = createPool(databaseUrl, 3, onError);
   return {
     async executeSql(sql, values) {
@@ -34,6 +34,7 @@ export function createPooledExecutor(
         }
       }
     },
+    isBusy: () => pool.waitingCount > 0 || pool.idleCount < pool.totalCount,
     close: () => closePool(pool),
   };
 }
