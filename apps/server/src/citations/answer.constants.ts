@@ -3,3 +3,4 @@ export type Rating = (typeof RATINGS)[number];
 
 export const NOT_FOUND_TEXT = "I couldn't find that in your contexts";
 export const SOURCE_REMOVED_TEXT = 'Source removed';
+export const SOURCE_CORRECTED_TEXT = 'A source was edited after this answer. It now reads:';

@@ -1,83 +1,48 @@
 import type { EntityManager } from 'typeorm';
 
-import { Context, IndexedContext, Passage, Speaker } from '../database/entities/index.js';
+import { Context, IndexedContext, Passage, Segment, Speaker } from '../database/entities/index.js';
 import { insertRows } from '../database/insert-rows.js';
-import { listPointMarkers } from './point-markers.js';
+import { buildPassages, formatWordVector } from './passages.js';
 import { SEGMENTS_PER_PASSAGE } from './retrieval.constants.js';
-import type { PointFilter } from './retrieval.types.js';
-import { formatVector } from './text-search-syntax.js';
 import { listStems } from './text/stems.js';
-import { findIndexWords } from './text/words.js';
 
-interface IndexableSegment extends PointFilter {
-  text: string;
-  /** The texts of the points whose source is this segment. */
-  pointText: string | null;
-}
+type IndexedLabels = Pick<IndexedContext, 'labelStems' | 'titleWords'>;
 
 /** Rebuilds the search index of one context from its title, tags, speakers, segments and points. */
 export async function indexContext(manager: EntityManager, contextId: string): Promise<void> {
-  const { title, topicTags } = await manager.findOneByOrFail(Context, { id: contextId });
-  const speakers = await manager.findBy(Speaker, { contextId });
-  const passages = buildPassages(contextId, await listIndexableSegments(manager, contextId));
-  const titleText = [title, ...topicTags].join(' ');
-  const speakerNames = speakers.map(speaker => speaker.name ?? speaker.label);
-
+  const passages = await buildPassages(manager, contextId);
   await manager.delete(IndexedContext, { contextId });
   await manager.insert(IndexedContext, {
     contextId,
-    labelStems: [...new Set([titleText, ...speakerNames].flatMap(listStems))],
-    titleWords: formatWordVector([titleText]),
+    ...(await buildLabels(manager, contextId)),
     passageCount: passages.length,
     stemCount: passages.reduce((sum, passage) => sum + passage.stemCount, 0),
   });
   await insertRows(manager, Passage, passages);
 }
 
-function listIndexableSegments(
-  manager: EntityManager,
-  contextId: string
-): Promise<IndexableSegment[]> {
-  return manager.query(
-    `SELECT segment.text, string_agg(point.text, ' ') AS "pointText",
-       array_remove(array_agg(point.kind::text), NULL) AS kinds,
-       array_remove(array_agg(point.section::text), NULL) AS sections
-     FROM segments segment
-     LEFT JOIN points point ON point.source_segment_id = segment.id AND point.context_id = $1
-     WHERE segment.context_id = $1
-     GROUP BY segment.id ORDER BY segment.index`,
-    [contextId]
-  );
+/** Updates an indexed context after a change of its title, tags or speaker names. */
+export async function reindexLabels(manager: EntityManager, contextId: string): Promise<void> {
+  await manager.update(IndexedContext, { contextId }, await buildLabels(manager, contextId));
 }
 
-function buildPassages(contextId: string, segments: IndexableSegment[]): Passage[] {
-  return Array.from({ length: Math.ceil(segments.length / SEGMENTS_PER_PASSAGE) }, (_, index) => {
-    const firstSegmentIndex = index * SEGMENTS_PER_PASSAGE;
-    const members = segments.slice(firstSegmentIndex, firstSegmentIndex + SEGMENTS_PER_PASSAGE);
-    const stems = members.flatMap(segment => [
-      ...listSegmentStems(segment),
-      ...listPointMarkers(segment),
-    ]);
-    return {
-      contextId,
-      firstSegmentIndex,
-      stems: formatVector(stems.map((lexeme, offset) => ({ lexeme, position: offset + 1 }))),
-      stemCount: stems.length,
-      words: formatWordVector(members.map(segment => segment.text)),
-    };
-  });
+/** Updates an indexed context after a change of one segment's text, or of that segment's points. */
+export async function reindexSegment(manager: EntityManager, segmentId: string): Promise<void> {
+  const { contextId, index } = await manager.findOneByOrFail(Segment, { id: segmentId });
+  const firstIndex = index - (index % SEGMENTS_PER_PASSAGE);
+  const passages = await buildPassages(manager, contextId, firstIndex, SEGMENTS_PER_PASSAGE);
+  await manager.upsert(Passage, passages, ['contextId', 'firstSegmentIndex']);
+  const stemCount = await manager.sum(Passage, 'stemCount', { contextId });
+  await manager.update(IndexedContext, { contextId }, { stemCount: stemCount ?? 0 });
 }
 
-/** A point mostly repeats its segment, so only its additional stems count. */
-function listSegmentStems({ text, pointText }: IndexableSegment): string[] {
-  const stems = listStems(text);
-  return [...stems, ...new Set(listStems(pointText ?? '').filter(stem => !stems.includes(stem)))];
-}
-
-function formatWordVector(texts: string[]): string {
-  return formatVector(
-    texts.flatMap((text, offset) =>
-      findIndexWords(text).map(word => ({ lexeme: word.value, position: offset + 1 }))
-    )
-  );
+async function buildLabels(manager: EntityManager, contextId: string): Promise<IndexedLabels> {
+  const { title, topicTags } = await manager.findOneByOrFail(Context, { id: contextId });
+  const speakers = await manager.findBy(Speaker, { contextId });
+  const titleText = [title, ...topicTags].join(' ');
+  const speakerNames = speakers.map(speaker => speaker.name ?? speaker.label);
+  return {
+    labelStems: [...new Set([titleText, ...speakerNames].flatMap(listStems))],
+    titleWords: formatWordVector([titleText]),
+  };
 }

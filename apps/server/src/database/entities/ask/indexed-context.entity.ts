@@ -2,7 +2,7 @@ import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 
 import { Context } from '../contexts/context.entity.js';
 
-/** The context-level part of the search index. Only `indexContext` writes this table. */
+/** The context-level part of the search index. Only `search-index.ts` writes this table. */
 @Entity('indexed_contexts')
 export class IndexedContext {
   @PrimaryColumn('uuid')

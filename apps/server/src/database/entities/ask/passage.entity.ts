@@ -2,7 +2,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
 import { IndexedContext } from './indexed-context.entity.js';
 
-/** The search index of consecutive segments. Only `indexContext` writes this table. */
+/** The search index of consecutive segments. Only `search-index.ts` writes this table. */
 @Entity('passages')
 export class Passage {
   @PrimaryColumn('uuid')
