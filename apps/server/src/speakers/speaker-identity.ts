@@ -2,7 +2,7 @@ import { IsNull, type EntityManager } from 'typeorm';
 
 import { MAX_TITLE_LENGTH } from '../contexts/context.constants.js';
 import { Point, Segment, Speaker, type Context, type User } from '../database/entities/index.js';
-import { createWordReplacer, getFirstName } from './name-replacement.js';
+import { containsWords, createWordReplacer, getFirstName } from './name-replacement.js';
 import { getDisplayName } from './speaker-view.js';
 
 /** Sets the speaker's name, and updates it in the generated title and points. */
@@ -57,7 +57,10 @@ export async function absorbSpeaker(
   await manager.delete(Speaker, source.id);
 }
 
-/** Generated text mentions a speaker by label, full name or first name. Edited text is kept. */
+/**
+ * Generated text mentions a speaker by label, full name or first name. Edited text is kept, and so
+ * is a name that the source segment contains: it was spoken, and can mean another person or a word.
+ */
 export async function replaceSpeakerMentions(
   manager: EntityManager,
   context: Context,
@@ -70,10 +73,12 @@ export async function replaceSpeakerMentions(
   const replaceMentions = (text: string): string => replaceName(shortenName(text));
 
   const points = await manager.findBy(Point, { contextId: context.id, editedAt: IsNull() });
-  for (const point of points) {
-    point.text = replaceMentions(point.text);
+  for (const point of points.filter(({ text }) => replaceMentions(text) !== text)) {
+    const source = await manager.findOneByOrFail(Segment, { id: point.sourceSegmentId });
+    if (!containsWords(source.text, getShortName(previous))) {
+      await manager.update(Point, point.id, { text: replaceMentions(point.text) });
+    }
   }
-  await manager.save(points);
   if (!context.isTitleEdited) {
     context.title = replaceMentions(context.title).slice(0, MAX_TITLE_LENGTH);
     await manager.save(context);

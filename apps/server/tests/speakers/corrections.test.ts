@@ -103,6 +103,23 @@ describe('corrections', () => {
     ]);
   });
 
+  it("keeps a renamed speaker's previous name where it was spoken", async () => {
+    const owner = await createUser();
+    const context = await createReadyContext({
+      owner,
+      segments: [{ speaker: 'Mark', text: "I'll mark the invoice as paid." }],
+      commitments: [
+        { text: 'Mark the invoice as paid', segmentIndex: 0, owner: 'Mark', dueDate: null },
+      ],
+    });
+
+    await owner.api.patch(`/speakers/${context.speakers[0]?.id}`).send({ name: 'Tom' }).expect(200);
+
+    expect((await getContext(owner, context.id)).points).toMatchObject([
+      { text: 'Mark the invoice as paid', ownerName: 'Tom' },
+    ]);
+  });
+
   it("gives the user both speakers' commitments after a merge", async () => {
     const { owner, firstId, secondId, setOwnSpeaker } = await createUnconfirmedContext();
     await setOwnSpeaker(secondId);
