@@ -13,7 +13,9 @@ if (!dataArgument) {
 const dataDirectory = path.resolve(process.env.INIT_CWD ?? '.', dataArgument);
 
 await ensureModels();
-const transcriber = await loadDefaultTranscriber(process.env.SPEECH_MODEL_DIRECTORY);
+const transcriber = await loadDefaultTranscriber({
+  recognizerDirectory: process.env.SPEECH_MODEL_DIRECTORY,
+});
 
 const scoresBySet: Record<string, SetScores> = {};
 for (const entry of await readdir(dataDirectory, { withFileTypes: true })) {

@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import type { Recognizer } from './recognizer.js';
 import { decodePcm, normalizeLoudness, SAMPLES_PER_MS } from './samples.js';
 import { endsSentence } from './sentences.js';
@@ -22,9 +23,11 @@ export interface SpeechModels {
   recognizer: Recognizer;
 }
 
+/** Recognizes up to `threadCount` utterances concurrently; the result does not depend on it. */
 export async function transcribeChunk(
   models: SpeechModels,
-  input: TranscriptionInput
+  input: TranscriptionInput,
+  threadCount = 1
 ): Promise<TranscriptionResult> {
   const samples = normalizeLoudness(decodePcm(input.pcm));
   const durationMs = Math.floor(samples.length / SAMPLES_PER_MS);
@@ -38,11 +41,12 @@ export async function transcribeChunk(
   const utterances = planUtterances(spans, { startMs: 0, endMs: durationMs });
   const untilMs = input.isFinal ? durationMs : findCarryOverStart(utterances.at(-1), durationMs);
 
-  const pieces: SpeechPiece[] = [];
-  for (const utterance of utterances.filter(({ endMs }) => endMs <= untilMs)) {
-    const words = await recognizeUtterance(models.recognizer, samples, utterance);
-    pieces.push(...createPieces(words, input.startMs));
-  }
+  const wordsByUtterance = await pMap(
+    utterances.filter(({ endMs }) => endMs <= untilMs),
+    utterance => recognizeUtterance(models.recognizer, samples, utterance),
+    { concurrency: threadCount }
+  );
+  const pieces = wordsByUtterance.flatMap(words => createPieces(words, input.startMs));
   return { pieces, transcribedUntilMs: input.startMs + untilMs };
 }
 

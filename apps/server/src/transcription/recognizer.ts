@@ -4,17 +4,14 @@ import { readRecognizerManifest } from './model-files.js';
 
 export interface Recognizer {
   language: string;
-  /** Returns the words spoken in `samples`, separated by single spaces. */
+  /** Returns the words spoken in `samples`, separated by single spaces. Each call uses one thread. */
   recognizeSpeech(samples: Float32Array): Promise<string>;
 }
 
-export async function loadRecognizer(
-  recognizerDirectory: string,
-  threadCount: number
-): Promise<Recognizer> {
+export async function loadRecognizer(recognizerDirectory: string): Promise<Recognizer> {
   const { language, modelConfig } = await readRecognizerManifest(recognizerDirectory);
   const recognizer = await sherpaOnnx.OfflineRecognizer.createAsync({
-    modelConfig: { ...modelConfig, numThreads: threadCount },
+    modelConfig: { ...modelConfig, numThreads: 1 },
   });
 
   return {

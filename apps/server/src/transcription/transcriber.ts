@@ -23,9 +23,9 @@ export async function loadTranscriber(options: TranscriberOptions): Promise<Tran
   assertModelFilesExist([detectorPath, encoderPath]);
 
   const models: SpeechModels = {
-    recognizer: await loadRecognizer(options.recognizerDirectory, options.threadCount),
+    recognizer: await loadRecognizer(options.recognizerDirectory),
     encoder: await loadSpeakerEncoder(encoderPath),
     detector: loadSpeechDetector(detectorPath),
   };
-  return { transcribeAudio: input => transcribeChunk(models, input) };
+  return { transcribeAudio: input => transcribeChunk(models, input, options.threadCount) };
 }

@@ -73,6 +73,17 @@ describe('chunk boundaries', () => {
   });
 });
 
+describe('concurrent recognition', () => {
+  it('gives the same pieces as one thread', async () => {
+    const pcm = readFixture('standup-two-voices');
+    const concurrentTranscriber = await loadDefaultTranscriber({ threadCount: 3 });
+
+    const pieces = await transcribeRecording(concurrentTranscriber, pcm);
+
+    expect(pieces).toEqual(await transcribeRecording(transcriber, pcm));
+  });
+});
+
 describe('speakers', () => {
   it('finds one speaker in a voice memo', async () => {
     const { speakerEmbeddings } = await transcribeParts(readFixture('standup-one-voice'));
