@@ -36,7 +36,8 @@ export const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ENDPOINT: httpUrlSchema.optional(),
   SPEECH_MODEL_DIRECTORY: z.string().default(path.join(MODELS_DIRECTORY, 'recognizer')),
-  SPEECH_THREAD_COUNT: positiveIntegerSchema.default(1),
+  SPEECH_THREAD_COUNT: positiveIntegerSchema.default(2),
+  SPEECH_TIMEOUT_MS: positiveIntegerSchema.max(3_600_000).default(45_000),
   LANGUAGE_MODEL_URL: httpUrlSchema.optional(),
   LANGUAGE_MODEL_NAME: z.string().optional(),
   LANGUAGE_MODEL_API_KEY: z.string().optional(),
@@ -88,6 +89,7 @@ const configSchema = environmentSchema
       recognizerDirectory: path.resolve(values.SPEECH_MODEL_DIRECTORY),
       threadCount: values.SPEECH_THREAD_COUNT,
     },
+    speechTimeoutMs: values.SPEECH_TIMEOUT_MS,
     languageModel:
       values.LANGUAGE_MODEL_URL && values.LANGUAGE_MODEL_NAME
         ? {

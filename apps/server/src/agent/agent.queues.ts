@@ -10,10 +10,9 @@ export interface AgentPayload {
   sequence: number;
 }
 
-const QUEUE_OPTIONS = {
+const QUEUE_OPTIONS: Omit<Queue<AgentPayload>, 'name'> = {
   payloadSchema: z.object({ chatId: z.uuid(), memberId: z.uuid(), sequence: z.int() }),
-  timeoutSeconds: 30,
-  languageModelTimeoutSeconds: 10 * 60,
+  getTimeoutSeconds: config => (config.languageModel ? 10 * 60 : 30),
   retryLimit: 3,
 };
 

@@ -65,10 +65,9 @@ export async function connectJobQueue(config: Config, logger: Logger): Promise<J
 
   return {
     async enqueueJob(manager, queue, payload, options) {
-      const languageModelTimeout = config.languageModel && queue.languageModelTimeoutSeconds;
       const jobId = await boss.send(queue.name, payload, {
         ...options,
-        expireInSeconds: languageModelTimeout ?? queue.timeoutSeconds,
+        expireInSeconds: queue.getTimeoutSeconds(config),
         retryLimit: queue.retryLimit,
         retryDelay: 1,
         retryBackoff: true,

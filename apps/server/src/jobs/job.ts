@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { Config } from '../config.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Summarizer } from '../summarization/summarization.types.js';
 import type { Transcriber } from '../transcription/transcription.types.js';
@@ -14,9 +15,7 @@ export interface Queue<Payload extends object = object> {
   /** Payloads hold ids only, never user text. */
   payloadSchema: z.ZodType<Payload>;
   /** A job that is still active after this time counts as failed, which covers a killed worker. */
-  timeoutSeconds: number;
-  /** Replaces `timeoutSeconds` when a language model is configured. */
-  languageModelTimeoutSeconds?: number;
+  getTimeoutSeconds: (config: Config) => number;
   retryLimit: number;
 }
 

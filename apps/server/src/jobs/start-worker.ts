@@ -1,7 +1,7 @@
 import { deleteExpiredSessions } from '../auth/session.service.js';
 import type { Config } from '../config.js';
 import { closeDependencies, openDependencies, type Dependencies } from '../dependencies.js';
-import { addInferenceTimeout, INFERENCE_TIMEOUT_MS } from '../processing/inference-timeout.js';
+import { addInferenceTimeout } from '../processing/inference-timeout.js';
 import type { Closable } from '../run-process.js';
 import { deleteExpiredAudio } from '../storage/audio-retention.js';
 import { createBuiltInSummarizer } from '../summarization/built-in-summarizer.js';
@@ -20,7 +20,6 @@ export interface WorkerOptions {
   transcriber: Transcriber;
   /** Native inference cannot be cancelled, so a real worker exits here and is restarted. */
   onInferenceTimeout: () => void;
-  inferenceTimeoutMs?: number;
   summarizer?: Summarizer;
   overrides?: Partial<Dependencies>;
 }
@@ -32,14 +31,14 @@ export interface RunningWorker extends Closable {
 }
 
 export async function startWorker(options: WorkerOptions): Promise<RunningWorker> {
-  const { inferenceTimeoutMs = INFERENCE_TIMEOUT_MS } = options;
+  const { speechTimeoutMs } = options.config;
   const baseDependencies = await openDependencies(options.config, options.overrides);
   const { logger } = baseDependencies;
   const dependencies: WorkerDependencies = {
     ...baseDependencies,
     summarizer: options.summarizer ?? createSummarizer(baseDependencies),
-    transcriber: addInferenceTimeout(options.transcriber, inferenceTimeoutMs, () => {
-      logger.error({ inferenceTimeoutMs }, 'inference timed out');
+    transcriber: addInferenceTimeout(options.transcriber, speechTimeoutMs, () => {
+      logger.error({ speechTimeoutMs }, 'inference timed out');
       options.onInferenceTimeout();
     }),
   };

@@ -1,8 +1,5 @@
 import type { Transcriber } from '../transcription/transcription.types.js';
 
-/** Below the transcription queue's timeout, so that the worker notices before the job expires. */
-export const INFERENCE_TIMEOUT_MS = 45_000;
-
 export function addInferenceTimeout(
   transcriber: Transcriber,
   timeoutMs: number,

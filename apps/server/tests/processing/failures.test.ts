@@ -96,7 +96,8 @@ describe('a transcriber that never returns', () => {
     transcriber.transcribeAudio.mockImplementation(input =>
       input.pcm.includes('Block.') ? new Promise(() => {}) : fakeTranscriber.transcribeAudio(input)
     );
-    await server.startWorker({ transcriber, inferenceTimeoutMs: 200, onInferenceTimeout });
+    const config = { ...server.config, speechTimeoutMs: 200 };
+    await server.startWorker({ config, transcriber, onInferenceTimeout });
     const owner = await createUser();
     const contextId = await uploadCapture({ owner, chunks: [encodeSpeech('Block.')] });
     return { owner, contextId, onInferenceTimeout };
