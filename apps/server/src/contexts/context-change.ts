@@ -5,7 +5,7 @@ import { runTransaction, type Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import type { CacheTag } from '../http/common.schemas.js';
 import { ConflictError } from '../http/errors.js';
-import { indexContext } from '../retrieval/search-index.js';
+import { reindexLabels } from '../retrieval/search-index.js';
 import { syncTodos } from '../todos/todo-sync.js';
 
 /** The cached data that shows a context's fields or points. */
@@ -13,7 +13,7 @@ const CONTEXT_TAGS: CacheTag[] = ['Contexts', 'Search', 'Sharing', 'Spaces', 'To
 
 type ContextEdit<Result> = (transaction: Transaction, context: Context) => Promise<Result>;
 
-/** Runs `edit` with the owner's context locked, then updates its to-dos and tells its readers. */
+/** Runs `edit` with the owner's context locked, then invalidates its readers' caches. */
 export function editContext<Result>(
   dependencies: Dependencies,
   userId: string,
@@ -23,14 +23,13 @@ export function editContext<Result>(
   return runTransaction(dependencies, async transaction => {
     const context = await lockOwnedContext(transaction.manager, userId, contextId);
     const result = await edit(transaction, context);
-    await syncTodos(transaction, contextId);
     await invalidateReaderCaches(transaction, contextId);
     return result;
   });
 }
 
-/** `editContext` for a change of speakers or segments, which also rebuilds the search index. */
-export function editTranscript<Result>(
+/** `editContext` for a change of a ready context's points, which also updates its to-dos. */
+export function editPoints<Result>(
   dependencies: Dependencies,
   userId: string,
   contextId: string,
@@ -39,14 +38,28 @@ export function editTranscript<Result>(
   return editContext(dependencies, userId, contextId, async (transaction, context) => {
     assertContextReady(context);
     const result = await edit(transaction, context);
-    await indexContext(transaction.manager, contextId);
+    await syncTodos(transaction, contextId);
+    return result;
+  });
+}
+
+/** `editPoints` for a change of speakers or segments, which also reindexes the speaker names. */
+export function editTranscript<Result>(
+  dependencies: Dependencies,
+  userId: string,
+  contextId: string,
+  edit: ContextEdit<Result>
+): Promise<Result> {
+  return editPoints(dependencies, userId, contextId, async (transaction, context) => {
+    const result = await edit(transaction, context);
+    await reindexLabels(transaction.manager, contextId);
     await announceTranscriptChange(transaction, contextId);
     await announceCitationChange(transaction, contextId);
     return result;
   });
 }
 
-/** Tells the context's readers and the viewers of its quotes; call it before removing access. */
+/** Notifies the context's readers and the viewers of its quotes; call it before removing access. */
 export async function announceContextChange(
   transaction: Transaction,
   contextId: string

@@ -6,9 +6,10 @@ import { Context } from '../database/entities/index.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { regenerateSummaryQueue } from '../processing/processing.queues.js';
-import { indexContext } from '../retrieval/search-index.js';
+import { reindexLabels } from '../retrieval/search-index.js';
 import { createMatchingShareRequests } from '../sharing/topic-matching.service.js';
 import { PRIVATE_TYPES, type ConversationType } from '../summarization/conversation-types.js';
+import { syncTodos } from '../todos/todo-sync.js';
 import { assertContextReady, editContext } from './context-change.js';
 import type { ContextChanges, ContextView } from './context.schemas.js';
 import { getContext } from './context.service.js';
@@ -37,6 +38,7 @@ async function applyChanges(
   { title, type, spaceId, isPrivate, note, topicTags }: ContextChanges
 ): Promise<void> {
   const { manager } = transaction;
+  const wasPrivate = context.isPrivate;
   if (type || topicTags) {
     assertContextReady(context);
   }
@@ -54,7 +56,10 @@ async function applyChanges(
   await manager.save(context);
 
   if (context.status === 'ready' && (title || topicTags)) {
-    await indexContext(manager, context.id);
+    await reindexLabels(manager, context.id);
+  }
+  if (context.isPrivate !== wasPrivate) {
+    await syncTodos(transaction, context.id);
   }
   if (title || type || isPrivate !== undefined) {
     await announceCitationChange(transaction, context.id);

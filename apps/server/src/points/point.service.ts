@@ -1,11 +1,12 @@
-import type { EntityManager } from 'typeorm';
-
 import { getContextRow, getOwnedContextId } from '../authorization/context-row-access.js';
-import { assertContextReady, editContext } from '../contexts/context-change.js';
+import { eraseOutdatedWording } from '../citations/citation-erasure.js';
+import { announceCitationChange } from '../citations/citation-events.js';
+import { editPoints } from '../contexts/context-change.js';
 import { Context, Point, Segment, Speaker } from '../database/entities/index.js';
+import type { Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { BadRequestError, NotFoundError } from '../http/errors.js';
-import { indexContext } from '../retrieval/search-index.js';
+import { reindexSegment } from '../retrieval/search-index.js';
 import { findOrCreateOwnerSpeaker } from '../speakers/speaker-rows.js';
 import { SECTIONS_BY_TYPE, type SummarySection } from '../summarization/conversation-types.js';
 import { deleteTodos } from '../todos/todo-sync.js';
@@ -18,8 +19,8 @@ export function createPoint(
   contextId: string,
   { kind, section, sourceSegmentId, ...changes }: NewPoint
 ): Promise<PointView> {
-  return editContext(dependencies, userId, contextId, async ({ manager }, context) => {
-    assertContextReady(context);
+  return editPoints(dependencies, userId, contextId, async (transaction, context) => {
+    const { manager } = transaction;
     await getContextRow(manager, Segment, contextId, sourceSegmentId);
     const point = manager.create(Point, {
       contextId,
@@ -31,7 +32,7 @@ export function createPoint(
     if (kind === 'commitment' && changes.ownerSpeakerId === undefined) {
       point.ownerSpeakerId = (await findOrCreateOwnerSpeaker(manager, context)).id;
     }
-    return savePoint(manager, point, changes, dependencies.getNow());
+    return savePoint(transaction, point, changes, dependencies.getNow());
   });
 }
 
@@ -47,9 +48,12 @@ export async function updatePoint(
     Point,
     pointId
   );
-  return editContext(dependencies, userId, contextId, async ({ manager }) => {
-    const point = await getContextRow(manager, Point, contextId, pointId);
-    return savePoint(manager, point, changes, dependencies.getNow());
+  return editPoints(dependencies, userId, contextId, async transaction => {
+    const point = await getContextRow(transaction.manager, Point, contextId, pointId);
+    if (changes.text !== undefined && changes.text !== point.text) {
+      await eraseTextFromAnswers(transaction, point);
+    }
+    return savePoint(transaction, point, changes, dependencies.getNow());
   });
 }
 
@@ -64,7 +68,7 @@ export async function deletePoint(
     Point,
     pointId
   );
-  await editContext(dependencies, userId, contextId, async (transaction, context) => {
+  await editPoints(dependencies, userId, contextId, async (transaction, context) => {
     const { manager } = transaction;
     const point = await getContextRow(manager, Point, contextId, pointId);
     if (point.kind === 'summary') {
@@ -74,8 +78,14 @@ export async function deletePoint(
     // The cascade alone would remove the to-do without invalidating the Team lists.
     await deleteTodos(transaction, contextId);
     await manager.delete(Point, pointId);
-    await indexContext(manager, contextId);
+    await reindexSegment(manager, point.sourceSegmentId);
+    await eraseTextFromAnswers(transaction, point);
   });
+}
+
+async function eraseTextFromAnswers(transaction: Transaction, point: Point): Promise<void> {
+  await eraseOutdatedWording(transaction, [point.sourceSegmentId]);
+  await announceCitationChange(transaction, point.contextId);
 }
 
 function resolveSection(context: Context, section: SummarySection | undefined): SummarySection {
@@ -88,11 +98,12 @@ function resolveSection(context: Context, section: SummarySection | undefined): 
 }
 
 async function savePoint(
-  manager: EntityManager,
+  transaction: Transaction,
   point: Point,
   { text, done, dueDate, ownerSpeakerId }: PointChanges,
   now: Date
 ): Promise<PointView> {
+  const { manager } = transaction;
   if (point.kind !== 'commitment' && (done || dueDate || ownerSpeakerId)) {
     const message = `done, dueDate and ownerSpeakerId require kind commitment, got ${point.kind}`;
     throw new BadRequestError('not_a_commitment', message);
@@ -111,7 +122,7 @@ async function savePoint(
   // `merge` skips undefined values.
   await manager.save(manager.merge(Point, point, { dueDate, ownerSpeakerId }));
   if (isTextChanged) {
-    await indexContext(manager, point.contextId);
+    await reindexSegment(manager, point.sourceSegmentId);
   }
 
   const view = (await listPointViews(manager, point.contextId)).find(({ id }) => id === point.id);

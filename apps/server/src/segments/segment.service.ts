@@ -1,9 +1,11 @@
 import { getReadableContext } from '../authorization/context-access.js';
 import { getContextRow, getOwnedContextId } from '../authorization/context-row-access.js';
+import { eraseOutdatedWording } from '../citations/citation-erasure.js';
 import { editTranscript } from '../contexts/context-change.js';
 import { Point, Segment, Speaker } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Page } from '../http/pagination.js';
+import { reindexSegment } from '../retrieval/search-index.js';
 import { getDisplayName } from '../speakers/speaker-view.js';
 import type { SegmentChanges, SegmentView } from './segment.schemas.js';
 
@@ -37,9 +39,10 @@ export async function updateSegment(
     Segment,
     segmentId
   );
-  return editTranscript(dependencies, userId, contextId, async ({ manager }) => {
+  return editTranscript(dependencies, userId, contextId, async transaction => {
+    const { manager } = transaction;
     const segment = await getContextRow(manager, Segment, contextId, segmentId);
-    const speakerId = changes.speakerId ?? segment.speakerId;
+    const { speakerId = segment.speakerId, text = segment.text } = changes;
     const speaker = await getContextRow(manager, Speaker, contextId, speakerId);
     // A commitment follows its segment only when the segment's speaker was its owner.
     await manager.update(
@@ -47,7 +50,11 @@ export async function updateSegment(
       { sourceSegmentId: segmentId, ownerSpeakerId: segment.speakerId },
       { ownerSpeakerId: speakerId }
     );
-    await manager.save(manager.merge(Segment, segment, changes));
-    return { ...segment, speaker: getDisplayName(speaker) };
+    if (speakerId !== segment.speakerId || text !== segment.text) {
+      await manager.update(Segment, segmentId, { speakerId, text });
+      await reindexSegment(manager, segmentId);
+      await eraseOutdatedWording(transaction, [segmentId]);
+    }
+    return { ...segment, speakerId, text, speaker: getDisplayName(speaker) };
   });
 }

@@ -1,9 +1,9 @@
-import type { EntityManager } from 'typeorm';
-
+import { eraseOutdatedWording } from '../citations/citation-erasure.js';
 import { editTranscript } from '../contexts/context-change.js';
 import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from '../contexts/context.constants.js';
 import { Point, Segment, Speaker } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
+import { indexContext } from '../retrieval/search-index.js';
 import { createMatchingShareRequests } from '../sharing/topic-matching.service.js';
 import { createWordReplacer } from '../speakers/name-replacement.js';
 import type { ReplacementResult, TextReplacement } from './segment.schemas.js';
@@ -18,8 +18,9 @@ export function replaceText(
   const replaceWords = createWordReplacer(searchText, replacementText, { ignoreCase: true });
   return editTranscript(dependencies, userId, contextId, async (transaction, context) => {
     const { manager } = transaction;
-    const changedSegmentCount = await replaceInRows(manager, Segment, contextId, replaceWords);
-    await replaceInRows(manager, Point, contextId, replaceWords);
+    const segments = replaceInRows(await manager.findBy(Segment, { contextId }), replaceWords);
+    const points = replaceInRows(await manager.findBy(Point, { contextId }), replaceWords);
+    await manager.save([...segments, ...points]);
     for (const { id, name } of await manager.findBy(Speaker, { contextId })) {
       await manager.update(Speaker, id, { name: name && replaceWords(name) });
     }
@@ -28,22 +29,24 @@ export function replaceText(
     context.topicTags = [...new Set(topicTags)];
     context.title = replaceWords(context.title).slice(0, MAX_TITLE_LENGTH);
     await manager.save(context);
+    await indexContext(manager, contextId);
+    await eraseOutdatedWording(transaction, [
+      ...segments.map(segment => segment.id),
+      ...points.map(point => point.sourceSegmentId),
+    ]);
     await createMatchingShareRequests(transaction, context);
-    return { changedSegmentCount };
+    return { changedSegmentCount: segments.length };
   });
 }
 
-/** Returns the number of changed rows. */
-async function replaceInRows(
-  manager: EntityManager,
-  entity: new () => Segment | Point,
-  contextId: string,
+/** Sets the new text on each row that it changes, and returns those rows. */
+function replaceInRows<Row extends Segment | Point>(
+  rows: Row[],
   replaceWords: (text: string) => string
-): Promise<number> {
-  const rows = await manager.findBy(entity, { contextId });
+): Row[] {
   const changedRows = rows.filter(row => replaceWords(row.text) !== row.text);
   for (const row of changedRows) {
-    await manager.update(entity, row.id, { text: replaceWords(row.text) });
+    row.text = replaceWords(row.text);
   }
-  return changedRows.length;
+  return changedRows;
 }

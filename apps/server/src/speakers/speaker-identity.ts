@@ -2,6 +2,7 @@ import { IsNull, type EntityManager } from 'typeorm';
 
 import { MAX_TITLE_LENGTH } from '../contexts/context.constants.js';
 import { Point, Segment, Speaker, type Context, type User } from '../database/entities/index.js';
+import { reindexSegment } from '../retrieval/search-index.js';
 import { containsWords, createWordReplacer, getFirstName } from './name-replacement.js';
 import { getDisplayName } from './speaker-view.js';
 
@@ -77,6 +78,7 @@ export async function replaceSpeakerMentions(
     const source = await manager.findOneByOrFail(Segment, { id: point.sourceSegmentId });
     if (!containsWords(source.text, getShortName(previous))) {
       await manager.update(Point, point.id, { text: replaceMentions(point.text) });
+      await reindexSegment(manager, source.id);
     }
   }
   if (!context.isTitleEdited) {
