@@ -1,3 +1,4 @@
+import TinyQueue from 'tinyqueue';
 import { sumValues } from './sequences.js';
 import { computeDotProduct, computeSquaredDistance } from './vectors.js';
 import { estimateSamplingNoise, poolVoices, type Voice } from './voice.js';
@@ -55,33 +56,38 @@ function mergeClusters(
   initialClusters: Cluster[],
   limits: { minCount: number; maxCount: number }
 ): Cluster[] {
-  let clusters = initialClusters;
-  let pairs = clusters.flatMap((left, index) =>
-    clusters.slice(index + 1).map(right => compareClusters(left, right))
-  );
+  const clusters = new Set<Cluster>();
+  const pairs = new TinyQueue<ClusterPair>([], compareMergePriority);
+  const addCluster = (cluster: Cluster): void => {
+    for (const other of clusters) pairs.push(createPair(other, cluster));
+    clusters.add(cluster);
+  };
+  initialClusters.forEach(addCluster);
 
-  while (clusters.length > limits.minCount) {
-    const sameSpeakerPairs = pairs.filter(pair => pair.separation < MIN_SPEAKER_SEPARATION);
-    if (sameSpeakerPairs.length === 0 && clusters.length <= limits.maxCount) break;
+  while (clusters.size > limits.minCount) {
+    const pair = pairs.pop()!;
+    // The queue still holds the pairs of clusters that were merged earlier.
+    if (!clusters.has(pair.left) || !clusters.has(pair.right)) continue;
+    if (!isSameSpeaker(pair) && clusters.size <= limits.maxCount) break;
 
-    const { left, right } = findCheapestPair(
-      sameSpeakerPairs.length > 0 ? sameSpeakerPairs : pairs
-    );
-    const isUnmerged = (cluster: Cluster): boolean => cluster !== left && cluster !== right;
-    const merged = createCluster(poolVoices([left, right]));
-    const others = clusters.filter(isUnmerged);
-    pairs = pairs.filter(pair => isUnmerged(pair.left) && isUnmerged(pair.right));
-    pairs.push(...others.map(other => compareClusters(other, merged)));
-    clusters = [...others, merged];
+    clusters.delete(pair.left);
+    clusters.delete(pair.right);
+    addCluster(createCluster(poolVoices([pair.left, pair.right])));
   }
-  return clusters;
+  return [...clusters];
 }
 
-function findCheapestPair(pairs: ClusterPair[]): ClusterPair {
-  return pairs.reduce((cheapest, pair) => (pair.mergeCost < cheapest.mergeCost ? pair : cheapest));
+/** Orders the pairs of one speaker first, and each group by ascending `mergeCost`. */
+function compareMergePriority(first: ClusterPair, second: ClusterPair): number {
+  const groupOrder = Number(isSameSpeaker(second)) - Number(isSameSpeaker(first));
+  return groupOrder || first.mergeCost - second.mergeCost;
 }
 
-function compareClusters(left: Cluster, right: Cluster): ClusterPair {
+function isSameSpeaker(pair: ClusterPair): boolean {
+  return pair.separation < MIN_SPEAKER_SEPARATION;
+}
+
+function createPair(left: Cluster, right: Cluster): ClusterPair {
   const distance = computeSquaredDistance(left.embedding, right.embedding);
   return {
     left,
@@ -104,7 +110,7 @@ function dropMinorClusters(clusters: Cluster[]): Cluster[] {
   const majorClusters = clusters.filter(cluster => cluster.speechMs >= minorSpeechMs);
   const isDistinct = (cluster: Cluster): boolean =>
     majorClusters.every(
-      major => compareClusters(cluster, major).separation >= MINOR_CLUSTER.minSeparation
+      major => createPair(cluster, major).separation >= MINOR_CLUSTER.minSeparation
     );
   return clusters.filter(cluster => majorClusters.includes(cluster) || isDistinct(cluster));
 }
