@@ -64,10 +64,22 @@ it('returns nothing that another user stored', async () => {
   expect(await storage.readData('user-2', 'transcript')).toBeUndefined();
 });
 
-it('clears a write that is still pending', async () => {
+it('deletes a write that is still pending', async () => {
   const { storage, values, writeData } = createStorage();
 
-  await Promise.all([writeData('transcript', 'private'), storage.clear()]);
+  await Promise.all([writeData('transcript', 'private'), storage.deleteAllData()]);
 
   expect(values.size).toBe(0);
+});
+
+it('keeps the position of an entry whose data is replaced', async () => {
+  const { storage, writeData } = createStorage();
+  await writeData('older', 'stale');
+  await writeData('newer', 'current');
+  const [, olderEntry] = await storage.listEntries(USER_ID);
+
+  await storage.replaceData(USER_ID, olderEntry!, 'current');
+
+  const entries = await storage.listEntries(USER_ID);
+  expect(entries.map(entry => entry.cacheKey)).toEqual(['newer', 'older']);
 });

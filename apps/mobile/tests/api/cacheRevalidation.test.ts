@@ -2,17 +2,26 @@ import { waitFor } from '@testing-library/react-native';
 
 import { api, type CacheInvalidation } from '../../src/api/api.generated';
 import { historyApi } from '../../src/chat/history/historyApi';
-import { createErrorResponse, createFakes, createPage, startAppRuntime } from '../support';
+import { contextPagesApi } from '../../src/contexts/list/contextPagesApi';
+import {
+  createContextListItem,
+  createDeferred,
+  createErrorResponse,
+  createFakes,
+  createPage,
+  startAppRuntime,
+  teamWorkspace,
+} from '../support';
 
 const ROUTES = ['GET /contexts/:id', 'GET /contexts/:id/segments', 'GET /chats/:id/messages'];
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
-/** Stores two contexts with their transcripts, and one chat, that no screen is showing. */
+/** Stores a list, two contexts with their transcripts, and one chat, that no screen is showing. */
 async function fillCache() {
   const fakes = createFakes();
-  fakes.server.setResponse('GET /contexts/:id', {});
+  fakes.server.setResponse('GET /contexts/:id', { title: 'Call' });
   fakes.server.setResponse('GET /contexts/:id/segments', createPage([{ text: 'marzipan' }]));
   fakes.server.setResponse('GET /chats/:id/messages', createPage([]));
   const { store } = await startAppRuntime(fakes);
@@ -23,6 +32,8 @@ async function fillCache() {
     void store.dispatch(api.endpoints.listSegments.initiate({ id }, options));
   }
   void store.dispatch(historyApi.endpoints.getMessageHistory.initiate({ id: 'chat-1' }, options));
+  const filter = { workspaceId: teamWorkspace.id };
+  void store.dispatch(contextPagesApi.endpoints.listContextPages.initiate(filter, options));
   await jest.advanceTimersByTimeAsync(1000);
 
   const countRequests = () => ROUTES.map(route => fakes.server.getRequests(route).length);
@@ -72,6 +83,30 @@ it('refetches no transcript of a readable context on reconnecting', async () => 
   expect(await countRefetches()).toMatchObject({ transcripts: 0, chats: 1 });
 });
 
+it('refetches no context that a refetched list contains on reconnecting', async () => {
+  const { fakes, countRefetches } = await fillCache();
+  fakes.setOnline(false);
+  fakes.server.setResponse(
+    'GET /contexts',
+    createPage([createContextListItem({ id: 'context-1' })])
+  );
+
+  fakes.setOnline(true);
+
+  expect(await countRefetches()).toMatchObject({ contexts: 1 });
+  expect(fakes.server.getRequests('GET /contexts/context-1')).toHaveLength(1);
+});
+
+it('refetches one stored query at a time', async () => {
+  const { fakes, countRefetches } = await fillCache();
+  fakes.setOnline(false);
+  for (const route of ROUTES) fakes.server.setResponse(route, () => createDeferred().promise);
+
+  fakes.setOnline(true);
+
+  expect(Object.values(await countRefetches()).sort()).toEqual([0, 0, 1]);
+});
+
 it('evicts the transcript of a context that became unreadable while offline', async () => {
   const { fakes } = await fillCache();
   fakes.setOnline(false);
@@ -79,7 +114,5 @@ it('evicts the transcript of a context that became unreadable while offline', as
 
   fakes.setOnline(true);
 
-  await waitFor(() =>
-    expect([...fakes.keyValueStore.values.values()].join()).not.toContain('marzipan')
-  );
+  await waitFor(() => expect(fakes.keyValueStore.getStoredText()).not.toContain('marzipan'));
 });

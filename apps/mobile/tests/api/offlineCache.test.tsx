@@ -24,8 +24,6 @@ import {
 
 const TITLE = 'Acme renewal pricing';
 
-const getStoredText = (fakes: Fakes) => [...fakes.keyValueStore.values.values()].join();
-
 const loadSegments = (store: AppStore) =>
   store.dispatch(api.endpoints.listSegments.initiate({ id: 'context-1' }, { subscribe: false }));
 
@@ -33,7 +31,7 @@ async function renderWithCachedList() {
   const fakes = createFakes();
   fakes.server.setResponse('GET /contexts', createPage([createContextListItem({ title: TITLE })]));
   const { store } = await renderApp(fakes);
-  await waitFor(() => expect(getStoredText(fakes)).toContain(TITLE));
+  await waitFor(() => expect(fakes.keyValueStore.getStoredText()).toContain(TITLE));
   return { fakes, store };
 }
 
@@ -86,7 +84,7 @@ describe('with a cached transcript that is no longer readable', () => {
     const fakes = createFakes();
     fakes.server.setResponse('GET /contexts/:id/segments', createPage([{ text: 'marzipan' }]));
     await loadSegments((await startAppRuntime(fakes)).store);
-    await waitFor(() => expect(getStoredText(fakes)).toContain('marzipan'));
+    await waitFor(() => expect(fakes.keyValueStore.getStoredText()).toContain('marzipan'));
     fakes.server.setResponse(
       'GET /contexts/:id/segments',
       createErrorResponse(404, 'context_not_found')
@@ -100,7 +98,7 @@ describe('with a cached transcript that is no longer readable', () => {
 
     await startAppRuntime(fakes);
 
-    await waitFor(() => expect(getStoredText(fakes)).not.toContain('marzipan'));
+    await waitFor(() => expect(fakes.keyValueStore.getStoredText()).not.toContain('marzipan'));
   });
 
   it('evicts it when the server invalidates transcripts', async () => {
@@ -108,7 +106,7 @@ describe('with a cached transcript that is no longer readable', () => {
 
     fakes.socket.receiveEvent('cache:invalidate', { tags: ['Segments'] });
 
-    await waitFor(() => expect(getStoredText(fakes)).not.toContain('marzipan'));
+    await waitFor(() => expect(fakes.keyValueStore.getStoredText()).not.toContain('marzipan'));
   });
 });
 
@@ -117,7 +115,7 @@ it('clears the cache on sign-out', async () => {
 
   await act(() => store.dispatch(signOut()));
 
-  await waitFor(() => expect(getStoredText(fakes)).not.toContain(TITLE));
+  await waitFor(() => expect(fakes.keyValueStore.getStoredText()).not.toContain(TITLE));
 });
 
 it('discards a slow response that was requested by the previous user', async () => {
@@ -134,7 +132,7 @@ it('discards a slow response that was requested by the previous user', async () 
   slowResponse.resolve(createPage([createContextListItem({ title: TITLE })]));
 
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
-  expect(getStoredText(fakes)).not.toContain(TITLE);
+  expect(fakes.keyValueStore.getStoredText()).not.toContain(TITLE);
 });
 
 describe('with 500 contexts and a 4 h transcript cached', () => {
@@ -155,7 +153,7 @@ describe('with 500 contexts and a 4 h transcript cached', () => {
     let hasNextPage = true;
     while (hasNextPage) ({ hasNextPage } = await store.dispatch(loadNextPage));
     await loadSegments(store);
-    await waitFor(() => expect(getStoredText(fakes)).toContain('Call 99'));
+    await waitFor(() => expect(fakes.keyValueStore.getStoredText()).toContain('Call 99'));
     stopApp();
   }
 

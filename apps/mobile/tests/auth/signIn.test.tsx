@@ -28,7 +28,7 @@ it('stores the session token only in the keychain', async () => {
   await screen.findByText('No conversations yet');
 
   expect(await fakes.sessionKeychain.readToken()).toBe(SESSION_TOKEN);
-  expect([...fakes.keyValueStore.values.values()].join()).not.toContain(SESSION_TOKEN);
+  expect(fakes.keyValueStore.getStoredText()).not.toContain(SESSION_TOKEN);
 });
 
 it('restores the session after a restart', async () => {

@@ -35,9 +35,7 @@ it('sends queued messages in order after a restart', async () => {
   const bodies = Array.from({ length: 12 }, (_, index) => `Message ${index}`);
   const { enqueueMessages } = await startOutbox(fakes);
   enqueueMessages(...bodies);
-  await waitFor(() =>
-    expect([...fakes.keyValueStore.values.values()].join()).toContain('Message 11')
-  );
+  await waitFor(() => expect(fakes.keyValueStore.getStoredText()).toContain('Message 11'));
   stopApp();
 
   fakes.setOnline(true);
@@ -151,5 +149,5 @@ it("erases a deleted account's messages and drafts", async () => {
 
   await outbox.eraseUserData(currentUser.id);
 
-  expect([...fakes.keyValueStore.values.values()].join()).not.toContain('marzipan');
+  expect(fakes.keyValueStore.getStoredText()).not.toContain('marzipan');
 });

@@ -19,7 +19,7 @@ export function createFakeKeyValueStore() {
     removeItem: key => Promise.resolve(void values.delete(key)),
     getAllKeys: () => Promise.resolve([...values.keys()]),
   };
-  return { ...store, values };
+  return { ...store, values, getStoredText: () => [...values.values()].join() };
 }
 
 export function createFakeSessionKeychain(): SessionKeychain {

@@ -32,8 +32,8 @@ export function serializeWithinLimit(data: unknown): string | null {
 }
 
 /**
- * Returns the `entries`, given newest first, that fit the limits. The lists of a workspace or an
- * account take precedence over single resources, so reading transcripts never evicts Home.
+ * Returns the `entries`, given most recently used first, that fit the limits. The lists of a
+ * workspace or an account take precedence over single resources, so transcripts never evict Home.
  */
 export function selectRetainedEntries(entries: CacheEntry[]): CacheEntry[] {
   const byPriority = [

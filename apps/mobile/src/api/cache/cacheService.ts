@@ -11,8 +11,8 @@ import { startCacheRevalidation } from './cacheRevalidation';
 import { createCacheStorage, type CachedQuery } from './cacheStorage';
 import { replaceQueryData } from './untypedEndpoints';
 
-/** Results that are useless later: one per keystroke, a signed URL, or a whole export. */
-const TRANSIENT_ENDPOINT_PATTERN = /search|playback|export/i;
+/** Their results are of no use offline. The chat list holds the same data as `getChat`. */
+const TRANSIENT_ENDPOINT_NAMES = new Set(['getChat', 'listAskSuggestions', 'searchSegmentPages']);
 
 type QueryState = NonNullable<RootState['api']['queries'][string]>;
 
@@ -23,6 +23,7 @@ type QueryState = NonNullable<RootState['api']['queries'][string]>;
 export function startCacheService(context: ServiceContext): Service {
   const { store, dependencies } = context;
   const storage = createCacheStorage(dependencies.keyValueStore);
+  const revalidation = startCacheRevalidation(context, storage);
 
   async function restoreData(userId: string, query: CachedQuery): Promise<void> {
     const data = await storage.readData(userId, query.cacheKey);
@@ -52,16 +53,17 @@ export function startCacheService(context: ServiceContext): Service {
   ): Promise<void> {
     const { endpointName, originalArgs: args, data } = current;
     const userId = selectUserId(store.getState());
-    if (userId === null || !endpointName || TRANSIENT_ENDPOINT_PATTERN.test(endpointName)) return;
+    if (userId === null || !endpointName || TRANSIENT_ENDPOINT_NAMES.has(endpointName)) return;
 
     const query = { cacheKey, endpointName, args };
     if (current.status === QueryStatus.rejected && isGoneError(current.error)) {
       if (data !== undefined) replaceQueryData(store, query, undefined);
       await evictResource(userId, query);
-    } else if (data !== undefined && data !== previous?.data) {
-      await storage.writeData(userId, query, data);
-    } else if (previous === undefined) {
+    } else if (data === undefined) {
       await restoreData(userId, query);
+    } else if (data !== previous?.data) {
+      if (revalidation.isRefetching(cacheKey)) await storage.replaceData(userId, query, data);
+      else await storage.writeData(userId, query, data);
     }
   }
 
@@ -82,8 +84,8 @@ export function startCacheService(context: ServiceContext): Service {
     watchState(store, selectUserId, (_userId, previousUserId) => {
       if (previousUserId === null) return;
       store.dispatch(api.util.resetApiState());
-      storage.clear().catch(dependencies.reportError);
+      storage.deleteAllData().catch(dependencies.reportError);
     }),
-    startCacheRevalidation(context, storage).dispose,
+    revalidation.dispose,
   ]);
 }

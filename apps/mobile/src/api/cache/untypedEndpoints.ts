@@ -3,7 +3,7 @@ import { api } from '../api.generated';
 import type { CachedQuery } from './cacheStorage';
 
 // RTK Query types these calls per endpoint, and the cache knows an endpoint's name only at run
-// time. Each function borrows the types of one query endpoint.
+// time. Each function casts to the types of one query endpoint.
 type QueryEndpointName = 'getCurrentUser';
 
 /** Sets the data of a query that is in the store, and leaves its pending request running. */
