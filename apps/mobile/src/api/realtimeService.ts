@@ -41,7 +41,9 @@ export function startRealtimeService({ store, dependencies }: ServiceContext): S
     }),
     networkMonitor.subscribe(isOnline => {
       store.dispatch(networkAvailabilityChanged(isOnline));
-      if (isOnline) restoreConnection();
+      // Otherwise a socket of the lost network counts as connected until its ping times out.
+      if (!isOnline) socket.disconnect();
+      else restoreConnection();
     }),
     appLifecycle.subscribe(isForeground => {
       if (isForeground) restoreConnection();

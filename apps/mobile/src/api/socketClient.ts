@@ -1,7 +1,7 @@
 import { io } from 'socket.io-client';
 
 import type { Unsubscribe } from '../native/subscription';
-import type { ClientEventPayloads, ServerEventPayloads } from './socketEvents';
+import type { ClientEvents, ServerEvents } from './api.generated';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
@@ -12,19 +12,16 @@ export interface SocketClient {
   isConnected(): boolean;
   /** `listener` receives false after a disconnection and after each failed handshake. */
   onConnectionChange(listener: (isConnected: boolean) => void): Unsubscribe;
-  onEvent<Name extends keyof ServerEventPayloads>(
+  onEvent<Name extends keyof ServerEvents>(
     eventName: Name,
-    listener: (payload: ServerEventPayloads[Name]) => void
+    listener: (payload: ServerEvents[Name]) => void
   ): Unsubscribe;
   /** Drops the event while disconnected. */
-  emitEvent<Name extends keyof ClientEventPayloads>(
-    eventName: Name,
-    payload: ClientEventPayloads[Name]
-  ): void;
+  emitEvent<Name extends keyof ClientEvents>(eventName: Name, payload: ClientEvents[Name]): void;
   /** Resolves to the server's acknowledgement. Rejects while disconnected, and on timeout. */
-  emitWithAck<Name extends keyof ClientEventPayloads>(
+  emitWithAck<Name extends keyof ClientEvents>(
     eventName: Name,
-    payload: ClientEventPayloads[Name]
+    payload: ClientEvents[Name]
   ): Promise<unknown>;
 }
 

@@ -40,3 +40,13 @@ it('detects an expired session after the server ends the socket', async () => {
 
   expect(store.getState().auth).toMatchObject({ session: null, hasExpired: true });
 });
+
+it('replaces a socket that did not report the loss of its network', async () => {
+  const fakes = createFakes();
+  await startAppRuntime(fakes);
+  fakes.networkMonitor.setOnline(false);
+
+  fakes.networkMonitor.setOnline(true);
+
+  expect(fakes.socket.handshakeTokens).toHaveLength(2);
+});

@@ -1,5 +1,5 @@
+import type { ServerEvents } from '../../src/api/api.generated';
 import type { SocketClient } from '../../src/api/socketClient';
-import type { ServerEventPayloads } from '../../src/api/socketEvents';
 import { createEmitter } from './emitter';
 
 export function createFakeSocket() {
@@ -41,10 +41,7 @@ export function createFakeSocket() {
     ...client,
     handshakeTokens,
     /** Delivers an event from the server. */
-    receiveEvent<Name extends keyof ServerEventPayloads>(
-      eventName: Name,
-      payload: ServerEventPayloads[Name]
-    ) {
+    receiveEvent<Name extends keyof ServerEvents>(eventName: Name, payload: ServerEvents[Name]) {
       serverEvents.emit({ eventName, payload });
     },
     setReachable(value: boolean) {
