@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useIsTextLarge } from './useIsTextLarge';
+import { useKeyboardTop } from './useKeyboardTop';
 
 const MIN_REGULAR_HEIGHT = 700;
 
@@ -16,7 +18,7 @@ interface EmptyStateProps {
   action?: ReactNode;
 }
 
-/** Fills the remaining space, and scrolls when large text overflows it. */
+/** Fills the remaining space. It omits the illustration while the keyboard is visible. */
 export function EmptyState({
   illustration,
   tone,
@@ -24,14 +26,19 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height: windowHeight } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const isKeyboardVisible = useKeyboardTop() !== null;
+  const isCompact = windowHeight < MIN_REGULAR_HEIGHT || isTextLarge || isKeyboardVisible;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isCompact && styles.compact]}
     >
-      <Illustration name={illustration} size={isCompact ? 88 : 124} tone={tone} />
+      {!isKeyboardVisible && (
+        <Illustration name={illustration} size={isCompact ? 88 : 124} tone={tone} />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
