@@ -22,6 +22,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   sign_up_not_allowed: 'This account can’t join. Sign in with your verified work email.',
   space_not_found: 'This Space no longer exists.',
   unsupported_file_type: 'Saidso can’t import that kind of file.',
+  voice_unavailable: 'There isn’t enough of your voice here. Try from a longer conversation.',
   workspace_has_members: 'You still own a workspace with members. Hand it over or delete it first.',
   workspace_not_found: 'You’re no longer in this workspace.',
 };
@@ -34,12 +35,13 @@ const MESSAGES_BY_STATUS: Record<number, string> = {
   409: 'This has changed in the meantime. Refresh and try again.',
   413: 'That’s too large to send.',
   429: 'Too many tries. Wait a moment and try again.',
+  500: 'Something went wrong on our side. Try again in a moment.',
 };
 
-/** An error that the app raises itself, with a message already worded for the user. */
+/** An error that the app raises itself, whose `message` is displayed as is. */
 export class UserFacingError extends Error {}
 
-/** Words any error for the user. The server's own `error.message` is technical and never shown. */
+/** Maps any error to display text. The server's own `error.message` is technical and never shown. */
 export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (isConnectionError(error)) return 'Can’t reach Saidso. Check your connection and try again.';

@@ -3,6 +3,11 @@ function getProperty(value: unknown, propertyName: string): unknown {
   return typeof value === 'object' && value !== null ? Reflect.get(value, propertyName) : undefined;
 }
 
+/** The `error` in the result of a query's `refetch`, or undefined after a success. */
+export function getRefetchError(result: unknown): unknown {
+  return getProperty(result, 'error');
+}
+
 /** The HTTP status of a failed request, or undefined when no response arrived. */
 export function getErrorStatus(error: unknown): number | undefined {
   // RTK Query moves the status to `originalStatus` when the body is not JSON.

@@ -8,7 +8,7 @@ import type { AskTarget } from './askTarget';
 
 export interface PendingQuestion {
   question: string;
-  /** Undefined while the answer is on its way. */
+  /** Undefined while the request is pending. */
   error: unknown;
 }
 
@@ -26,8 +26,8 @@ export function useAskSession(target: AskTarget): AskSession {
   const { workspaceId, scopeId } = target;
   const list = usePagedList(useListAskTurnPagesInfiniteQuery({ workspaceId, scopeId }));
   const [sendQuestion, request] = useAskQuestionMutation();
-  const sent = request.originalArgs?.newQuestion;
-  const isForTarget = sent?.workspaceId === workspaceId && sent.scopeId === scopeId;
+  const sentQuestion = request.originalArgs?.newQuestion;
+  const isForTarget = sentQuestion?.workspaceId === workspaceId && sentQuestion.scopeId === scopeId;
   const answeredTurn = isForTarget ? request.data : undefined;
   const storedTurns = list.currentData;
 
@@ -47,7 +47,7 @@ export function useAskSession(target: AskTarget): AskSession {
   const isPending = isForTarget && (request.isLoading || request.isError);
   return {
     history: { ...list, currentData: isPending ? (turns ?? []) : turns },
-    pending: isPending ? { question: sent.question, error: request.error } : null,
+    pending: isPending ? { question: sentQuestion.question, error: request.error } : null,
     answeredTurnId: answeredTurn?.id,
     askQuestion,
     discardPending: request.reset,

@@ -8,7 +8,7 @@ import type { AskTarget } from './askTarget';
 
 const DEBOUNCE_MS = 180;
 const QUESTION_PATTERN = /^(?:wh(?:at|en|ere|ich|o|y)|how|summari[sz]e)\b|\?$/i;
-/** Matches for these would flash up at the start of every question. */
+/** Prefixes of question words, whose matches would appear briefly while a question is typed. */
 const QUESTION_PREFIX_PATTERN = /^(?:[a-z]|ho|wh(?:a|er?|ic?)?)$/i;
 
 export interface KeywordMatches extends PagedList<SearchMatch> {

@@ -46,7 +46,7 @@ export function assignParticipantColors(
     { id: userId, avatarColor: 'green' },
     ...participants.filter(participant => participant.id !== userId),
   ];
-  // Whoever needs another colour goes last, so that they never take someone's own.
+  // Participants with a colliding colour are assigned last, so the others keep `avatarColor`.
   const firstOfEachColor = people.filter(
     person => people.find(other => other.avatarColor === person.avatarColor) === person
   );

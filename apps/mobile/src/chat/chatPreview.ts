@@ -9,7 +9,7 @@ interface ChatPreview {
   icon?: IconName;
 }
 
-/** A chat's line in the list: a rejected message, else a queued one, else the last one. */
+/** A chat's preview in the list: a rejected message, else a queued one, else the last one. */
 export function getChatPreview(chat: Chat, userId: string, entries: OutboxEntry[]): ChatPreview {
   const rejectedBody = entries.find(entry => entry.rejectionCode !== null)?.message.body;
   const queuedBody = entries.at(-1)?.message.body;

@@ -1,6 +1,6 @@
 import { useGetChatQuery, type Chat } from '../api/api.generated';
 import { useCurrentWorkspace } from '../auth/signedInScope';
-import type { QueryResult } from '../design/QueryView';
+import type { QueryResult } from '../design';
 import { useListChatPagesInfiniteQuery } from './chatPagesApi';
 
 /** Falls back to the chat's row in the list, so a chat opens at once and also offline. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
@@ -6,6 +6,7 @@ import { InlineError } from './InlineError';
 import { ListRow } from './ListRow';
 import { Panel } from './Panel';
 import { Spinner } from './Spinner';
+import { Text } from './Text';
 import { useSubmission } from './useSubmission';
 
 export interface SheetAction {
@@ -16,6 +17,8 @@ export interface SheetAction {
   icon?: IconName;
   /** Replaces `icon`, for example with an `Avatar`. */
   leading?: ReactNode;
+  /** The heading of the panel that holds this action. */
+  group?: string;
   /** Marks the current option of a picker. */
   isSelected?: boolean;
   isDestructive?: boolean;
@@ -43,6 +46,7 @@ function ActionList({
 }: Pick<ActionSheetProps, 'actions' | 'onClose'>): ReactElement {
   const { isSubmitting, errorMessage, submit } = useSubmission();
   const [pressedKey, setPressedKey] = useState<string>();
+  const groups = [...new Set(actions.map(action => action.group))];
 
   function renderAction(action: SheetAction): ReactElement {
     const { label, key = label, icon, isSelected, isDestructive } = action;
@@ -74,7 +78,16 @@ function ActionList({
   return (
     <>
       <InlineError message={errorMessage} />
-      <Panel>{actions.map(renderAction)}</Panel>
+      {groups.map(group => (
+        <Fragment key={group ?? ''}>
+          {group !== undefined && (
+            <Text role="heading" variant="label" color="textSecondary">
+              {group}
+            </Text>
+          )}
+          <Panel>{actions.filter(action => action.group === group).map(renderAction)}</Panel>
+        </Fragment>
+      ))}
     </>
   );
 }

@@ -45,11 +45,7 @@ export function BottomSheet({
     });
     const transform = [{ translateY: Animated.add(slideOffset, dragOffset) }];
     return (
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        style={[styles.sheet, { paddingBottom, transform }]}
-      >
+      <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { transform }]}>
         <View
           style={[styles.header, description !== undefined && styles.shortPadding]}
           {...panHandlers}
@@ -59,7 +55,10 @@ export function BottomSheet({
             {title}
           </Text>
         </View>
-        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <FormScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+        >
           {description !== undefined && (
             <Text variant="bodySmall" color="textSecondary" style={styles.shortPadding}>
               {description}
@@ -67,7 +66,9 @@ export function BottomSheet({
           )}
           {children}
         </FormScrollView>
-        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.content, styles.footer, { paddingBottom }]}>{footer}</View>
+        ) : null}
       </Animated.View>
     );
   }

@@ -21,7 +21,7 @@ interface ComposerProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-/** The floating input pill. Render it as the last child of a `Screen`. */
+/** The input pill, as the last child of a `Screen`. Return sends, unless it is `multiline`. */
 export function Composer({
   onSend,
   sendLabel = 'Send',
@@ -37,34 +37,46 @@ export function Composer({
     if (text !== '' && !isSending) onSend(text);
   }
 
+  const submitProps: TextInputProps = {
+    enterKeyHint: 'send',
+    submitBehavior: 'submit',
+    onSubmitEditing: sendText,
+  };
+
   return (
     <FloatingBar>
-      <View style={styles.leading}>{leading}</View>
+      <View style={styles.control}>{leading}</View>
       <TextInput
         aria-label={inputProps.placeholder}
         cursorColor={colors.primary}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={2}
-        enterKeyHint="send"
-        submitBehavior="submit"
-        onSubmitEditing={sendText}
+        {...(!inputProps.multiline && submitProps)}
         {...inputProps}
         style={styles.input}
       />
-      <IconButton
-        variant="filled"
-        icon="arrow-up"
-        label={sendLabel}
-        isLoading={isSending}
-        isDisabled={text === '' && !isSending}
-        onPress={sendText}
-      />
+      <View style={styles.control}>
+        <IconButton
+          variant="filled"
+          icon="arrow-up"
+          label={sendLabel}
+          isLoading={isSending}
+          isDisabled={text === '' && !isSending}
+          onPress={sendText}
+        />
+      </View>
     </FloatingBar>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  leading: { alignItems: 'center', width: MIN_TOUCH_SIZE },
+  control: {
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE,
+  },
   input: {
     ...inputTypography,
     color: colors.text,

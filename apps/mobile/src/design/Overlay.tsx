@@ -33,7 +33,7 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { progress, isPresent } = useToggleAnimation(isVisible, durationsMs.medium);
-  // A shortcut or a notification can open another screen. The overlay then waits, with its input.
+  // A shortcut or a notification can open another screen. The overlay stays mounted, hidden.
   const isScreenCovered = useIsScreenCovered();
   const isActive = isVisible && !isScreenCovered;
   useOverlayRegistration(isActive);

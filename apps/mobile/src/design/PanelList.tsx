@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { PanelItem } from './Panel';
+import { useScrollInset } from './Screen';
 import { SectionLabel } from './SectionLabel';
 import { Spinner } from './Spinner';
 import { spacing, type ColorName } from './tokens';
@@ -41,6 +42,7 @@ export function PanelList<Item>({
   bottomPadding = spacing.xl,
 }: PanelListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = useScrollInset() + bottomPadding;
   const listRef = useRef<SectionList<Item, PanelSection<Item>>>(null);
   useScrollToTop(listRef);
   return (
@@ -64,7 +66,7 @@ export function PanelList<Item>({
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }

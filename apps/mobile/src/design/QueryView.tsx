@@ -21,7 +21,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's loading, error, empty or content state. Cached data outlasts a failed refetch. */
+/** Renders a query's loading, error, empty or content state. A failed refetch keeps the data. */
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,

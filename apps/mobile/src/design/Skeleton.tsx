@@ -21,7 +21,7 @@ interface SkeletonProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Pulses the `SkeletonBlock`s inside it, and reads as "Loading". */
+/** Pulses the `SkeletonBlock`s inside it, and is labelled "Loading". */
 export function Skeleton({ style, children }: SkeletonProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [phase] = useState(() => new Animated.Value(0));
@@ -58,11 +58,25 @@ export function SkeletonBlock({
   return <View style={{ backgroundColor: colors.fill, borderRadius: radius, height, width }} />;
 }
 
-/** The skeleton of a labelled panel of rows, with gutters. */
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+interface ListSkeletonProps {
+  rowCount?: number;
+  hasLabel?: boolean;
+  hasGutter?: boolean;
+}
+
+/** The skeleton of a panel of rows. */
+export function ListSkeleton({
+  rowCount = 5,
+  hasLabel = true,
+  hasGutter = true,
+}: ListSkeletonProps): ReactElement {
   return (
-    <Skeleton style={styles.list}>
-      <SkeletonBlock width={64} />
+    <Skeleton style={[styles.list, hasGutter && styles.gutter]}>
+      {hasLabel && (
+        <View style={styles.label}>
+          <SkeletonBlock width={64} />
+        </View>
+      )}
       <Panel>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -79,13 +93,9 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    flexShrink: 1,
-    gap: spacing.md,
-    overflow: 'hidden',
-    padding: spacing.gutter,
-  },
+  list: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
+  gutter: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  label: { paddingBottom: spacing.md, paddingTop: 6 },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -25,8 +25,9 @@ export function formatTime(isoTimestamp: string, timeZone?: string): string {
 /** The calendar date, as "2027-01-09", in `timeZone`, by default the device's. */
 export function getLocalDate(isoTimestamp: string, timeZone?: string): string {
   const isoDate = DateTime.fromISO(isoTimestamp, { zone: timeZone }).toISODate();
-  if (isoDate === null)
-    throw new Error(`Invalid timestamp ${isoTimestamp} or timeZone ${timeZone}`);
+  if (isoDate === null) {
+    throw new Error(`Invalid isoTimestamp ${isoTimestamp} or timeZone ${timeZone}`);
+  }
   return isoDate;
 }
 

@@ -6,7 +6,7 @@ import { useIsMountedRef } from './useIsMountedRef';
 
 interface Submission {
   isSubmitting: boolean;
-  /** The last failure, worded for the user. */
+  /** The display text of the last failure. */
   errorMessage: string | null;
   /** Runs `write`, unless an earlier one is still pending. A rejection sets `errorMessage`. */
   submit: (write: () => Promise<unknown>) => void;

@@ -59,6 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           weight={isSelected ? 'semibold' : 'medium'}
           color={color}
           allowFontScaling={false}
+          adjustsFontSizeToFit
           numberOfLines={1}
           style={styles.label}
         >

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { AnswerSkeleton } from '../ask/components/AnswerSkeleton';
 import { MAX_QUESTION_LENGTH } from '../ask/components/AskComposer';
 import { AskHistory } from '../ask/components/AskHistory';
 import { AskIntro } from '../ask/components/AskIntro';
-import { AnswerSkeleton } from '../ask/components/PendingTurn';
 import { ScopePicker } from '../ask/components/ScopePicker';
 import { SearchResults } from '../ask/components/SearchResults';
 import { useAskSession } from '../ask/useAskSession';
@@ -24,6 +24,7 @@ export function AskScreen({ navigation, route }: RootScreenProps<'Ask'>): ReactE
   const { history, pending, askQuestion } = session;
 
   const askRouteQuestion = useEffectEvent((question: string) => {
+    Keyboard.dismiss();
     navigation.setParams({ question: undefined });
     askQuestion(question);
   });
@@ -36,6 +37,10 @@ export function AskScreen({ navigation, route }: RootScreenProps<'Ask'>): ReactE
     Keyboard.dismiss();
     setDraft('');
     askQuestion(question);
+  }
+
+  function askWorkspace(question: string): void {
+    navigation.setParams({ scope: 'all', scopeId: undefined, question });
   }
 
   return (
@@ -54,7 +59,14 @@ export function AskScreen({ navigation, route }: RootScreenProps<'Ask'>): ReactE
             isEmpty={turns => turns.length === 0 && pending === null}
             emptyState={<AskIntro target={target} onAsk={sendDraft} />}
           >
-            {turns => <AskHistory key={scopeId} turns={turns} session={session} />}
+            {turns => (
+              <AskHistory
+                key={scopeId}
+                turns={turns}
+                session={session}
+                onWidenScope={askWorkspace}
+              />
+            )}
           </QueryView>
         </View>
         {matches && (

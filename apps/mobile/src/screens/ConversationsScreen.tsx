@@ -6,7 +6,7 @@ import { useListChatPagesInfiniteQuery } from '../chat/chatPagesApi';
 import { ChatRow } from '../chat/components/ChatRow';
 import { NewChatSheet } from '../chat/components/NewChatSheet';
 import { NoChatsState } from '../chat/components/NoChatsState';
-import { IconButton, PanelList, QueryView, Screen, TabHeader } from '../design';
+import { IconButton, ListSkeleton, PanelList, QueryView, Screen, TabHeader } from '../design';
 import { useTodayMs } from '../state/useTodayMs';
 
 export function ConversationsScreen(): ReactElement {
@@ -28,6 +28,7 @@ export function ConversationsScreen(): ReactElement {
       />
       <QueryView
         query={list}
+        skeleton={<ListSkeleton hasLabel={false} />}
         isEmpty={chats => chats.length === 0}
         emptyState={<NoChatsState onNewChat={openNewChat} />}
       >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useListSpacesQuery } from '../api/api.generated';
 import { AskComposer } from '../ask/components/AskComposer';
+import { SuggestionChips } from '../ask/components/SuggestionChips';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { useIsCapturing, useStartCapture } from '../capture/hooks';
 import { ContextList } from '../contexts/list/ContextList';
@@ -66,7 +67,12 @@ export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): Re
           />
         }
       />
-      {!isEmpty && <AskComposer scope="space" scopeId={spaceId} />}
+      {!isEmpty && (
+        <>
+          <SuggestionChips target={{ workspaceId, scope: 'space', scopeId: spaceId }} />
+          <AskComposer scope="space" scopeId={spaceId} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function SpaceCard({ space, color }: SpaceCardProps): ReactElement {
       >
         <IconTile icon="folder-outline" color={color} />
         <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={3}>
             {space.name}
           </Text>
           <Text variant="detail" color="textSecondary">
@@ -46,7 +46,7 @@ export function SpaceCard({ space, color }: SpaceCardProps): ReactElement {
         </View>
       </Touchable>
       <View style={styles.menu}>
-        <SpaceMenu space={space} />
+        <SpaceMenu space={space} color="textSecondary" />
       </View>
     </Panel>
   );

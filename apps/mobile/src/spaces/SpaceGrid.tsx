@@ -65,14 +65,18 @@ export function SpaceGridSkeleton(): ReactElement {
   );
 }
 
-/** Teammates' Spaces that hold nothing for the user come last. The order is otherwise kept. */
+/** A stable sort that puts other members' Spaces without a readable context last. */
 function sortByUse(spaces: Space[], userId: string): Space[] {
   const isUsed = (space: Space): boolean => space.contextCount > 0 || space.createdBy === userId;
   return [...spaces.filter(isUsed), ...spaces.filter(space => !isUsed(space))];
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingBottom: spacing.xl, paddingHorizontal: spacing.gutter - CELL_PADDING },
+  grid: {
+    paddingBottom: spacing.xl,
+    paddingHorizontal: spacing.gutter - CELL_PADDING,
+    paddingTop: CELL_PADDING,
+  },
   cell: { padding: CELL_PADDING },
   halfWidth: { width: '50%' },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },

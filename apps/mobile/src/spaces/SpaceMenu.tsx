@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 
 import { useDeleteSpaceMutation, type Space } from '../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
-import { ActionSheet, ConfirmDialog, IconButton } from '../design';
+import { ActionSheet, ConfirmDialog, IconButton, type ColorName } from '../design';
 import { useOverlays } from '../state/useOverlays';
 import { SpaceNameSheet } from './SpaceNameSheet';
 
 interface SpaceMenuProps {
   space: Space;
+  color?: ColorName;
   onDeleted?: () => void;
 }
 
 /** Shown only to the Space's creator and the workspace owner. */
-export function SpaceMenu({ space, onDeleted }: SpaceMenuProps): ReactElement | null {
+export function SpaceMenu({ space, color, onDeleted }: SpaceMenuProps): ReactElement | null {
   const user = useCurrentUser();
   const workspace = useCurrentWorkspace();
   const [deleteSpace] = useDeleteSpaceMutation();
@@ -23,8 +24,7 @@ export function SpaceMenu({ space, onDeleted }: SpaceMenuProps): ReactElement | 
     <>
       <IconButton
         icon="dots-horizontal"
-        iconSize={22}
-        color="textSecondary"
+        color={color}
         label={`Options for ${space.name}`}
         onPress={() => openOverlay('menu')}
       />

@@ -31,13 +31,11 @@ export function SpaceNameSheet({
   const [renameSpace] = useRenameSpaceMutation();
 
   async function saveName(name: string): Promise<void> {
-    if (
-      spaces.some(
-        other => other.id !== space?.id && other.name.toLowerCase() === name.toLowerCase()
-      )
-    ) {
-      throw new UserFacingError('There’s already a Space with that name.');
-    }
+    const isDuplicate = spaces.some(
+      other => other.id !== space?.id && other.name.toLowerCase() === name.toLowerCase()
+    );
+    if (isDuplicate) throw new UserFacingError('There’s already a Space with that name.');
+
     if (space) {
       await renameSpace({ id: space.id, body: { name } }).unwrap();
     } else {

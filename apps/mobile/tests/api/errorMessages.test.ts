@@ -5,13 +5,13 @@ const createApiError = (status: number, code: string) => ({
   data: { error: { code, message: 'chunkIndex 241 exceeds the maximum of 239' } },
 });
 
-it('words an error by its code', () => {
+it('describes an error by its code', () => {
   expect(describeError(createApiError(410, 'context_deleted'))).toBe(
     'This conversation was deleted.'
   );
 });
 
-it('words an unknown code by its status', () => {
+it('describes an unknown code by its status', () => {
   expect(describeError(createApiError(429, 'unknown_code'))).toMatch(/Too many tries/);
 });
 
@@ -19,7 +19,7 @@ it.each([
   ['a network failure', { status: 'FETCH_ERROR' }],
   ['a timeout', { status: 'TIMEOUT_ERROR' }],
   ['a gateway’s error page', { status: 'PARSING_ERROR', originalStatus: 502 }],
-])('words %s as a connection problem', (_name, error) => {
+])('describes %s as a connection problem', (_name, error) => {
   expect(describeError(error)).toMatch(/Check your connection/);
 });
 

@@ -1,6 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, renderApp } from '../support';
+import {
+  createContextListItem,
+  createErrorResponse,
+  createPage,
+  pressButton,
+  renderApp,
+} from '../support';
 import { createAskFakes, createCitation, createTurn } from './askFixtures';
 
 async function typeText(text: string, options = {}) {
@@ -28,6 +34,48 @@ it('asks a suggestion as a follow-up of the newest turn', async () => {
       { body: { question: 'Who is blocked?', previousTurnId: 'turn-1' } },
     ])
   );
+});
+
+it('asks in the scope chosen from the chip', async () => {
+  const fakes = createAskFakes();
+  const context = createContextListItem();
+  fakes.server.setResponse('GET /contexts', createPage([context]));
+  await renderApp(fakes, 'Ask');
+  await pressButton('Look in: All');
+  await pressButton(/Acme renewal pricing/);
+
+  await typeText('Why?', { submitEditing: true });
+
+  await screen.findByText('By Friday.');
+  expect(fakes.server.getRequests('POST /ask')).toMatchObject([
+    { body: { scope: 'context', scopeId: context.id } },
+  ]);
+});
+
+describe('after a question without an answer', () => {
+  const scope = { scope: 'space', scopeId: 'space-1' } as const;
+  const turn = createTurn({ ...scope, answerStatus: 'not_found', citations: [] });
+
+  it('suggests the questions of the scope', async () => {
+    const fakes = createAskFakes([turn]);
+    fakes.server.setResponse('GET /ask/suggestions', { suggestions: ['Who is blocked?'] });
+
+    await renderApp(fakes, 'Ask', scope);
+
+    expect(await screen.findByRole('button', { name: 'Who is blocked?' })).toBeOnTheScreen();
+  });
+
+  it('repeats it for the whole workspace on request', async () => {
+    const fakes = createAskFakes([turn]);
+    await renderApp(fakes, 'Ask', scope);
+
+    await pressButton('Look in all conversations');
+
+    await screen.findByText('By Friday.');
+    expect(fakes.server.getRequests('POST /ask')).toMatchObject([
+      { body: { scope: 'all', question: turn.question } },
+    ]);
+  });
 });
 
 it('keeps a failed question for Retry', async () => {

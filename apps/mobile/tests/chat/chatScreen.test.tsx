@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import * as sentMessageModule from '../../src/chat/components/SentMessage';
 import type { AppDependencies } from '../../src/dependencies';
-import { createErrorResponse, otherUser, renderApp, stopApp } from '../support';
+import { createErrorResponse, createPage, otherUser, renderApp, stopApp } from '../support';
 import { CHAT_ID, createChat, createChatFakes, thirdUser } from './fakeChat';
 
 const REJECTION = { status: 'rejected', error: { code: 'invalid_request' } };
@@ -65,6 +66,15 @@ describe('sending', () => {
 
     expect(screen.getByText(/2 characters too long/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+  });
+
+  it('does not send on Return', async () => {
+    await openChat(createChatFakes({ messageCount: 1 }));
+    typeText('First line');
+
+    fireEvent(screen.getByPlaceholderText('Message'), 'submitEditing');
+
+    expect(screen.getByDisplayValue('First line')).toBeOnTheScreen();
   });
 
   it('restores a draft after a restart', async () => {
@@ -138,6 +148,31 @@ describe('receiving', () => {
 
     await waitFor(() => expect(fakes.server.getRequests(`GET /chats/${CHAT_ID}`)).toHaveLength(2));
     expect(renderMessage.mock.calls.map(([props]) => props.message.sequence)).toEqual([9]);
+  });
+
+  it('opens a pressed link', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    const fakes = createChatFakes({ messageCount: 1 });
+    await openChat(fakes);
+    fakes.deliverMessage({ body: 'The deck is at https://example.com/deck.' });
+
+    fireEvent.press(await screen.findByText('https://example.com/deck'));
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/deck');
+  });
+
+  it('puts a divider above the first unread message', async () => {
+    const fakes = createChatFakes({ messageCount: 3 });
+    const chat = createChat({ lastReadSequence: 1, unreadCount: 2 });
+    fakes.server.setResponse('GET /chats', createPage([chat]));
+    fakes.server.setResponse(`GET /chats/${CHAT_ID}`, chat);
+
+    await openChat(fakes);
+
+    const texts = screen.getAllByText(/^(Message \d|New messages)$/);
+    // The inverted list renders the newest row first.
+    expect(texts[1]).toHaveTextContent('New messages');
+    expect(texts[2]).toHaveTextContent('Message 2');
   });
 
   it('shows who is typing until their message arrives', async () => {

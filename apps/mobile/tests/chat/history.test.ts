@@ -22,11 +22,22 @@ function createDescendingRange(first: number, last: number) {
 
 it('holds 45 missed messages and a live one, in order and once each', async () => {
   const { fakes, getSequences } = await openHistory(1);
+  fakes.setOnline(false);
   fakes.storeMessages(45);
 
+  fakes.setOnline(true);
   fakes.deliverMessage();
 
   await waitFor(() => expect(getSequences()).toEqual(createDescendingRange(47, 1)));
+});
+
+it('fetches the messages before a skipped sequence number', async () => {
+  const { fakes, getSequences } = await openHistory(1);
+  fakes.storeMessages(2);
+
+  fakes.deliverMessage();
+
+  await waitFor(() => expect(getSequences()).toEqual([4, 3, 2, 1]));
 });
 
 it('fetches until no gap remains after reconnecting', async () => {

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Space } from '../../src/api/api.generated';
+import { SpaceGrid } from '../../src/spaces/SpaceGrid';
 import {
   createContextListItem,
   createPage,
@@ -43,7 +45,17 @@ it('lists a Space after creating it', async () => {
   expect(await screen.findByText('Board')).toBeOnTheScreen();
 });
 
-it('refuses a name that another Space has', async () => {
+it('keeps the list and shows the cause when a pull to refresh fails', async () => {
+  const server = await openSpaces();
+  server.setReachable(false);
+
+  fireEvent(screen.UNSAFE_getByType(SpaceGrid).findByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText(/Can’t reach Saidso/)).toBeOnTheScreen();
+  expect(screen.getByText('Acme')).toBeOnTheScreen();
+});
+
+it('rejects a name that another Space has', async () => {
   await openSpaces();
   await pressButton('New Space');
 

@@ -7,30 +7,39 @@ import { MarkedText } from './MarkedText';
 
 const LINE_PATTERN = /^([•*-] )?.+$/gm;
 
+interface AnswerLine extends RangedText {
+  isListItem: boolean;
+}
+
 interface AnswerTextProps extends RangedText {
   variant: TextVariant;
 }
 
-/** Sets an answer's paragraphs apart, and gives its list items a hanging indent. */
+/** Spaces an answer's paragraphs, and gives its list items a hanging indent. */
 export function AnswerText({ variant, ...answer }: AnswerTextProps): ReactElement {
   return (
     <View style={styles.lines}>
-      {[...answer.text.matchAll(LINE_PATTERN)].map(({ 0: line, 1: bullet = '', index }) => (
-        <View key={index} style={[styles.line, index > 0 && bullet === '' && styles.paragraph]}>
-          {bullet !== '' && (
+      {splitLines(answer).map(({ isListItem, ...line }, index) => (
+        <View key={index} style={[styles.line, index > 0 && !isListItem && styles.paragraph]}>
+          {isListItem && (
             <Text aria-hidden variant={variant} color="primary">
               •
             </Text>
           )}
-          <MarkedText
-            {...sliceRangedText(answer, index + bullet.length, index + line.length)}
-            variant={variant}
-            style={styles.text}
-          />
+          <MarkedText {...line} variant={variant} style={styles.text} />
         </View>
       ))}
     </View>
   );
+}
+
+/** Returns the non-empty lines, without their bullets. */
+function splitLines(answer: RangedText): AnswerLine[] {
+  return [...answer.text.matchAll(LINE_PATTERN)].map(match => {
+    const [line, bullet = ''] = match;
+    const content = sliceRangedText(answer, match.index + bullet.length, match.index + line.length);
+    return { ...content, isListItem: bullet !== '' };
+  });
 }
 
 const styles = StyleSheet.create({

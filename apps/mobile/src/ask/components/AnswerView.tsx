@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { AskTurn, Citation, Rating } from '../../api/api.generated';
 import { BottomSheet, Icon, QuoteBlock, spacing, Text } from '../../design';
@@ -33,6 +33,7 @@ export function AnswerView({
   const unsharedCitation = citations.find(({ segmentId }) => segmentId === unshared.segmentId);
 
   function openCitation({ canOpen, contextId, segmentId }: Citation): void {
+    Keyboard.dismiss();
     if (canOpen) navigation.navigate('Context', { contextId, segmentId });
     else setUnshared({ segmentId, isVisible: true });
   }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Composer } from '../../design';
 
@@ -19,7 +18,6 @@ export function AskComposer({ scope, scopeId }: AskComposerProps): ReactElement 
   const [text, setText] = useState('');
 
   function openAsk(question: string): void {
-    Keyboard.dismiss();
     setText('');
     navigation.navigate('Ask', { scope, scopeId, question });
   }

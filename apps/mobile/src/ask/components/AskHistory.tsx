@@ -2,23 +2,23 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type ListRenderItemInfo } from 'react-native';
 
 import type { AskTurn } from '../../api/api.generated';
-import { formatDay } from '../../design';
+import { formatDay, InvertedList, type InvertedListHandle } from '../../design';
 import { useTodayMs } from '../../state/useTodayMs';
 import type { AskSession } from '../useAskSession';
-import { PagedList, type PagedListHandle } from './PagedList';
+import { FollowUps } from './FollowUps';
 import { PendingTurn } from './PendingTurn';
-import { SuggestionList } from './SuggestionList';
 import { TurnView } from './TurnView';
 
 interface AskHistoryProps {
   /** Newest first. */
   turns: AskTurn[];
   session: AskSession;
+  onWidenScope: (question: string) => void;
 }
 
-export function AskHistory({ turns, session }: AskHistoryProps): ReactElement {
+export function AskHistory({ turns, session, onWidenScope }: AskHistoryProps): ReactElement {
   const { history, pending, answeredTurnId, askQuestion, discardPending } = session;
-  const listRef = useRef<PagedListHandle>(null);
+  const listRef = useRef<InvertedListHandle>(null);
   const revealedTurnId = useRef<string>(undefined);
   const todayMs = useTodayMs();
   const pendingQuestion = pending?.question;
@@ -30,7 +30,7 @@ export function AskHistory({ turns, session }: AskHistoryProps): ReactElement {
   function revealNewAnswer(turn: AskTurn, height: number): void {
     if (turn.id !== answeredTurnId || turn.id === revealedTurnId.current) return;
     revealedTurnId.current = turn.id;
-    listRef.current?.revealNewest(height);
+    listRef.current?.scrollToNewestTop(height);
     AccessibilityInfo.announceForAccessibility(turn.answer);
   }
 
@@ -42,20 +42,21 @@ export function AskHistory({ turns, session }: AskHistoryProps): ReactElement {
       <View onLayout={({ nativeEvent }) => revealNewAnswer(turn, nativeEvent.layout.height)}>
         <TurnView turn={turn} dayLabel={day === olderDay ? null : day} />
         {index === 0 && !pending && (
-          <SuggestionList questions={turn.suggestions} onAsk={askQuestion} />
+          <FollowUps turn={turn} onAsk={askQuestion} onWidenScope={onWidenScope} />
         )}
       </View>
     );
   }
 
   return (
-    <PagedList
+    <InvertedList
       ref={listRef}
       label="Questions and answers"
       items={turns}
       getKey={turn => turn.id}
       renderItem={renderTurn}
       countsAsNew={turn => turn.id !== answeredTurnId}
+      initialItemCount={8}
       hasOlder={history.hasMore}
       isLoadingOlder={history.isLoadingMore}
       onLoadOlder={history.loadMore}

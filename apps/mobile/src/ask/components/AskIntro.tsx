@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useListAskSuggestionsQuery, type AskScope } from '../../api/api.generated';
 import { EmptyState } from '../../design';
+import { CaptureButton } from '../../home/CaptureButton';
 import type { AskTarget } from '../askTarget';
+import { useRecentContexts } from '../useRecentContexts';
 import { SuggestionList } from './SuggestionList';
 
 const TITLES: Record<AskScope, string> = {
@@ -18,6 +20,18 @@ interface AskIntroProps {
 
 export function AskIntro({ target, onAsk }: AskIntroProps): ReactElement {
   const { currentData } = useListAskSuggestionsQuery(target);
+  const isWorkspaceEmpty = useRecentContexts(target.workspaceId)?.length === 0;
+
+  if (isWorkspaceEmpty) {
+    return (
+      <EmptyState
+        illustration="ask"
+        title="Nothing to ask about yet"
+        message="Capture a conversation first. Every answer will quote its source."
+        action={<CaptureButton />}
+      />
+    );
+  }
   return (
     <EmptyState
       illustration="ask"

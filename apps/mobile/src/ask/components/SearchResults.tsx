@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { SearchMatch, TitleMatch } from '../../api/api.generated';
 import { EmptyState, formatDay, PanelList, QueryView } from '../../design';
@@ -21,15 +22,16 @@ export function SearchResults({ matches }: { matches: KeywordMatches }): ReactEl
   const todayMs = useTodayMs();
   const { titleMatches } = matches;
 
+  function openContext(contextId: string, segmentId?: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('Context', { contextId, segmentId });
+  }
+
   function renderRow(row: Row): ReactElement {
-    const { contextId } = row;
     return 'segmentId' in row ? (
-      <SearchMatchRow
-        match={row}
-        onPress={() => navigation.navigate('Context', { contextId, segmentId: row.segmentId })}
-      />
+      <SearchMatchRow match={row} onPress={() => openContext(row.contextId, row.segmentId)} />
     ) : (
-      <SourceRow source={row} onPress={() => navigation.navigate('Context', { contextId })} />
+      <SourceRow source={row} onPress={() => openContext(row.contextId)} />
     );
   }
 

@@ -2,14 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Citation } from '../../api/api.generated';
-import {
-  BottomSheet,
-  Chip,
-  conversationTypeStyles,
-  Panel,
-  spacing,
-  useIsTextLarge,
-} from '../../design';
+import { BottomSheet, Chip, conversationTypeStyles, Panel, spacing } from '../../design';
 import { SourceRow } from './SourceRow';
 
 const MAX_CHIP_COUNT = 3;
@@ -22,7 +15,6 @@ interface SourceChipsProps {
 
 export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isHalfWidth = !useIsTextLarge() && sources.length > 1;
   const hiddenCount = sources.length - MAX_CHIP_COUNT;
 
   function openFromSheet(source: Citation): void {
@@ -33,14 +25,13 @@ export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement
   return (
     <View style={styles.chips}>
       {sources.slice(0, MAX_CHIP_COUNT).map(source => (
-        <View key={source.contextId} style={isHalfWidth ? styles.halfWidth : styles.fullWidth}>
-          <Chip
-            icon={conversationTypeStyles[source.contextType].icon}
-            label={source.contextTitle}
-            accessibilityLabel={`Source: ${source.contextTitle}`}
-            onPress={() => onOpen(source)}
-          />
-        </View>
+        <Chip
+          key={source.contextId}
+          icon={source.canOpen ? conversationTypeStyles[source.contextType].icon : 'lock-outline'}
+          label={source.contextTitle}
+          accessibilityLabel={`Source: ${source.contextTitle}`}
+          onPress={() => onOpen(source)}
+        />
       ))}
       {hiddenCount > 0 && (
         <>
@@ -68,6 +59,4 @@ export function SourceChips({ sources, onOpen }: SourceChipsProps): ReactElement
 
 const styles = StyleSheet.create({
   chips: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  halfWidth: { maxWidth: '48%' },
-  fullWidth: { maxWidth: '100%' },
 });

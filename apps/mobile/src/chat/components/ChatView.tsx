@@ -2,9 +2,8 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Chat } from '../../api/api.generated';
-import type { PagedListHandle } from '../../ask/components/PagedList';
 import { useCurrentUser } from '../../auth/signedInScope';
-import { spacing, Text } from '../../design';
+import { spacing, Text, type InvertedListHandle } from '../../design';
 import { getOtherParticipants } from '../chatNames';
 import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
@@ -16,7 +15,7 @@ interface ChatViewProps {
 
 export function ChatView({ chat }: ChatViewProps): ReactElement {
   const { id: userId } = useCurrentUser();
-  const listRef = useRef<PagedListHandle>(null);
+  const listRef = useRef<InvertedListHandle>(null);
   const canSend =
     chat.isGroup || getOtherParticipants(chat, userId).some(({ isActive }) => isActive);
 

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet, type AccessibilityActionEvent } from 'react-native';
 
 import type { Mention } from '../../api/api.generated';
 import {
   MIN_TOUCH_SIZE,
-  Text,
   Touchable,
+  useErrorToast,
   useTheme,
   useToast,
   type SoftColorName,
 } from '../../design';
 import { useDependencies } from '../../state/hooks';
-import { splitAtMentions } from '../mentions/mentionText';
+import { splitAtLinks } from '../links';
 import type { RowPosition } from '../messageRows';
+import { MessageText } from './MessageText';
 
 export const BUBBLE_RADIUS = 18;
 const JOINED_RADIUS = 6;
@@ -32,6 +33,10 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
   const { colors, softColors } = useTheme();
   const { clipboard } = useDependencies();
   const showToast = useToast();
+  const showError = useErrorToast();
+  const linkActions = splitAtLinks(body)
+    .filter(part => part.isLink)
+    .map(({ text: url }) => ({ name: url, label: `Open ${url}` }));
   const isOwn = color === 'own';
   const { background, foreground } = isOwn
     ? { background: colors.primaryContainer, foreground: colors.primary }
@@ -42,11 +47,20 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
     showToast({ message: 'Copied', icon: 'check' });
   }
 
+  function openLink(url: string): void {
+    Linking.openURL(url).catch(showError);
+  }
+
+  function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'copy') copyBody();
+    else openLink(actionName);
+  }
+
   return (
     <Touchable
       aria-label={`${senderName}: ${body}`}
-      accessibilityActions={[{ name: 'copy', label: 'Copy' }]}
-      onAccessibilityAction={copyBody}
+      accessibilityActions={[{ name: 'copy', label: 'Copy' }, ...linkActions]}
+      onAccessibilityAction={runAccessibilityAction}
       onLongPress={copyBody}
       onPress={onPress}
       style={[
@@ -56,17 +70,13 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
         !isLastInGroup && (isOwn ? styles.joinedBottomRight : styles.joinedBottomLeft),
       ]}
     >
-      <Text>
-        {splitAtMentions(body, mentions).map(({ text, isMention }, index) =>
-          isMention ? (
-            <Text key={index} weight="semibold" style={{ color: foreground }}>
-              {text}
-            </Text>
-          ) : (
-            text
-          )
-        )}
-      </Text>
+      <MessageText
+        body={body}
+        mentions={mentions}
+        accentColor={foreground}
+        onOpenLink={openLink}
+        onLongPress={copyBody}
+      />
     </Touchable>
   );
 }

@@ -1,8 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 
 import type { Chat } from '../../api/api.generated';
-import { PagedList, type PagedListHandle } from '../../ask/components/PagedList';
-import { EmptyState, QueryView } from '../../design';
+import { EmptyState, InvertedList, QueryView, type InvertedListHandle } from '../../design';
 import { useTodayMs } from '../../state/useTodayMs';
 import { useGetMessageHistoryQuery } from '../history/historyApi';
 import { getNewestSequence } from '../history/messageHistory';
@@ -15,7 +14,7 @@ import { MessageRow } from './MessageRow';
 
 interface MessageListProps {
   chat: Chat;
-  listRef: Ref<PagedListHandle>;
+  listRef: Ref<InvertedListHandle>;
 }
 
 export function MessageList({ chat, listRef }: MessageListProps): ReactElement {
@@ -26,14 +25,21 @@ export function MessageList({ chat, listRef }: MessageListProps): ReactElement {
   const entries = useOutboxEntries(chatId);
   const { isLoadingOlder, loadOlder } = useOlderMessages(chatId);
   const [isAtNewest, setIsAtNewest] = useState(true);
+  // Fixed when the chat opens, so the divider stays after the messages are marked as read.
+  const [firstUnreadSequence] = useState(chat.unreadCount > 0 ? chat.lastReadSequence + 1 : null);
   useMarkChatRead(chat, getNewestSequence(history), isAtNewest);
 
   const rows = useMemo(() => buildMessageRows(history?.items ?? [], entries), [entries, history]);
   const renderRow = useCallback(
     ({ item }: { item: MessageRowData }) => (
-      <MessageRow {...item} participants={participants} todayMs={todayMs} />
+      <MessageRow
+        {...item}
+        participants={participants}
+        todayMs={todayMs}
+        firstUnreadSequence={firstUnreadSequence}
+      />
     ),
-    [participants, todayMs]
+    [firstUnreadSequence, participants, todayMs]
   );
   // Queued messages show even when the history could not be loaded.
   const hasContent = history !== undefined || entries.length > 0;
@@ -52,12 +58,13 @@ export function MessageList({ chat, listRef }: MessageListProps): ReactElement {
       }
     >
       {() => (
-        <PagedList
+        <InvertedList
           ref={listRef}
           label="Messages"
           items={rows}
           getKey={getRowKey}
           renderItem={renderRow}
+          initialItemCount={20}
           hasOlder={Boolean(history?.nextCursor)}
           isLoadingOlder={isLoadingOlder}
           onLoadOlder={loadOlder}

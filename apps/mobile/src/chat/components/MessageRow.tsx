@@ -5,11 +5,13 @@ import type { Person } from '../../api/api.generated';
 import { formatDay, formatTime, spacing, Text } from '../../design';
 import type { MessageRowData } from '../messageRows';
 import { SentMessage } from './SentMessage';
+import { UnreadDivider } from './UnreadDivider';
 import { UnsentMessage } from './UnsentMessage';
 
 type MessageRowProps = MessageRowData & {
   participants: readonly Person[];
   todayMs: number;
+  firstUnreadSequence: number | null;
 };
 
 /** Takes the row's fields as separate props, so that `memo` skips every unchanged row. */
@@ -17,9 +19,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const { separator, isFirstInGroup, isLastInGroup, participants, timeMs, todayMs } = props;
   const timestamp = new Date(timeMs).toISOString();
   const position = { isFirstInGroup, isLastInGroup };
+  const isFirstUnread =
+    props.kind === 'sent' && props.message.sequence === props.firstUnreadSequence;
 
   return (
     <View style={isFirstInGroup ? styles.firstInGroup : styles.laterInGroup}>
+      {isFirstUnread && <UnreadDivider />}
       {separator !== null && (
         <Text variant="detail" color="textSecondary" align="center" style={styles.separator}>
           {separator === 'day' && (

@@ -1,30 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useCreateChatMutation } from '../../api/api.generated';
 import { useCurrentWorkspace } from '../../auth/signedInScope';
 import { BottomSheet, Button, InlineError, useSubmission } from '../../design';
+import type { OverlayProps } from '../../state/useOverlays';
+import { useSelection } from '../../state/useSelection';
 import { TeammatePicker } from './TeammatePicker';
 
-interface NewChatSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function NewChatSheet({ isVisible, onClose }: NewChatSheetProps): ReactElement {
+export function NewChatSheet({ isVisible, onClose }: OverlayProps): ReactElement {
   const navigation = useNavigation();
   const { id: workspaceId } = useCurrentWorkspace();
-  const [participantIds, setParticipantIds] = useState<string[]>([]);
+  const { selectedIds, setSelectedIds, toggleId } = useSelection();
   const [createChat] = useCreateChatMutation();
   const { isSubmitting, errorMessage, submit, clearError } = useSubmission();
 
   function closeSheet(): void {
-    setParticipantIds([]);
+    setSelectedIds(new Set());
     clearError();
     onClose();
   }
 
   async function openChat(): Promise<void> {
+    const participantIds = [...selectedIds];
     const chat = await createChat({ body: { workspaceId, participantIds } }).unwrap();
     closeSheet();
     navigation.navigate('Chat', { chatId: chat.id });
@@ -40,15 +38,15 @@ export function NewChatSheet({ isVisible, onClose }: NewChatSheetProps): ReactEl
         <>
           <InlineError message={errorMessage} />
           <Button
-            label={participantIds.length > 1 ? 'Start group chat' : 'Start chat'}
+            label={selectedIds.size > 1 ? 'Start group chat' : 'Start chat'}
             isLoading={isSubmitting}
-            isDisabled={participantIds.length === 0}
+            isDisabled={selectedIds.size === 0}
             onPress={() => submit(openChat)}
           />
         </>
       }
     >
-      <TeammatePicker selectedIds={participantIds} onChange={setParticipantIds} />
+      <TeammatePicker selectedIds={selectedIds} onToggle={toggleId} />
     </BottomSheet>
   );
 }

@@ -45,10 +45,10 @@ export function SentMessage({
 
   const isOwn = author?.id === userId;
   const senderName = isOwn ? 'You' : (author?.displayName ?? DELETED_ACCOUNT_NAME);
-  const isSenderObvious = isOwn || (participants.length === 2 && Boolean(participantColor));
+  const isNameRedundant = isOwn || (participants.length === 2 && Boolean(participantColor));
   return (
     <>
-      {position.isFirstInGroup && !isSenderObvious && (
+      {position.isFirstInGroup && !isNameRedundant && (
         <MessageLayout alignment="left">
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
             {senderName}

@@ -2,26 +2,18 @@ import { useState, type ReactElement } from 'react';
 
 import { useListMembersQuery, type Member } from '../../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../../auth/signedInScope';
-import {
-  Avatar,
-  CheckboxMark,
-  ListRow,
-  ListSkeleton,
-  Panel,
-  QueryView,
-  Text,
-  TextField,
-} from '../../design';
+import { CheckboxMark, ListSkeleton, Panel, QueryView, Text, TextField } from '../../design';
+import { PersonRow } from '../../workspaces/PersonRow';
 import { matchesName } from '../nameSearch';
 
 const MIN_SEARCHABLE_COUNT = 7;
 
 interface TeammatePickerProps {
-  selectedIds: string[];
-  onChange: (selectedIds: string[]) => void;
+  selectedIds: ReadonlySet<string>;
+  onToggle: (memberId: string) => void;
 }
 
-export function TeammatePicker({ selectedIds, onChange }: TeammatePickerProps): ReactElement {
+export function TeammatePicker({ selectedIds, onToggle }: TeammatePickerProps): ReactElement {
   const { id: userId } = useCurrentUser();
   const membersQuery = useListMembersQuery({ id: useCurrentWorkspace().id });
   const [searchText, setSearchText] = useState('');
@@ -30,19 +22,16 @@ export function TeammatePicker({ selectedIds, onChange }: TeammatePickerProps): 
     matchesName(searchText.trim(), [displayName, handle, `@${handle}`])
   );
 
-  function renderRow({ id, displayName, handle, avatarColor }: Member): ReactElement {
-    const isSelected = selectedIds.includes(id);
-    const otherIds = selectedIds.filter(selectedId => selectedId !== id);
+  function renderRow(member: Member): ReactElement {
+    const isSelected = selectedIds.has(member.id);
     return (
-      <ListRow
-        key={id}
+      <PersonRow
+        key={member.id}
+        person={member}
         role="checkbox"
         aria-checked={isSelected}
-        title={displayName}
-        detail={`@${handle}`}
-        leading={<Avatar name={displayName} color={avatarColor} size={40} />}
         trailing={<CheckboxMark isChecked={isSelected} />}
-        onPress={() => onChange(isSelected ? otherIds : [...otherIds, id])}
+        onPress={() => onToggle(member.id)}
       />
     );
   }
@@ -62,7 +51,7 @@ export function TeammatePicker({ selectedIds, onChange }: TeammatePickerProps): 
       )}
       <QueryView
         query={membersQuery}
-        skeleton={<ListSkeleton rowCount={3} />}
+        skeleton={<ListSkeleton rowCount={3} hasLabel={false} hasGutter={false} />}
         isEmpty={() => matches.length === 0}
         emptyState={
           <Text color="textSecondary" align="center">

@@ -9,6 +9,7 @@ import {
   entriesSaved,
   entryRemoved,
   outboxCleared,
+  selectNextEntry,
   selectOutboxEntries,
   type OutboxEntry,
   type OutgoingMessage,
@@ -27,16 +28,16 @@ export interface OutboxService
 export function startOutboxService({ store, dependencies }: ServiceContext): OutboxService {
   const { socket, clock, generateId, reportError } = dependencies;
   const storage = createOutboxStorage(dependencies.keyValueStore);
-  const getEntries = (): OutboxEntry[] => selectOutboxEntries(store.getState());
 
   const sender = startOutboxSender({
     socket,
     reportError,
     waitUntilStored: () => storage.waitUntilIdle(),
-    getNextEntry: () => getEntries().find(entry => entry.rejectionCode === null),
+    getNextEntry: () => selectNextEntry(store.getState()),
     onSent(entry, message) {
-      if (entry.authorId === selectUserId(store.getState()))
+      if (entry.authorId === selectUserId(store.getState())) {
         store.dispatch(receiveMessage(message));
+      }
       removeEntry(entry);
     },
     onRejected: (entry, rejectionCode) => saveEntry({ ...entry, rejectionCode }),
@@ -55,7 +56,8 @@ export function startOutboxService({ store, dependencies }: ServiceContext): Out
   function appendMessage(message: OutgoingMessage): void {
     const authorId = selectUserId(store.getState());
     if (authorId === null) throw new Error(`Cannot queue clientId ${message.clientId}: no session`);
-    const queuedAtMs = Math.max(clock.getTimeMs(), (getEntries().at(-1)?.queuedAtMs ?? 0) + 1);
+    const lastQueuedAtMs = selectOutboxEntries(store.getState()).at(-1)?.queuedAtMs ?? 0;
+    const queuedAtMs = Math.max(clock.getTimeMs(), lastQueuedAtMs + 1);
     saveEntry({ message, authorId, queuedAtMs, rejectionCode: null });
     sender.sendQueuedEntries();
   }

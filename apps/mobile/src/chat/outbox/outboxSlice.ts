@@ -40,3 +40,8 @@ export const { entriesSaved, entryRemoved, outboxCleared } = outboxSlice.actions
 export function selectOutboxEntries(state: RootState): OutboxEntry[] {
   return state.outbox.filter(entry => entry.authorId === selectUserId(state));
 }
+
+/** The oldest entry that the server has not rejected. */
+export function selectNextEntry(state: RootState): OutboxEntry | undefined {
+  return selectOutboxEntries(state).find(entry => entry.rejectionCode === null);
+}

@@ -16,74 +16,79 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
-import { Button, spacing, Spinner, useReducedMotion } from '../../design';
-import { useHeldItems } from './useHeldItems';
+import { Button } from './Button';
+import { useReducedMotion } from './motion';
+import { Spinner } from './Spinner';
+import { spacing } from './tokens';
+import { useDeferredItems } from './useDeferredItems';
 
 const AT_NEWEST_MAX_OFFSET = 48;
 
-export interface PagedListHandle {
+export interface InvertedListHandle {
   scrollToNewest: () => void;
   /** Scrolls to the top of the newest item when it is taller than the list. */
-  revealNewest: (itemHeight: number) => void;
+  scrollToNewestTop: (itemHeight: number) => void;
 }
 
-interface PagedListProps<Item> {
+interface InvertedListProps<Item> {
   /** Newest first. */
   items: Item[];
   getKey: (item: Item) => string;
   renderItem: ListRenderItem<Item>;
   /** Names the list for screen readers. */
-  label?: string;
+  label: string;
+  /** Enough items to fill a tall screen in the first frame. */
+  initialItemCount: number;
   hasOlder: boolean;
   isLoadingOlder: boolean;
   onLoadOlder: () => void;
-  /** Whether an arriving item waits behind the "N new" pill. By default all do. */
+  /** Whether an arriving item is deferred and counted in the "N new" pill. By default all are. */
   countsAsNew?: (item: Item) => boolean;
   onAtNewestChange?: (isAtNewest: boolean) => void;
   /** Shown below the newest item. */
   footer?: ReactElement | null;
-  ref?: Ref<PagedListHandle>;
+  ref?: Ref<InvertedListHandle>;
 }
 
 /** A list, with gutters, that opens at its newest item and loads older pages on scroll-up. */
-export function PagedList<Item>({
+export function InvertedList<Item>({
   ref,
   onAtNewestChange,
   ...props
-}: PagedListProps<Item>): ReactElement {
+}: InvertedListProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const listHeight = useRef(0);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const { visibleItems, heldCount, releaseItems } = useHeldItems({
+  const { visibleItems, deferredCount, flushItems } = useDeferredItems({
     ...props,
-    shouldHold: isScrolledUp || !isFocused,
+    shouldDefer: isScrolledUp || !isFocused,
   });
-  const isAtNewest = !isScrolledUp && heldCount === 0;
+  const isAtNewest = !isScrolledUp && deferredCount === 0;
 
   useEffect(() => {
     onAtNewestChange?.(isAtNewest);
   }, [isAtNewest, onAtNewestChange]);
 
   function scrollToNewest(): void {
-    releaseItems();
+    flushItems();
     setIsScrolledUp(false);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function revealNewest(itemHeight: number): void {
+  function scrollToNewestTop(itemHeight: number): void {
     const offset = itemHeight + spacing.md - listHeight.current;
     if (offset > 0) listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }
 
-  useImperativeHandle(ref, () => ({ scrollToNewest, revealNewest }));
+  useImperativeHandle(ref, () => ({ scrollToNewest, scrollToNewestTop }));
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const isAway = nativeEvent.contentOffset.y > AT_NEWEST_MAX_OFFSET;
-    if (!isFocused || isAway === isScrolledUp) return;
-    setIsScrolledUp(isAway);
-    if (!isAway) releaseItems();
+    const isAboveThreshold = nativeEvent.contentOffset.y > AT_NEWEST_MAX_OFFSET;
+    if (!isFocused || isAboveThreshold === isScrolledUp) return;
+    setIsScrolledUp(isAboveThreshold);
+    if (!isAboveThreshold) flushItems();
   }
 
   return (
@@ -98,6 +103,7 @@ export function PagedList<Item>({
         data={visibleItems}
         keyExtractor={props.getKey}
         renderItem={props.renderItem}
+        initialNumToRender={props.initialItemCount}
         ListHeaderComponent={props.footer}
         ListFooterComponent={
           props.hasOlder ? (
@@ -112,12 +118,12 @@ export function PagedList<Item>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {heldCount > 0 && (
+      {deferredCount > 0 && (
         <Button
           isFloating
           size="small"
           icon="arrow-down"
-          label={`${heldCount} new`}
+          label={`${deferredCount} new`}
           onPress={scrollToNewest}
           style={styles.pill}
         />

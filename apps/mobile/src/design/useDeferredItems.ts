@@ -1,26 +1,26 @@
 import { useMemo, useState } from 'react';
 
-interface HeldItemsOptions<Item> {
+interface DeferredItemsOptions<Item> {
   /** Newest first. */
   items: Item[];
   getKey: (item: Item) => string;
   countsAsNew?: (item: Item) => boolean;
-  shouldHold: boolean;
+  shouldDefer: boolean;
 }
 
-interface HeldItems<Item> {
+interface DeferredItems<Item> {
   visibleItems: Item[];
-  heldCount: number;
-  releaseItems: () => void;
+  deferredCount: number;
+  flushItems: () => void;
 }
 
-/** Withholds the items that arrive while `shouldHold`, so that they cannot move the reader. */
-export function useHeldItems<Item>({
+/** Omits the items that arrive while `shouldDefer`, which keeps the scroll position. */
+export function useDeferredItems<Item>({
   items,
   getKey,
   countsAsNew,
-  shouldHold,
-}: HeldItemsOptions<Item>): HeldItems<Item> {
+  shouldDefer,
+}: DeferredItemsOptions<Item>): DeferredItems<Item> {
   const [knownKeys, setKnownKeys] = useState<Set<string> | null>(null);
 
   const visibleItems = useMemo(() => {
@@ -32,10 +32,10 @@ export function useHeldItems<Item>({
       (item, index) => index > oldestKnownIndex || isKnown[index] || countsAsNew?.(item) === false
     );
   }, [countsAsNew, getKey, items, knownKeys]);
-  const heldCount = items.length - visibleItems.length;
+  const deferredCount = items.length - visibleItems.length;
 
-  if (shouldHold && knownKeys === null) setKnownKeys(new Set(items.map(getKey)));
-  if (!shouldHold && knownKeys !== null && heldCount === 0) setKnownKeys(null);
+  if (shouldDefer && knownKeys === null) setKnownKeys(new Set(items.map(getKey)));
+  if (!shouldDefer && knownKeys !== null && deferredCount === 0) setKnownKeys(null);
 
-  return { visibleItems, heldCount, releaseItems: () => setKnownKeys(null) };
+  return { visibleItems, deferredCount, flushItems: () => setKnownKeys(null) };
 }

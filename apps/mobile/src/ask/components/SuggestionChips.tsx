@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useListAskSuggestionsQuery } from '../../api/api.generated';
+import { Chip, spacing } from '../../design';
+import type { AskTarget } from '../askTarget';
+
+interface SuggestionChipsProps {
+  target: AskTarget;
+}
+
+/** One row of suggested questions, above an `AskComposer`. Each opens Ask. */
+export function SuggestionChips({ target }: SuggestionChipsProps): ReactElement | null {
+  const navigation = useNavigation();
+  const questions = useListAskSuggestionsQuery(target).currentData?.suggestions ?? [];
+  const { scope, scopeId } = target;
+
+  if (questions.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {questions.map(question => (
+        <Chip
+          key={question}
+          label={question}
+          onPress={() => navigation.navigate('Ask', { scope, scopeId, question })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
+});
