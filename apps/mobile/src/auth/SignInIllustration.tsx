@@ -14,16 +14,23 @@ import {
 
 const BAR_HEIGHTS = [5, 14, 5, 11, 5, 18, 5, 5, 5, 5, 5, 5, 12, 5, 5, 14, 7, 10, 5, 18, 5, 5];
 
+interface SignInIllustrationProps {
+  /** Omits the waveform, for a short screen. */
+  isCompact: boolean;
+}
+
 /** A spoken commitment and the to-do that it becomes. As a picture, it ignores the text size. */
-export function SignInIllustration(): ReactElement {
+export function SignInIllustration({ isCompact }: SignInIllustrationProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden>
       <View style={[styles.card, styles.quoteCard]}>
-        <View style={styles.row}>
-          <IconTile icon="microphone" color="violet" size={28} />
-          <Waveform barHeights={BAR_HEIGHTS} />
-        </View>
+        {!isCompact && (
+          <View style={styles.row}>
+            <IconTile icon="microphone" color="violet" size={28} />
+            <Waveform barHeights={BAR_HEIGHTS} />
+          </View>
+        )}
         <Text allowFontScaling={false}>
           “
           <Text allowFontScaling={false} style={styles.highlight}>

@@ -1,48 +1,26 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { ContextListItem } from '../api/api.generated';
 import { usePagedList } from '../api/paging';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { useListContextPagesInfiniteQuery } from '../contexts/list/contextPagesApi';
-import {
-  Button,
-  CheckboxMark,
-  EmptyState,
-  formatCount,
-  PanelList,
-  QueryView,
-  Screen,
-  spacing,
-  StackHeader,
-} from '../design';
+import { Button, Chip, formatCount, Screen, spacing, StackHeader } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
-import { DatedContextRow } from '../sharing/DatedContextRow';
-import { ChooseWorkspaceButton } from '../workspaces/ChooseWorkspaceButton';
+import { useOverlays } from '../state/useOverlays';
+import { MovableContextList } from '../workspaces/MovableContextList';
 import { MoveToWorkspaceSheet } from '../workspaces/MoveToWorkspaceSheet';
 import { useContextSelection } from '../workspaces/useContextSelection';
+import { WorkspacePickerSheet } from '../workspaces/WorkspacePickerSheet';
 
 export function MoveContextsScreen({ navigation }: RootScreenProps<'MoveContexts'>): ReactElement {
-  const { id: workspaceId, name } = useCurrentWorkspace();
+  const [{ id: workspaceId, name }, setSource] = useState(useCurrentWorkspace());
   const list = usePagedList(useListContextPagesInfiniteQuery({ workspaceId, isOwned: 'true' }));
   const { contextIds, isAllSelected, isSelectingAll, toggleId, toggleAll } =
     useContextSelection(list);
-  const [isMoving, setIsMoving] = useState(false);
+  const { openOverlay, getOverlayProps } = useOverlays<'source' | 'destination'>();
   const hasContexts = Boolean(list.currentData?.length);
   const hasSelection = contextIds.length > 0;
-
-  function renderRow(context: ContextListItem): ReactElement {
-    const isChecked = contextIds.includes(context.id);
-    return (
-      <DatedContextRow
-        context={context}
-        role="checkbox"
-        aria-checked={isChecked}
-        trailing={<CheckboxMark isChecked={isChecked} />}
-        onPress={() => toggleId(context.id)}
-      />
-    );
-  }
+  const moveLabel = `Move ${formatCount(contextIds.length, 'context')}`;
 
   const selectAllButton = (
     <Button
@@ -52,49 +30,41 @@ export function MoveContextsScreen({ navigation }: RootScreenProps<'MoveContexts
       onPress={toggleAll}
     />
   );
-  const emptyState = (
-    <EmptyState
-      illustration="waveform"
-      title="Nothing to move"
-      message="You can move the conversations you captured. Switch to the workspace that holds them."
-      action={<ChooseWorkspaceButton />}
-    />
-  );
 
   return (
     <Screen>
-      <StackHeader
-        title="Move contexts"
-        subtitle={`From ${name}`}
-        trailing={hasContexts && selectAllButton}
+      <StackHeader title="Move contexts" trailing={hasContexts && selectAllButton} />
+      <View style={styles.source}>
+        <Chip
+          variant="tonal"
+          label={`From ${name}`}
+          trailingIcon="chevron-down"
+          onPress={() => openOverlay('source')}
+        />
+      </View>
+      <MovableContextList
+        key={workspaceId}
+        list={list}
+        selectedIds={contextIds}
+        onToggle={toggleId}
+        onChangeSource={() => openOverlay('source')}
       />
-      <QueryView query={list} isEmpty={() => !hasContexts} emptyState={emptyState}>
-        {contexts => (
-          <PanelList
-            sections={[{ key: 'contexts', data: contexts }]}
-            getKey={context => context.id}
-            renderRow={renderRow}
-            onRefresh={list.refetch}
-            onEndReached={list.loadMore}
-            isLoadingMore={list.isLoadingMore}
-          />
-        )}
-      </QueryView>
       {hasContexts && (
         <Button
-          label={
-            hasSelection
-              ? `Move ${formatCount(contextIds.length, 'context')}`
-              : 'Choose what to move'
-          }
+          label={hasSelection ? moveLabel : 'Choose what to move'}
           isDisabled={!hasSelection}
-          onPress={() => setIsMoving(true)}
+          onPress={() => openOverlay('destination')}
           style={styles.moveButton}
         />
       )}
+      <WorkspacePickerSheet
+        {...getOverlayProps('source')}
+        title="Move from"
+        excludedId={workspaceId}
+        onSelect={setSource}
+      />
       <MoveToWorkspaceSheet
-        isVisible={isMoving}
-        onClose={() => setIsMoving(false)}
+        {...getOverlayProps('destination')}
         workspaceId={workspaceId}
         contextIds={contextIds}
         onMoved={() => navigation.goBack()}
@@ -104,5 +74,6 @@ export function MoveContextsScreen({ navigation }: RootScreenProps<'MoveContexts
 }
 
 const styles = StyleSheet.create({
+  source: { flexDirection: 'row', paddingHorizontal: spacing.gutter },
   moveButton: { marginHorizontal: spacing.gutter, marginVertical: spacing.md },
 });

@@ -19,8 +19,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const { openOverlay, getOverlayProps } = useOverlays<AddWorkspaceForm>();
 
   return (
-    <Screen>
-      <StackHeader title="Settings" />
+    <Screen isEdgeToEdge>
+      <StackHeader title="Settings" hasDivider />
       <ScreenScrollView>
         <ProfileSection />
 

@@ -1,19 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Screen, SegmentedControl, spacing, StackHeader } from '../design';
+import { usePagedList } from '../api/paging';
+import { useCurrentWorkspace } from '../auth/signedInScope';
+import { IconButton, Screen, SegmentedControl, spacing, StackHeader } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { ApprovalList } from '../sharing/ApprovalList';
 import { InboxList } from '../sharing/InboxList';
+import {
+  useListApprovalPagesInfiniteQuery,
+  useListInboxPagesInfiniteQuery,
+} from '../sharing/sharingPagesApi';
 import { useSharingCounts } from '../sharing/useSharingCounts';
 
 export function SharingScreen({ navigation, route }: RootScreenProps<'Sharing'>): ReactElement {
+  const { id: workspaceId } = useCurrentWorkspace();
+  const approvals = usePagedList(useListApprovalPagesInfiniteQuery(workspaceId));
+  const inbox = usePagedList(useListInboxPagesInfiniteQuery(workspaceId));
   const { pendingCount, unreadCount } = useSharingCounts();
   const selectedTab = route.params?.tab ?? 'approvals';
 
   return (
-    <Screen>
-      <StackHeader title="Sharing" />
+    <Screen isEdgeToEdge>
+      <StackHeader
+        title="Sharing"
+        actions={
+          <IconButton
+            icon="pound"
+            label="Manage topic shares"
+            onPress={() => navigation.navigate('TopicShares')}
+          />
+        }
+      />
       <SegmentedControl
         options={[
           { value: 'approvals', label: 'Approvals', badgeCount: pendingCount },
@@ -23,7 +41,7 @@ export function SharingScreen({ navigation, route }: RootScreenProps<'Sharing'>)
         onChange={tab => navigation.setParams({ tab })}
         style={styles.tabs}
       />
-      {selectedTab === 'approvals' ? <ApprovalList /> : <InboxList />}
+      {selectedTab === 'approvals' ? <ApprovalList list={approvals} /> : <InboxList list={inbox} />}
     </Screen>
   );
 }

@@ -17,7 +17,8 @@ import {
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 
 const MIN_REGULAR_WIDTH = 375;
-const MIN_ILLUSTRATED_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 760;
+const MIN_ILLUSTRATED_HEIGHT = 620;
 
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -25,13 +26,19 @@ export function SignInScreen(): ReactElement {
   const { isSubmitting, errorMessage, submit } = useSubmission();
   const { width, height, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
 
   return (
     <Screen>
-      <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+      >
         <Wordmark />
         <View style={styles.illustration}>
-          {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <SignInIllustration />}
+          {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+            <SignInIllustration isCompact={isShort} />
+          )}
         </View>
         <Text
           role="heading"
@@ -71,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xxl,
   },
+  shortContent: { paddingTop: spacing.lg },
   illustration: { flexGrow: 3, justifyContent: 'center' },
   spacer: { flexGrow: 1 },
   footer: {

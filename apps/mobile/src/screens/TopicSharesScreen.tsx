@@ -40,7 +40,7 @@ export function TopicSharesScreen(): ReactElement {
   );
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <StackHeader
         title="Topic shares"
         subtitle={workspace.name}

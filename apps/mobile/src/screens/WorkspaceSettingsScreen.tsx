@@ -34,8 +34,8 @@ export function WorkspaceSettingsScreen(): ReactElement {
   );
 
   return (
-    <Screen>
-      <StackHeader title="Workspace settings" />
+    <Screen isEdgeToEdge>
+      <StackHeader title="Workspace settings" hasDivider />
       <QueryView query={membersQuery}>
         {members => (
           <PanelList

@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.xs,
+    paddingTop: spacing.lg,
   },
   texts: { alignItems: 'flex-start', flex: 1 },
 });

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { usePagedList } from '../api/paging';
-import { useCurrentWorkspace } from '../auth/signedInScope';
+import type { Approval } from '../api/api.generated';
+import type { PagedList } from '../api/paging';
 import { Button, EmptyState, PanelList, PanelNote, QueryView } from '../design';
 import { ApprovalCard } from './ApprovalCard';
-import { useListApprovalPagesInfiniteQuery } from './sharingPagesApi';
+import { ApprovalListSkeleton } from './ApprovalListSkeleton';
 
-export function ApprovalList(): ReactElement {
+interface ApprovalListProps {
+  list: PagedList<Approval>;
+}
+
+export function ApprovalList({ list }: ApprovalListProps): ReactElement {
   const navigation = useNavigation();
-  const list = usePagedList(useListApprovalPagesInfiniteQuery(useCurrentWorkspace().id));
 
   const emptyState = (
     <EmptyState
@@ -28,7 +31,12 @@ export function ApprovalList(): ReactElement {
   );
 
   return (
-    <QueryView query={list} isEmpty={approvals => approvals.length === 0} emptyState={emptyState}>
+    <QueryView
+      query={list}
+      skeleton={<ApprovalListSkeleton />}
+      isEmpty={approvals => approvals.length === 0}
+      emptyState={emptyState}
+    >
       {approvals => (
         <PanelList
           header={<PanelNote text="Nothing is sent until you approve it." />}

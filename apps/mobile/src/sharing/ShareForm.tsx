@@ -66,8 +66,9 @@ export function ShareForm({
   // Both requests are idempotent, so a retry after a partial failure repeats nothing.
   async function sendShares(): Promise<void> {
     for (const { id: recipientId } of recipients) {
-      if (isTopicMode)
+      if (isTopicMode) {
         await createTopicShare({ body: { workspaceId, recipientId, topic } }).unwrap();
+      }
       if (context && (includesContext || !isTopicMode)) {
         await shareContext({ id: context.id, body: { recipientId } }).unwrap();
       }

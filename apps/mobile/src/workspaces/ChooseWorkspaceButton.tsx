@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useListWorkspacesQuery } from '../api/api.generated';
 import { Button } from '../design';
 import { navigateWhenReady } from '../navigation/navigationRef';
 
@@ -8,12 +9,20 @@ interface ChooseWorkspaceButtonProps {
   onNavigate?: () => void;
 }
 
-/** Leads to Home's workspace sheet, where the user switches to, creates or joins a workspace. */
+/** Opens Home's workspace sheet, where the user switches to, creates or joins a workspace. */
 export function ChooseWorkspaceButton({ onNavigate }: ChooseWorkspaceButtonProps): ReactElement {
+  const { currentData } = useListWorkspacesQuery(undefined, { refetchOnMountOrArgChange: false });
+  const hasTeam = currentData?.items.some(workspace => !workspace.isPersonal);
+
   function openWorkspaces(): void {
     onNavigate?.();
     navigateWhenReady('Tabs', { screen: 'Home', params: { sheet: 'workspaces' } });
   }
 
-  return <Button label="Choose a workspace" onPress={openWorkspaces} />;
+  return (
+    <Button
+      label={hasTeam ? 'Choose a workspace' : 'Create or join a team'}
+      onPress={openWorkspaces}
+    />
+  );
 }

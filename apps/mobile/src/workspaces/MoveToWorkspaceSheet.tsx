@@ -1,15 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import {
-  useListWorkspacesQuery,
-  useMoveContextsMutation,
-  type Workspace,
-} from '../api/api.generated';
-import { ActionSheet, ConfirmDialog, formatCount, useToast } from '../design';
+import { useMoveContextsMutation, type Workspace } from '../api/api.generated';
+import { ConfirmDialog, formatCount, useToast } from '../design';
 import type { OverlayProps } from '../state/useOverlays';
-import { ChooseWorkspaceButton } from './ChooseWorkspaceButton';
-import { WorkspaceAvatar } from './WorkspaceAvatar';
-import { describeMembers } from './workspaceDisplay';
+import { WorkspacePickerSheet } from './WorkspacePickerSheet';
 
 const MAX_CONTEXTS_PER_REQUEST = 100;
 
@@ -29,8 +23,6 @@ export function MoveToWorkspaceSheet({
   const showToast = useToast();
   const [moveContexts] = useMoveContextsMutation();
   const [destination, setDestination] = useState<Workspace | null>(null);
-  const workspaces = useListWorkspacesQuery().currentData?.items ?? [];
-  const destinations = workspaces.filter(workspace => workspace.id !== workspaceId);
   const subject = formatCount(contextIds.length, 'context');
 
   async function moveInBatches({ id, name }: Workspace): Promise<void> {
@@ -44,24 +36,11 @@ export function MoveToWorkspaceSheet({
 
   return (
     <>
-      <ActionSheet
+      <WorkspacePickerSheet
         {...overlayProps}
         title="Move to workspace"
-        description={
-          destinations.length === 0
-            ? 'You have no other workspace yet. Create or join one first.'
-            : undefined
-        }
-        footer={
-          destinations.length === 0 && <ChooseWorkspaceButton onNavigate={overlayProps.onClose} />
-        }
-        actions={destinations.map(workspace => ({
-          key: workspace.id,
-          label: workspace.name,
-          detail: describeMembers(workspace),
-          leading: <WorkspaceAvatar name={workspace.name} />,
-          onPress: () => setDestination(workspace),
-        }))}
+        excludedId={workspaceId}
+        onSelect={setDestination}
       />
       <ConfirmDialog
         isVisible={destination !== null}

@@ -95,6 +95,17 @@ it('warns about unsent audio before signing out', async () => {
   expect(await screen.findByRole('button', { name: 'Sign out anyway' })).toBeOnTheScreen();
 });
 
+it('warns about unsent messages before signing out', async () => {
+  const fakes = createFakes();
+  fakes.socket.setReachable(false);
+  const { services } = await renderApp(fakes, 'Settings');
+  act(() => services.outbox.enqueueMessage({ chatId: 'chat-1', body: 'Hello' }));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Some messages haven’t been sent')).toBeOnTheScreen();
+});
+
 it('erases local audio and signs out when the account is deleted', async () => {
   const fakes = await openSettingsWhileRecording();
   fakes.server.setResponse('DELETE /me');

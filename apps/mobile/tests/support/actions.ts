@@ -3,3 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
+
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
+}

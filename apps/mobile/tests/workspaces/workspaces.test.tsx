@@ -10,6 +10,7 @@ import {
   otherUser,
   personalWorkspace,
   pressButton,
+  pressButtons,
   renderApp,
   teamWorkspace,
   type Fakes,
@@ -100,6 +101,22 @@ describe('Workspace settings', () => {
     expect(fakes.clipboard.writeText).toHaveBeenCalledWith('ABCD2345');
   });
 
+  it('revokes an invite code after a confirmation', async () => {
+    const fakes = createTeamFakes();
+    const invite = { id: 'invite-1', code: 'ABCD2345', expiresAt: NOW };
+    fakes.server.setResponse('GET /workspaces/:id/invites', createPage([invite]));
+    fakes.server.setResponse('DELETE /invites/invite-1');
+    await renderApp(fakes, 'WorkspaceSettings');
+    await pressButton(/ABCD2345/);
+    await pressButton('Revoke code');
+
+    await pressButton('Revoke');
+
+    await waitFor(() =>
+      expect(fakes.server.getRequests('DELETE /invites/invite-1')).toHaveLength(1)
+    );
+  });
+
   it("offers a member Leave and none of the owner's controls", async () => {
     await renderApp(createTeamFakes({ ownerId: otherUser.id }), 'WorkspaceSettings');
 
@@ -118,11 +135,8 @@ describe('Move contexts', () => {
     );
     fakes.server.setResponse('GET /contexts', createPagedHandler(contexts));
     fakes.server.setResponse('POST /context-moves');
-    await pressButton('Settings');
-    await pressButton('Move contexts');
-    await pressButton('Select all');
-    await pressButton(`Move ${contextCount} contexts`);
-    await pressButton(/^Personal/);
+    await pressButtons('Settings', 'Move contexts', 'Select all');
+    await pressButtons(`Move ${contextCount} contexts`, /^Personal/);
     return () =>
       fakes.server.getRequests('POST /context-moves').map(({ body }) => body.contextIds.length);
   }
@@ -132,6 +146,23 @@ describe('Move contexts', () => {
 
     expect(await screen.findByText(/Shares are revoked/)).toBeOnTheScreen();
     expect(getBatchSizes()).toEqual([]);
+  });
+
+  it('moves contexts from another workspace into the current one', async () => {
+    const fakes = createFakes();
+    fakes.server.setResponse('GET /contexts', ({ query }) =>
+      createPage(query.workspaceId === personalWorkspace.id ? [createContextListItem()] : [])
+    );
+    fakes.server.setResponse('POST /context-moves');
+    await renderApp(fakes, 'MoveContexts');
+    await pressButtons('From Northwind', /^Personal/, 'Select all', 'Move 1 context', /^Northwind/);
+
+    await pressButton('Move');
+
+    await screen.findByText('Moved 1 context to Northwind');
+    expect(fakes.server.getRequests('POST /context-moves')).toMatchObject([
+      { body: { contextIds: ['context-1'], workspaceId: teamWorkspace.id } },
+    ]);
   });
 
   it('moves the contexts of every page, in batches of 100', async () => {

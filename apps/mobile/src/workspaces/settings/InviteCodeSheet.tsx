@@ -6,6 +6,7 @@ import {
   BottomSheet,
   Button,
   COMPACT_FONT_SCALE_LIMIT,
+  ConfirmDialog,
   createThemedStyles,
   formatCount,
   getDayOffset,
@@ -57,8 +58,9 @@ function InviteCode({
   const todayMs = useTodayMs();
   const { clipboard, shareSheet } = useDependencies();
   const { errorMessage, submit } = useSubmission();
-  const [revokeInvite, { isLoading: isRevoking }] = useRevokeInviteMutation();
+  const [revokeInvite] = useRevokeInviteMutation();
   const [isCopied, setIsCopied] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const message = `Join ${workspaceName} on Saidso: tap the workspace name on Home, choose “Join with a code” and enter ${invite.code}`;
 
   function copyCode(): void {
@@ -104,11 +106,15 @@ function InviteCode({
         />
       </View>
       <InlineError message={errorMessage} />
-      <Button
-        label="Revoke code"
-        variant="mutedText"
-        isLoading={isRevoking}
-        onPress={() => submit(revokeAndClose)}
+      <Button label="Revoke code" variant="mutedText" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Revoke this code?"
+        message="Anyone you gave it to will need a new one to join."
+        confirmLabel="Revoke"
+        isDestructive
+        onConfirm={revokeAndClose}
       />
     </>
   );

@@ -10,14 +10,14 @@ import {
 import { ConfirmDialog, Panel, PanelNote, spacing } from '../../design';
 import { SettingsRow } from '../../settings/SettingsRow';
 
-const DELETE_WORDING = {
+const DELETE_TEXTS = {
   verb: 'Delete',
   icon: 'trash-can-outline',
   consequence:
     'Its chats, Spaces and shares are erased for everyone. Each person’s contexts move to their personal workspace. This can’t be undone.',
 } as const;
 
-const LEAVE_WORDING = {
+const LEAVE_TEXTS = {
   verb: 'Leave',
   icon: 'logout',
   consequence:
@@ -38,7 +38,7 @@ export function WorkspaceExitSection({
   const [deleteWorkspace] = useDeleteWorkspaceMutation();
   const [leaveWorkspace] = useLeaveWorkspaceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { verb, icon, consequence } = isOwner ? DELETE_WORDING : LEAVE_WORDING;
+  const { verb, icon, consequence } = isOwner ? DELETE_TEXTS : LEAVE_TEXTS;
 
   async function exitWorkspace(): Promise<void> {
     await (isOwner ? deleteWorkspace({ id }) : leaveWorkspace({ id })).unwrap();
