@@ -4,11 +4,11 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
+import { getWavPcm } from '../../apps/server/tests/support/wav';
 import { SERVER_DIRECTORY } from '../../scripts/server-environment';
 import type { TestUser } from './api';
 
 export const PROCESSING_TIMEOUT_MS = 90_000;
-const WAV_HEADER_BYTES = 44;
 
 interface RecordingOptions {
   /** The name of a WAV file in the server's audio fixtures, without its extension. */
@@ -37,7 +37,7 @@ export async function createReadyContext(
     startedAt: new Date().toISOString(),
     timeZone: 'UTC',
   });
-  await api.put(`/contexts/${id}/chunks/0`, wav.subarray(WAV_HEADER_BYTES));
+  await api.put(`/contexts/${id}/chunks/0`, getWavPcm(wav));
   await api.post(`/contexts/${id}/finish`, { chunkCount: 1 });
   return waitUntilReady(user, id);
 }

@@ -4,8 +4,8 @@ import { uploadCapture } from '../support/contexts.js';
 import { encodeSpeech } from '../support/fake-speech.js';
 import { useTestServer } from '../support/test-server.js';
 import { createAnonymousApi, createUser } from '../support/users.js';
+import { getWavPcm, WAV_HEADER_BYTES } from '../support/wav.js';
 
-const WAV_HEADER_BYTES = 44;
 const server = useTestServer();
 const firstChunk = encodeSpeech('First.');
 const chunks = [firstChunk, encodeSpeech('Second.')];
@@ -27,7 +27,7 @@ describe('a signed audio URL', () => {
 
     const { body } = await requestAudio(path).expect('Content-Type', 'audio/wav');
 
-    expect(body.subarray(WAV_HEADER_BYTES).equals(Buffer.concat(chunks))).toBe(true);
+    expect(getWavPcm(body).equals(Buffer.concat(chunks))).toBe(true);
   });
 
   it('serves a Range across a chunk boundary', async () => {

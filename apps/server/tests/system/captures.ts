@@ -6,7 +6,8 @@ import type { ContextStatus } from '../../src/contexts/context.constants.js';
 import type { Page } from '../../src/http/pagination.js';
 import type { AudioUrl } from '../../src/playback/playback.schemas.js';
 import type { SegmentView } from '../../src/segments/segment.schemas.js';
-import { readFixture, WAV_HEADER_BYTES } from '../transcription/audio.js';
+import { getWavPcm } from '../support/wav.js';
+import { readFixture } from '../transcription/audio.js';
 import type { SystemUser } from './clients.js';
 
 export const CHUNKS = ['standup-two-voices', 'code-word', 'price'].map(readFixture);
@@ -55,6 +56,6 @@ export async function readResult(user: SystemUser, contextId: string) {
   return {
     keywords: words.filter(word => EXPECTED_RESULT.keywords.includes(word)),
     reportTodoCount: todos.items.filter(todo => todo.text.includes('report')).length,
-    audioChecksum: hash('sha256', wav.subarray(WAV_HEADER_BYTES)),
+    audioChecksum: hash('sha256', getWavPcm(wav)),
   };
 }

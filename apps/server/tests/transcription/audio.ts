@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { BYTES_PER_MS, BYTES_PER_SAMPLE } from '../../src/transcription/audio-format.js';
-
-export const WAV_HEADER_BYTES = 44;
+import { getWavPcm } from '../support/wav.js';
 
 export function readFixture(name: string) {
   const wav = readFileSync(new URL(`../fixtures/audio/${name}.wav`, import.meta.url));
-  return wav.subarray(WAV_HEADER_BYTES);
+  return getWavPcm(wav);
 }
 
 export function createSilence(durationMs: number) {
