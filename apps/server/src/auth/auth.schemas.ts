@@ -27,3 +27,14 @@ export const sessionSchema = z
   .meta({ id: 'Session' });
 
 export type SessionView = z.output<typeof sessionSchema>;
+
+export const signedUrlSchema = z
+  .object({
+    path: z.string().meta({ description: "Signed path and query, relative to the server's URL" }),
+    expiresAt: timestampSchema,
+  })
+  .meta({ id: 'SignedUrl' });
+
+export type SignedUrl = z.output<typeof signedUrlSchema>;
+
+export const signatureQuerySchema = z.object({ signature: z.string().max(1024) });

@@ -48,6 +48,23 @@ export function lockOwnedContext(
   return getContextOrThrow(query, contextId);
 }
 
+/** Yields the user's own readable contexts, oldest first. Each one's access is checked in turn. */
+export async function* iterateOwnedContexts(
+  manager: EntityManager,
+  userId: string
+): AsyncGenerator<Context> {
+  const keys = await selectOwnedContexts(manager, userId)
+    .select('context.id')
+    .orderBy('context.startedAt')
+    .getMany();
+  for (const { id } of keys) {
+    const context = await selectOwnedContexts(manager, userId).andWhere({ id }).getOne();
+    if (context) {
+      yield context;
+    }
+  }
+}
+
 /** Returns the ids of the users who can read the context. */
 export async function listReaderIds(manager: EntityManager, contextId: string): Promise<string[]> {
   const readers = await manager.query<{ userId: string }[]>(

@@ -40,17 +40,3 @@ export interface AccessCase {
 
 /** Keyed by operationId. */
 export type AccessCases = Record<string, AccessCase>;
-
-export const targetContext = ({ context }: Scenario, body?: object) => ({
-  params: { id: context.id },
-  body,
-});
-
-export const targetWorkspace = ({ workspace }: Scenario, body?: object) => ({
-  params: { id: workspace.id },
-  body,
-});
-
-export const queryWorkspace = ({ workspace }: Scenario) => ({
-  query: { workspaceId: workspace.id },
-});

@@ -7,10 +7,11 @@ import { accountCases } from './account.cases.js';
 import { askCases } from './ask.cases.js';
 import { chatCases } from './chat.cases.js';
 import { contextCases } from './context.cases.js';
+import { importExportCases } from './import-export.cases.js';
 import { operations, sendRequest } from './operations.js';
 import { createScenario, SECRETS, type Scenario } from './scenario.js';
 import { sharingCases } from './sharing.cases.js';
-import { transferCases } from './transfer.cases.js';
+import { todoCases } from './todo.cases.js';
 import { uploadCases } from './upload.cases.js';
 import { workspaceCases } from './workspace.cases.js';
 
@@ -21,10 +22,11 @@ const cases: AccessCases = {
   ...workspaceCases,
   ...uploadCases,
   ...contextCases,
+  ...todoCases,
   ...sharingCases,
   ...askCases,
   ...chatCases,
-  ...transferCases,
+  ...importExportCases,
 };
 
 const READABLE_SECRETS: Partial<Record<Caller, string[]>> = {
@@ -45,9 +47,10 @@ function getExpectedStatus({ allowed, statuses }: AccessCase, caller: Caller) {
   return statuses?.[caller] ?? (allowed.includes(caller) ? '2xx' : refusalStatus);
 }
 
-function listLeakedSecrets(caller: Caller, responseText = '') {
+function listLeakedSecrets(caller: Caller, responseBody: Buffer) {
+  const responseText = responseBody.toString().toLowerCase();
   return Object.values(SECRETS)
-    .filter(secret => responseText.toLowerCase().includes(secret))
+    .filter(secret => responseText.includes(secret))
     .filter(secret => !READABLE_SECRETS[caller]?.includes(secret));
 }
 
@@ -64,12 +67,13 @@ it.for(operations)('$operationId serves only its allowed callers', async operati
 
   for (const caller of CALLERS) {
     const api = caller === 'signedOut' ? createAnonymousApi() : scenario[caller].api;
-    const response = await sendRequest(api, operation, request);
+    // A buffered body is searched for secrets whatever its content type.
+    const response = await sendRequest(api, operation, request).responseType('blob');
 
     expect(response.ok ? '2xx' : response.status, caller).toBe(
       getExpectedStatus(accessCase, caller)
     );
-    expect(listLeakedSecrets(caller, response.text), caller).toEqual([]);
+    expect(listLeakedSecrets(caller, response.body), caller).toEqual([]);
   }
 });
 

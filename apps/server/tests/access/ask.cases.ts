@@ -1,5 +1,6 @@
 import { askQuestion } from '../support/ask.js';
-import { MEMBERS, OWNER, queryWorkspace, READERS, type AccessCases } from './access-case.js';
+import { MEMBERS, OWNER, READERS, type AccessCases } from './access-case.js';
+import { queryWorkspace } from './requests.js';
 import type { Scenario } from './scenario.js';
 
 const QUESTION = 'What is the code word?';

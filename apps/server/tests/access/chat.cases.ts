@@ -1,7 +1,8 @@
 import { ChatParticipant } from '../../src/database/entities/index.js';
 import { askAgent, createChat } from '../support/chats.js';
 import { getTestServer } from '../support/test-server.js';
-import { MEMBERS, queryWorkspace, type AccessCases, type Caller } from './access-case.js';
+import { MEMBERS, type AccessCases, type Caller } from './access-case.js';
+import { queryWorkspace } from './requests.js';
 import type { Scenario } from './scenario.js';
 
 const PARTICIPANTS: Caller[] = ['owner', 'recipient'];

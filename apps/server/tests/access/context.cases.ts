@@ -1,11 +1,5 @@
-import {
-  MEMBERS,
-  OWNER,
-  queryWorkspace,
-  READERS,
-  targetContext,
-  type AccessCases,
-} from './access-case.js';
+import { MEMBERS, OWNER, READERS, type AccessCases } from './access-case.js';
+import { queryWorkspace, targetContext } from './requests.js';
 import type { Scenario } from './scenario.js';
 
 const getNewPointIds = ({ context }: Scenario) => ({
@@ -86,15 +80,5 @@ export const contextCases: AccessCases = {
   deletePoint: {
     allowed: OWNER,
     buildRequest: ({ context }) => ({ params: { id: context.points[0]?.id } }),
-  },
-
-  listTodos: { allowed: MEMBERS, buildRequest: queryWorkspace },
-  listTodoCandidates: { allowed: MEMBERS, buildRequest: queryWorkspace },
-  listTeamTodoMembers: { allowed: MEMBERS, buildRequest: queryWorkspace },
-  listTeamTodos: {
-    allowed: MEMBERS,
-    buildRequest: ({ workspace, owner }) => ({
-      query: { workspaceId: workspace.id, memberId: owner.id },
-    }),
   },
 };

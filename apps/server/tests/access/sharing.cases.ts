@@ -1,12 +1,6 @@
 import { listApprovals, listInbox } from '../support/sharing.js';
-import {
-  MEMBERS,
-  OWNER,
-  queryWorkspace,
-  READERS,
-  targetContext,
-  type AccessCases,
-} from './access-case.js';
+import { MEMBERS, OWNER, READERS, type AccessCases } from './access-case.js';
+import { queryWorkspace, targetContext } from './requests.js';
 import type { Scenario } from './scenario.js';
 
 async function targetPendingRequest({ owner, workspace }: Scenario) {

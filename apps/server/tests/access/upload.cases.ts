@@ -5,6 +5,7 @@ import { startCapture } from '../support/contexts.js';
 import { encodeSpeech } from '../support/fake-speech.js';
 import { getTestServer } from '../support/test-server.js';
 import { OWNER, type AccessCases } from './access-case.js';
+import { getSignatureQuery } from './requests.js';
 import type { Scenario } from './scenario.js';
 
 /** A capture of the owner's that has one chunk. */
@@ -81,8 +82,7 @@ export const uploadCases: AccessCases = {
         workspace: outsider.personalWorkspace,
       });
       const { body } = await outsider.api.post(`/contexts/${params.id}/audio-url`).expect(200);
-      const signature = new URL(body.path, getTestServer().url).searchParams.get('signature');
-      return { ...(await targetCapture(scenario)), query: { signature } };
+      return { ...(await targetCapture(scenario)), query: getSignatureQuery(body) };
     },
   },
 };

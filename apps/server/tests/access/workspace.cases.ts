@@ -1,13 +1,7 @@
 import { createUser } from '../support/users.js';
 import { createInvite, inviteMember } from '../support/workspaces.js';
-import {
-  MEMBERS,
-  OWNER,
-  queryWorkspace,
-  SIGNED_IN,
-  targetWorkspace,
-  type AccessCases,
-} from './access-case.js';
+import { MEMBERS, OWNER, SIGNED_IN, type AccessCases } from './access-case.js';
+import { queryWorkspace, targetWorkspace } from './requests.js';
 import type { Scenario } from './scenario.js';
 
 /** Invites `removed`, whose request follows the uninvited outsider's. */

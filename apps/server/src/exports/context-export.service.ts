@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies.js';
 import type { SegmentView } from '../segments/segment.schemas.js';
 import { listSegments } from '../segments/segment.service.js';
 import type { ExportedFile, ExportFormat } from './export.schemas.js';
+import { toBaseName } from './file-name.js';
 import { formatRecap } from './recap-format.js';
 import { formatMarkdown, formatWebVtt } from './transcript-formats.js';
 
@@ -24,9 +25,6 @@ const FILE_FORMATS: Record<ExportFormat, FileFormat> = {
   },
 };
 
-/** At four bytes a character, this stays below the 255 bytes that file systems allow. */
-const MAX_BASE_NAME_LENGTH = 60;
-
 export async function exportContext(
   dependencies: Dependencies,
   userId: string,
@@ -42,9 +40,4 @@ export async function exportContext(
     mimeType,
     content: formatContent(context, segments),
   };
-}
-
-function toBaseName(title: string): string {
-  const words = title.slice(0, MAX_BASE_NAME_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu);
-  return words?.join('-') ?? 'conversation';
 }
