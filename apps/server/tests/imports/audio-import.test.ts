@@ -69,6 +69,16 @@ describe.runIf(hasFfmpeg || process.env.CI)('an imported audio file', () => {
     );
   });
 
+  it('is accepted with the content type audio/x-m4a', async () => {
+    const user = await createUser();
+
+    const { body } = await importFile(user, 'Réunion 1.M4A', encodeSample('call.m4a')).type(
+      'audio/x-m4a'
+    );
+
+    expect((await waitForStatus(user, body.id, 'ready')).hasSpeech).toBe(true);
+  });
+
   it('is cut into 60 s chunks', async () => {
     const context = await importReadyContext(await createUser(), 'long.wav', encodeSilence(250));
 

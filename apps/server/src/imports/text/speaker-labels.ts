@@ -1,3 +1,4 @@
+import { MAX_DISPLAY_NAME_LENGTH } from '../../auth/auth.schemas.js';
 import type { Utterance } from './utterance.js';
 
 /** "Name: text", where the colon is not part of a time or a URL. */
@@ -18,17 +19,32 @@ const NAME_PARTICLES = new Set([
   'van',
   'von',
 ]);
+/** As in "Dana from Acme". */
+const NAME_CONNECTIVES = new Set(['and', 'at', 'from', 'of']);
 const MAX_NAME_WORD_COUNT = 6;
 
 /** Accepts one word, two lowercase words or a few capitalized ones, ignoring parentheses. */
 export function isLikelyName(label: string): boolean {
+  if (label.length > MAX_DISPLAY_NAME_LENGTH) {
+    return false;
+  }
   const words = label
     .replace(/\(.*\)/, '')
     .trim()
     .split(/\s+/);
-  const isCapitalized = words.every(word => !/^\p{Ll}+$/u.test(word) || NAME_PARTICLES.has(word));
+  const isCapitalized = words.every(
+    (word, index) =>
+      !/^\p{Ll}+$/u.test(word) ||
+      NAME_PARTICLES.has(word) ||
+      (NAME_CONNECTIVES.has(word) && index > 0 && index < words.length - 1)
+  );
   const maxUncapitalizedCount = label === label.toLowerCase() ? 2 : 1;
   return words.length <= (isCapitalized ? MAX_NAME_WORD_COUNT : maxUncapitalizedCount);
+}
+
+export function hasSpeakerLabel(text: string): boolean {
+  const label = LABELLED_TEXT.exec(text)?.[1];
+  return label !== undefined && isLikelyName(label);
 }
 
 /**

@@ -1,46 +1,54 @@
-import { parseVTTTimestamp, tokenizeVTTCue, VTTCue, type VTTNode } from 'media-captions';
-
-import { BadRequestError } from '../../http/errors.js';
+import { parseCue, TIMING_LINE, type Cue } from './cue.js';
 import { extractSpeakerLabels } from './speaker-labels.js';
+import { isNameLine } from './text-lines.js';
 import type { Utterance } from './utterance.js';
 
-/** Also matches damaged times, so that they are reported and not skipped. */
-const TIMING_LINE = /^(\d+:\S{1,20}?) ?[-–—]{1,3}> ?(\S*)/;
 const METADATA_BLOCK = /^(NOTE|STYLE|REGION)(\s|$)/;
 const CUE_IDENTIFIER = /^[\w/-]*\d$/;
-const LITERAL_ANGLE_BRACKET = /<(?![/a-z\d][^<>]*>)/gi;
 
 export function hasCueTimings(lines: string[]): boolean {
   return lines.some(line => TIMING_LINE.test(line));
 }
 
 /**
- * Reads WebVTT or SRT. Speakers come from voice tags, or else from "Name:" prefixes. The library
- * reads the times and the markup. Its file parser is not used, because it silently drops cues of
- * zero length and text after a blank line.
+ * Reads WebVTT or SRT. Speakers come from voice tags, or else from "Name:" prefixes or a name on
+ * each cue's first line. The library reads the times and the markup. Its file parser is not used,
+ * because it silently drops cues of zero length and text after a blank line.
  */
 export function parseSubtitles(lines: string[]): Utterance[] {
-  const utterances = splitCues(lines)
-    .map(parseCue)
+  const cues = splitCues(lines);
+  const utterances = (hasNameLines(cues) ? cues.map(addLabelColon) : cues)
+    .flatMap(parseCue)
     .filter(utterance => utterance.text !== '');
   return utterances.some(utterance => utterance.speakerName)
     ? utterances
     : extractSpeakerLabels(utterances);
 }
 
-/** Returns the timing line and the text lines of each cue. */
-function splitCues(allLines: string[]): string[][] {
+/** Each cue starts with a name line. One name must recur, which the first line of speech rarely does. */
+function hasNameLines(cues: Cue[]): boolean {
+  return (
+    cues.every(({ textLines }) => textLines.length > 1 && isNameLine(textLines[0])) &&
+    new Set(cues.map(cue => cue.textLines[0])).size < cues.length
+  );
+}
+
+function addLabelColon({ timingLine, textLines: [name, ...speechLines] }: Cue): Cue {
+  return { timingLine, textLines: [`${name}:`, ...speechLines] };
+}
+
+function splitCues(allLines: string[]): Cue[] {
   const blocks = allLines
     .join('\n')
     .split(/\n{2,}/)
     .filter(block => !METADATA_BLOCK.test(block));
   const lines = blocks.join('\n\n').split('\n');
-  const cues: string[][] = [];
+  const cues: Cue[] = [];
   for (const [index, line] of lines.entries()) {
     if (TIMING_LINE.test(line)) {
-      cues.push([line]);
+      cues.push({ timingLine: line, textLines: [] });
     } else if (line !== '' && !isCueIdentifier(lines, index)) {
-      cues.at(-1)?.push(line);
+      cues.at(-1)?.textLines.push(line);
     }
   }
   return cues;
@@ -52,30 +60,4 @@ function isCueIdentifier(lines: string[], index: number): boolean {
   const timingCandidate = nextLine === '' && CUE_IDENTIFIER.test(line) ? lineAfterNext : nextLine;
   const isBlockStart = lines[index - 1] === '' || (/^\d+$/.test(line) && nextLine !== '');
   return isBlockStart && TIMING_LINE.test(timingCandidate);
-}
-
-function parseCue([timingLine = '', ...textLines]: string[]): Utterance {
-  const [, startTime = '', endTime = ''] = TIMING_LINE.exec(timingLine.replaceAll(',', '.')) ?? [];
-  const startSec = parseVTTTimestamp(startTime);
-  const endSec = parseVTTTimestamp(endTime);
-  if (startSec === null || endSec === null || endSec < startSec) {
-    const message = `cue timing "${timingLine.slice(0, 80)}" is corrupt: expected a start time and a later end time`;
-    throw new BadRequestError('invalid_cue', message);
-  }
-
-  const markup = textLines.join(' ').replace(LITERAL_ANGLE_BRACKET, '&lt;');
-  const nodes = tokenizeVTTCue(new VTTCue(startSec, endSec, markup)).flatMap(flattenNode);
-  return {
-    speakerName: nodes.find(node => node.type === 'v')?.voice?.trim() || null,
-    text: nodes
-      .map(node => (node.type === 'text' ? node.data : ''))
-      .join('')
-      .trim(),
-    startMs: Math.round(startSec * 1000),
-    endMs: Math.round(endSec * 1000),
-  };
-}
-
-function flattenNode(node: VTTNode): VTTNode[] {
-  return node.type === 'text' ? [node] : [node, ...node.children.flatMap(flattenNode)];
 }

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { stripVTControlCharacters } from 'node:util';
 
 import { BadRequestError } from '../../http/errors.js';
@@ -12,10 +11,7 @@ const MAX_SPEAKER_COUNT = 200;
 
 /** Reads WebVTT, SRT or plain text. The content selects the format. */
 export function parseTranscriptFile(bytes: Buffer): Transcript & { durationMs: number } {
-  const lines = stripVTControlCharacters(decodeText(bytes))
-    .normalize('NFC')
-    .split(/\r\n|[\r\n]/)
-    .map(line => line.replace(/\s+/g, ' ').trim());
+  const lines = splitLines(decodeText(bytes));
   const utterances = completeTimes(
     hasCueTimings(lines) ? parseSubtitles(lines) : parsePlainText(lines)
   );
@@ -25,7 +21,7 @@ export function parseTranscriptFile(bytes: Buffer): Transcript & { durationMs: n
   const names = [...new Set(utterances.map(utterance => utterance.speakerName))];
   if (names.length === 0) {
     const message =
-      'file holds no transcript: expected WebVTT or SRT cues, "Name: text" lines, or a name and time above each paragraph';
+      'file holds no transcript: expected WebVTT or SRT cues, "Name: text" lines, or a name above each paragraph';
     throw new BadRequestError('invalid_transcript', message);
   }
   if (names.length > MAX_SPEAKER_COUNT) {
@@ -43,9 +39,24 @@ export function parseTranscriptFile(bytes: Buffer): Transcript & { durationMs: n
 }
 
 function decodeText(bytes: Buffer): string {
-  // UTF-16 without a byte-order mark is valid UTF-8 with zero bytes.
-  if (!isUtf8(bytes) || bytes.includes(0)) {
-    throw new BadRequestError('invalid_encoding', 'file is not UTF-8 text; save it as UTF-8');
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw createEncodingError();
   }
-  return new TextDecoder().decode(bytes);
+}
+
+function splitLines(text: string): string[] {
+  // PostgreSQL cannot store U+0000, which binary files and UTF-16 contain.
+  if (text.includes('\u0000')) {
+    throw createEncodingError();
+  }
+  return stripVTControlCharacters(text)
+    .normalize('NFC')
+    .split(/\r\n|[\r\n\v\f\u0085\u2028\u2029]/)
+    .map(line => line.replace(/\s+/g, ' ').trim());
+}
+
+function createEncodingError(): BadRequestError {
+  return new BadRequestError('invalid_encoding', 'file is not UTF-8 text; save it as UTF-8');
 }
