@@ -1,7 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
 
+import type { Socket } from 'socket.io';
+
 import { authenticateSession, type Caller } from '../auth/session.service.js';
 import { registerChatHandlers } from '../chat/chat.socket.js';
+import { Session } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
 import { toApiError } from '../http/error-handler.js';
 import { MAX_JSON_BYTES } from '../http/request-limits.js';
@@ -37,5 +40,22 @@ export function acceptSockets(dependencies: Dependencies, httpServer: HttpServer
     void socket.join([getUserRoom(caller.userId), getSessionRoom(caller.sessionId)]);
     socket.use((event, next) => void limitEvents(caller.userId, event, next));
     registerChatHandlers(dependencies, socket, caller);
+    void disconnectIfRevoked(dependencies, socket, caller);
   });
+}
+
+/** A revocation during the handshake misses the socket, which had not joined its rooms yet. */
+async function disconnectIfRevoked(
+  { dataSource, logger }: Dependencies,
+  socket: Socket,
+  { sessionId }: Caller
+): Promise<void> {
+  try {
+    if (!(await dataSource.manager.existsBy(Session, { id: sessionId }))) {
+      socket.disconnect(true);
+    }
+  } catch (error) {
+    logger.warn({ err: error }, 'session check of a new socket failed');
+    socket.conn.close();
+  }
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { Session } from '../../src/database/entities/index.js';
 import { connectSocket } from '../support/sockets.js';
@@ -49,6 +49,24 @@ describe('a session', () => {
   it('is required in the socket handshake', async () => {
     await expect(connectSocket({ sessionToken: 'unknown' })).rejects.toThrow('unauthorized');
   });
+
+  it('is refused in the socket handshake once it has expired', async () => {
+    const user = await createUser();
+    server.setClockOffset(30 * DAY_MS + 1);
+    await server.restartApi();
+
+    await expect(connectSocket(user)).rejects.toThrow('unauthorized');
+  });
+
+  it('connects a socket when it replaces an expired session', async () => {
+    const { handle } = await createUser();
+    server.setClockOffset(30 * DAY_MS + 1);
+    await server.restartApi();
+
+    const { socket } = await connectSocket(await createUser({ handle }));
+
+    expect(socket.connected).toBe(true);
+  });
 });
 
 describe('DELETE /auth/session', () => {
@@ -74,6 +92,24 @@ describe('DELETE /auth/session', () => {
     const { socket } = await connectSocket(user);
 
     await user.api.delete('/auth/session');
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('disconnects a socket whose handshake had already read the session', async () => {
+    const user = await createUser();
+    const { socket: earlierSocket } = await connectSocket(user);
+    const { dataSource } = server.dependencies;
+    const runQuery = dataSource.query.bind(dataSource);
+    const query = vi.spyOn(dataSource, 'query').mockImplementationOnce(async (sql, parameters) => {
+      const sessionRows = await runQuery(sql, parameters);
+      await user.api.delete('/auth/session').expect(204);
+      await expect.poll(() => earlierSocket.connected).toBe(false);
+      return sessionRows;
+    });
+    onTestFinished(() => query.mockRestore());
+
+    const { socket } = await connectSocket(user);
 
     await expect.poll(() => socket.connected).toBe(false);
   });
