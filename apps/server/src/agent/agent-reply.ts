@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { LessThan, type EntityManager } from 'typeorm';
+import { Between, type EntityManager } from 'typeorm';
 
 import { answerQuestion } from '../ask/answering.service.js';
 import { findChatAccess, getRecipientIds, type ChatAccess } from '../authorization/chat-access.js';
@@ -33,10 +33,7 @@ export async function draftReply(
   if (!chat || !access) {
     return null;
   }
-  const previousReply = await manager.findOne(Message, {
-    where: { chatId, authorId: memberId, isAgent: true, sequence: LessThan(sequence) },
-    order: { sequence: 'DESC' },
-  });
+  const previousReply = await findPreviousReply(manager, chat, sequence);
   const answer = await answerQuestion(dependencies, {
     workspaceId: chat.caller.workspaceId,
     access,
@@ -47,7 +44,7 @@ export async function draftReply(
   return { question, access, answer };
 }
 
-/** Holds back the chat's other messages until the transaction ends. */
+/** Blocks other appends to the chat until the transaction ends. */
 export async function lockChat(manager: EntityManager, chatId: string): Promise<void> {
   await manager.findOne(Chat, { where: { id: chatId }, lock: { mode: 'for_no_key_update' } });
 }
@@ -77,6 +74,24 @@ export async function postReply(
     createdAt: getNow(),
   });
   await deliverReply(transaction, chat, row);
+}
+
+/** A follow-up repeats the earlier question's terms, so every participant must see that reply. */
+function findPreviousReply(
+  manager: EntityManager,
+  { caller: member, participants }: ChatAccess,
+  questionSequence: number
+): Promise<Message | null> {
+  const firstSharedSequence = Math.max(...participants.map(({ firstSequence }) => firstSequence));
+  return manager.findOne(Message, {
+    where: {
+      chatId: member.chatId,
+      authorId: member.id,
+      isAgent: true,
+      sequence: Between(firstSharedSequence, questionSequence),
+    },
+    order: { sequence: 'DESC' },
+  });
 }
 
 function getAgentAccess(
