@@ -57,11 +57,12 @@ export const booleanQuerySchema = z.enum(['true', 'false']).transform(value => v
 const TEXT_PATTERN = String.raw`^[^\x00]*$`;
 const NON_BLANK_TEXT_PATTERN = String.raw`^\s*[^\s\x00][^\x00]*$`;
 
-/** Trimmed user text. PostgreSQL cannot store U+0000. */
+/** Trimmed user text. PostgreSQL cannot store U+0000, or a lone surrogate in `jsonb`. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite(text => text.replace(/\p{Surrogate}/gu, '\uFFFD'))
     .min(minLength)
     .max(maxLength)
     .refine(text => !text.includes('\u0000'), 'must not contain U+0000')

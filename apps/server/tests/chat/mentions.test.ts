@@ -69,3 +69,15 @@ it('never adds a user from outside the workspace', async () => {
 
   expect(await listChats(maya, workspace)).toMatchObject([{ participantIds: [maya.id, theo.id] }]);
 });
+
+it('stores a mention whose text ends with a lone surrogate', async () => {
+  const { maya, theo, chat } = await createDirectChat();
+  const sender = await connectToChat(maya, chat);
+  const text = '@Theo \uD83D';
+
+  const acknowledgement = await sender.sendMessage(text, {
+    mentions: [{ ...createMention(theo), text }],
+  });
+
+  expect(acknowledgement).toMatchObject({ message: { mentions: [{ text: '@Theo \uFFFD' }] } });
+});

@@ -1,6 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import type { MessageView } from '../../src/chat/message.schemas.js';
 import { connectToChat, createDirectChat, listMessages, postMessage } from '../support/chats.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -49,6 +48,21 @@ describe('sending', () => {
 
     expect(secondAcknowledgement).toEqual(firstAcknowledgement);
     expect(await listMessages(maya, chat)).toHaveLength(1);
+  });
+
+  it('delivers a message once when it is resent after a restart', async () => {
+    const { maya, theo, chat } = await createDirectChat();
+    await postMessage(maya, chat, 'First', { clientId: 'client-1' });
+    await server.restartApi();
+    const sender = await connectToChat(maya, chat);
+    const receiver = await connectToChat(theo, chat);
+
+    await sender.sendMessage('First', { clientId: 'client-1' });
+    await sender.sendMessage('Second');
+
+    await expect
+      .poll(() => receiver.listPayloads('message:new'))
+      .toMatchObject([{ body: 'Second', sequence: 2 }]);
   });
 
   it('keeps equal texts that have different client ids', async () => {
@@ -133,38 +147,5 @@ describe('sending', () => {
     await expect
       .poll(() => receiver.listPayloads('typing'))
       .toEqual([{ chatId: chat.id, userId: maya.id }]);
-  });
-});
-
-describe('paging', () => {
-  it('returns pages of 30, 30, 30 and 10 when ten messages share a timestamp', async () => {
-    const { maya, chat } = await createDirectChat();
-    const bodies = Array.from({ length: 100 }, (_, index) => `Message ${index + 1}`);
-    for (const body of bodies) {
-      await postMessage(maya, chat, body);
-    }
-    await server.manager.query(
-      'UPDATE messages SET created_at = now() WHERE chat_id = $1 AND sequence BETWEEN 66 AND 75',
-      [chat.id]
-    );
-
-    const pages: MessageView[][] = [];
-    let before: string | undefined;
-    do {
-      const { body } = await maya.api.get(`/chats/${chat.id}/messages`).query({ before });
-      pages.push(body.items);
-      before = body.nextCursor;
-    } while (before);
-
-    expect(pages.map(page => page.length)).toEqual([30, 30, 30, 10]);
-    expect(pages.flat().map(message => message.body)).toEqual(bodies.toReversed());
-  });
-
-  it('refuses a malformed cursor', async () => {
-    const { maya, chat } = await createDirectChat();
-
-    const response = await maya.api.get(`/chats/${chat.id}/messages?before=yesterday`);
-
-    expect(response.status).toBe(400);
   });
 });

@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 
-import { advanceAgentTimers, listMessages, postMessage } from '../support/chats.js';
+import {
+  advanceAgentTimers,
+  createDirectChat,
+  listChats,
+  listMessages,
+  postMessage,
+} from '../support/chats.js';
 import { createReadyContext, getContext } from '../support/contexts.js';
 import { listInbox } from '../support/sharing.js';
 import { connectSocket } from '../support/sockets.js';
@@ -78,6 +84,15 @@ it('erases the text and author of typed messages', async () => {
   const { maya, chat } = await deleteCitedAccount();
 
   expect((await listMessages(maya, chat))[0]).toMatchObject({ body: '', author: null });
+});
+
+it('leaves their name and text out of the chat list', async () => {
+  const { maya, theo, workspace, chat } = await createDirectChat();
+  await postMessage(theo, chat, 'The code word is marzipan');
+
+  await theo.api.delete('/me').expect(204);
+
+  expect(JSON.stringify(await listChats(maya, workspace))).not.toMatch(/marzipan|Theo/);
 });
 
 it('ends the sessions and sockets of other devices', async () => {

@@ -3,6 +3,8 @@ import { describe, expect, it } from 'vitest';
 import {
   advanceAgentTimers,
   connectToChat,
+  createChat,
+  listChats,
   listMessages,
   postMessage,
   setAutoReply,
@@ -106,7 +108,7 @@ describe.each(['is removed', 'leaves'])('a member who %s', ending => {
 
     expect((await listMessages(maya, chat))[0]).toMatchObject({
       body: TYPED_MESSAGE,
-      authorId: theo.id,
+      author: { id: theo.id, displayName: 'Theo Lind' },
     });
   });
 
@@ -133,6 +135,27 @@ describe.each(['is removed', 'leaves'])('a member who %s', ending => {
     await expect
       .poll(() => events)
       .toEqual([{ name: 'cache:invalidate', payload: { tags: ['Workspaces'] } }]);
+  });
+
+  it('cannot send after reconnecting', async () => {
+    const { theo, chat, endMembership } = await createScenario();
+    await endMembership();
+    const connection = await connectToChat(theo, chat);
+
+    const acknowledgement = await connection.sendMessage('Still here?');
+
+    expect(acknowledgement).toMatchObject({ error: { code: 'chat_not_found' } });
+  });
+
+  it('is no longer a participant of a group', async () => {
+    const { maya, theo, priya, workspace, endMembership } = await createScenario();
+    await createChat(workspace, priya, [maya, theo]);
+
+    await endMembership();
+
+    expect(await listChats(priya, workspace)).toMatchObject([
+      { participantIds: [maya.id, priya.id] },
+    ]);
   });
 
   it('has their agent timers cancelled, even if they rejoin in time', async () => {
