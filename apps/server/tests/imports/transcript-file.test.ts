@@ -184,6 +184,7 @@ describe('parseTranscriptFile', () => {
     ['a cue that ends before it starts', '00:00:09,000 --> 00:00:08,000\nHello.', 'invalid_cue'],
     ['a damaged timing line', '00:00:04,000 --> 00:0x:08,000\nHello.', 'invalid_cue'],
     ['a cue after 4 h', '04:00:04,000 --> 04:00:08,000\nHello.', 'file_too_long'],
+    ['more than 100,000 lines', `Dana: Hello.${'\n'.repeat(100_000)}`, 'file_too_long'],
     ['more words than fit in 4 h', 'Dana: one two three\n'.repeat(50_000), 'file_too_long'],
   ])('refuses %s', (_name, content, code) => {
     expect(() => parseLines(content)).toThrow(expect.objectContaining({ code }));

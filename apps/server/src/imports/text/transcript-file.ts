@@ -8,6 +8,9 @@ import { hasCueTimings, parseSubtitles } from './subtitles.js';
 import { completeTimes } from './timing.js';
 
 const MAX_SPEAKER_COUNT = 200;
+/** Bounds the parsing time. A 4 h SRT file with one cue a second has 57,600 lines. */
+const MAX_LINE_COUNT = 100_000;
+const LINE_BREAK = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/;
 
 /** Reads WebVTT, SRT or plain text. The content selects the format. */
 export function parseTranscriptFile(bytes: Buffer): Transcript & { durationMs: number } {
@@ -42,21 +45,22 @@ function decodeText(bytes: Buffer): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw createEncodingError();
+    throw new BadRequestError('invalid_encoding', 'file is not UTF-8 text; save it as UTF-8');
   }
 }
 
 function splitLines(text: string): string[] {
-  // PostgreSQL cannot store U+0000, which binary files and UTF-16 contain.
+  // PostgreSQL cannot store U+0000.
   if (text.includes('\u0000')) {
-    throw createEncodingError();
+    const message = 'file contains U+0000, as UTF-16 and binary files do; save it as UTF-8';
+    throw new BadRequestError('invalid_encoding', message);
   }
-  return stripVTControlCharacters(text)
+  const lines = stripVTControlCharacters(text)
     .normalize('NFC')
-    .split(/\r\n|[\r\n\v\f\u0085\u2028\u2029]/)
-    .map(line => line.replace(/\s+/g, ' ').trim());
-}
-
-function createEncodingError(): BadRequestError {
-  return new BadRequestError('invalid_encoding', 'file is not UTF-8 text; save it as UTF-8');
+    .split(LINE_BREAK, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) {
+    const message = `file is too long: its line count exceeds the limit of ${MAX_LINE_COUNT}`;
+    throw new BadRequestError('file_too_long', message);
+  }
+  return lines.map(line => line.replace(/\s+/g, ' ').trim());
 }
