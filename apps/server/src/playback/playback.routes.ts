@@ -1,6 +1,6 @@
+import { signatureQuerySchema, signedUrlSchema } from '../auth/auth.schemas.js';
 import { idParamsSchema } from '../http/common.schemas.js';
 import { definePublicRoute, defineRoute, type Route } from '../http/route.js';
-import { audioQuerySchema, audioUrlSchema } from './playback.schemas.js';
 import { createAudioUrl, openAudioFile } from './playback.service.js';
 import { sendWavFile } from './range-response.js';
 
@@ -12,7 +12,7 @@ export const playbackRoutes: Route[] = [
     summary: "Sign a URL that plays the owner's recording for 15 minutes",
     tags: [],
     params: idParamsSchema,
-    response: audioUrlSchema,
+    response: signedUrlSchema,
     handle: (dependencies, { userId, sessionId, params }) =>
       createAudioUrl(dependencies, { userId, sessionId }, params.id),
   }),
@@ -23,7 +23,7 @@ export const playbackRoutes: Route[] = [
     summary: 'Stream the recording through a signed URL; supports Range',
     tags: [],
     params: idParamsSchema,
-    query: audioQuerySchema,
+    query: signatureQuerySchema,
     responseTypes: ['audio/wav'],
     handle: async (dependencies, { params, query, request, response }) =>
       sendWavFile(request, response, await openAudioFile(dependencies, params.id, query.signature)),

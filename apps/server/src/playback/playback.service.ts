@@ -1,12 +1,10 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
-
+import type { SignedUrl } from '../auth/auth.schemas.js';
 import type { Caller } from '../auth/session.service.js';
+import { findSignerId, signUrl } from '../auth/signed-url.js';
 import { getOwnedContext } from '../authorization/context-access.js';
-import { Session } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
 import { NotFoundError } from '../http/errors.js';
 import { listAudioChunks } from '../storage/recorded-audio.js';
-import type { AudioUrl } from './playback.schemas.js';
 import { createWavFile, type WavFile } from './wav-file.js';
 
 const AUDIO_URL_LIFETIME_MS = 15 * 60_000;
@@ -15,16 +13,9 @@ export async function createAudioUrl(
   dependencies: Dependencies,
   { userId, sessionId }: Caller,
   contextId: string
-): Promise<AudioUrl> {
+): Promise<SignedUrl> {
   await getOwnedAudio(dependencies, userId, contextId);
-  const expiresAt = new Date(dependencies.getNow().getTime() + AUDIO_URL_LIFETIME_MS);
-  const signature = await new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(sessionId)
-    .setAudience(contextId)
-    .setExpirationTime(expiresAt)
-    .sign(Buffer.from(dependencies.config.signingSecret));
-  return { path: `/contexts/${contextId}/audio.wav?signature=${signature}`, expiresAt };
+  return signUrl(dependencies, sessionId, getAudioPath(contextId), AUDIO_URL_LIFETIME_MS);
 }
 
 /** Checks access on every request, so sign-out and removal end a URL before it expires. */
@@ -33,30 +24,15 @@ export async function openAudioFile(
   contextId: string,
   signature: string
 ): Promise<WavFile> {
-  const sessionId = await verifySignature(dependencies, contextId, signature);
-  const session =
-    sessionId && (await dependencies.dataSource.manager.findOneBy(Session, { id: sessionId }));
-  if (!session) {
+  const userId = await findSignerId(dependencies, getAudioPath(contextId), signature);
+  if (!userId) {
     throw new NotFoundError('audio', contextId);
   }
-  return getOwnedAudio(dependencies, session.userId, contextId);
+  return getOwnedAudio(dependencies, userId, contextId);
 }
 
-/** Returns the session id of a valid signature for `contextId`. */
-async function verifySignature(
-  { config, getNow }: Dependencies,
-  contextId: string,
-  signature: string
-): Promise<string | undefined> {
-  try {
-    const options = { algorithms: ['HS256'], audience: contextId, currentDate: getNow() };
-    return (await jwtVerify(signature, Buffer.from(config.signingSecret), options)).payload.sub;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) {
-      return undefined;
-    }
-    throw error;
-  }
+function getAudioPath(contextId: string): string {
+  return `/contexts/${contextId}/audio.wav`;
 }
 
 async function getOwnedAudio(

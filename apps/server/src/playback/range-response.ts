@@ -1,8 +1,7 @@
-import { pipeline } from 'node:stream/promises';
-
 import type { Request, Response } from 'express';
 
 import { ApiError } from '../http/errors.js';
+import { streamResponse } from '../http/stream-response.js';
 import type { WavFile } from './wav-file.js';
 
 const UNSATISFIABLE_RANGE = -1;
@@ -32,13 +31,5 @@ export async function sendWavFile(
     'Content-Length': endByte - startByte,
     'Content-Type': 'audio/wav',
   });
-
-  try {
-    await pipeline(file.readRange({ startByte, endByte }), response);
-  } catch (error) {
-    // A player closes the connection on every seek.
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error;
-    }
-  }
+  await streamResponse(response, file.readRange({ startByte, endByte }));
 }

@@ -2,9 +2,9 @@ import { hash } from 'node:crypto';
 
 import { expect } from 'vitest';
 
+import type { SignedUrl } from '../../src/auth/auth.schemas.js';
 import type { ContextStatus } from '../../src/contexts/context.constants.js';
 import type { Page } from '../../src/http/pagination.js';
-import type { AudioUrl } from '../../src/playback/playback.schemas.js';
 import type { SegmentView } from '../../src/segments/segment.schemas.js';
 import { getWavPcm } from '../support/wav.js';
 import { readFixture } from '../transcription/audio.js';
@@ -50,7 +50,7 @@ export async function readResult(user: SystemUser, contextId: string) {
     'GET',
     `/todos?workspaceId=${user.workspaceId}`
   );
-  const { path } = await api.fetchJson<AudioUrl>('POST', `/contexts/${contextId}/audio-url`);
+  const { path } = await api.fetchJson<SignedUrl>('POST', `/contexts/${contextId}/audio-url`);
   const wav = await api.fetchBytes('GET', path);
   const words = segments.items.flatMap(segment => segment.text.toLowerCase().split(/\W+/));
   return {
