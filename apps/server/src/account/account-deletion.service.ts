@@ -1,4 +1,4 @@
-import { Not, type EntityManager } from 'typeorm';
+import { Not, Raw, type EntityManager } from 'typeorm';
 
 import { buildMemberCondition } from '../authorization/workspace-access.js';
 import { eraseUserMessages } from '../chat/chat-removal.service.js';
@@ -10,6 +10,7 @@ import { ConflictError } from '../http/errors.js';
 import { endMembership } from '../workspaces/membership-lifecycle.js';
 import { eraseWorkspace } from '../workspaces/workspace-deletion.service.js';
 import { lockContexts } from '../workspaces/workspace-locks.js';
+import { eraseSpeakerNames } from './speaker-name-erasure.js';
 
 /** Erases the user's rows, audio and sessions in one transaction. */
 export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
@@ -21,13 +22,13 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
       await assertNoOtherMember(manager, workspace);
     }
 
-    await eraseUserContexts(transaction, userId);
+    await eraseUserFromContexts(transaction, userId);
     for (const workspace of workspaces) {
       await endMembership(transaction, workspace.id, userId);
     }
     // From here on, no row can refer to the user. A capture may have started before this lock.
     await manager.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
-    await eraseUserContexts(transaction, userId);
+    await eraseUserFromContexts(transaction, userId);
     await eraseUserMessages(transaction, userId);
     for (const workspace of ownedWorkspaces) {
       await eraseWorkspace(transaction, workspace.id);
@@ -57,8 +58,19 @@ async function assertNoOtherMember(
   }
 }
 
-async function eraseUserContexts(transaction: Transaction, ownerId: string): Promise<void> {
-  for (const context of await lockContexts(transaction.manager, { ownerId })) {
-    await eraseContext(transaction, context);
+/** Erases the user's own contexts, and the copies of their name in other people's. */
+async function eraseUserFromContexts(transaction: Transaction, userId: string): Promise<void> {
+  const hasCopiedName = Raw(
+    id =>
+      `${id} = ANY (ARRAY(SELECT context_id FROM speakers WHERE name_source_user_id = :userId))`,
+    { userId }
+  );
+  const filters = [{ ownerId: userId }, { id: hasCopiedName }];
+  for (const context of await lockContexts(transaction.manager, filters)) {
+    if (context.ownerId === userId) {
+      await eraseContext(transaction, context);
+    } else {
+      await eraseSpeakerNames(transaction, context, userId);
+    }
   }
 }

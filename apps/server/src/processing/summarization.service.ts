@@ -66,8 +66,8 @@ async function storeSummary(
   summary: Summary
 ): Promise<void> {
   const { speakers } = transcript;
-  for (const { id, name, userId } of speakers) {
-    await manager.update(Speaker, id, { name, userId });
+  for (const { id, name, nameSourceUserId, userId } of speakers) {
+    await manager.update(Speaker, id, { name, nameSourceUserId, userId });
   }
   await insertRows(manager, Point, toPointRows(context.id, summary, transcript));
 

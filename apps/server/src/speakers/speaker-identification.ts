@@ -34,18 +34,20 @@ export function identifySpeakers(
   evidence: SpeakerEvidence
 ): Speaker[] {
   const { owner, otherMembers } = evidence;
-  const knownNames = [owner, ...otherMembers].map(member => member.displayName);
+  const members = [owner, ...otherMembers];
+  const knownNames = members.map(member => member.displayName);
   const inferredNames = inferSpeakerNames(toTranscriptSegments(transcript), knownNames);
   const speakers = transcript.speakers.map(speaker => ({ ...speaker }));
 
   const voiceMatch = findOwnerByVoice(speakers, evidence);
   if (voiceMatch) {
-    voiceMatch.name = owner.displayName;
+    copyDisplayName(voiceMatch, owner);
   }
   for (const speaker of speakers) {
     const name = inferredNames.get(speaker.label);
     if (name && !speaker.name && !findByName(speakers, name)) {
       speaker.name = name;
+      speaker.nameSourceUserId = members.find(member => member.displayName === name)?.id ?? null;
     }
   }
 
@@ -59,9 +61,16 @@ export function identifySpeakers(
   }
   if (ownerSpeaker) {
     ownerSpeaker.userId = owner.id;
-    ownerSpeaker.name ??= owner.displayName;
+    if (!ownerSpeaker.name) {
+      copyDisplayName(ownerSpeaker, owner);
+    }
   }
   return speakers;
+}
+
+function copyDisplayName(speaker: Speaker, member: User): void {
+  speaker.name = member.displayName;
+  speaker.nameSourceUserId = member.id;
 }
 
 function findOwnerByVoice(

@@ -11,10 +11,11 @@ export async function renameSpeaker(
   manager: EntityManager,
   context: Context,
   speaker: Speaker,
-  name: string | null
+  { name, nameSourceUserId }: Pick<Speaker, 'name' | 'nameSourceUserId'>
 ): Promise<void> {
   await replaceSpeakerMentions(manager, context, speaker, { ...speaker, name });
   speaker.name = name;
+  speaker.nameSourceUserId = nameSourceUserId;
   await manager.save(speaker);
 }
 
@@ -35,7 +36,10 @@ export async function linkMember(
     await absorbSpeaker(manager, previous, speaker);
   }
   speaker.userId = member.id;
-  await renameSpeaker(manager, context, speaker, member.displayName);
+  await renameSpeaker(manager, context, speaker, {
+    name: member.displayName,
+    nameSourceUserId: member.id,
+  });
 }
 
 export async function unlinkMember(
@@ -44,7 +48,7 @@ export async function unlinkMember(
   speaker: Speaker
 ): Promise<void> {
   speaker.userId = null;
-  await renameSpeaker(manager, context, speaker, null);
+  await renameSpeaker(manager, context, speaker, { name: null, nameSourceUserId: null });
 }
 
 /** Moves the segments and commitments of `source` to `target`, and deletes `source`. */
@@ -68,11 +72,7 @@ export async function replaceSpeakerMentions(
   previous: Speaker,
   next: Speaker
 ): Promise<void> {
-  const options = { ignoreCase: false };
-  const shortenName = createWordReplacer(getDisplayName(previous), getShortName(previous), options);
-  const replaceName = createWordReplacer(getShortName(previous), getShortName(next), options);
-  const replaceMentions = (text: string): string => replaceName(shortenName(text));
-
+  const replaceMentions = createMentionReplacer(previous, next);
   const points = await manager.findBy(Point, { contextId: context.id, editedAt: IsNull() });
   for (const point of points.filter(({ text }) => replaceMentions(text) !== text)) {
     const source = await manager.findOneByOrFail(Segment, { id: point.sourceSegmentId });
@@ -85,6 +85,13 @@ export async function replaceSpeakerMentions(
     context.title = replaceMentions(context.title).slice(0, MAX_TITLE_LENGTH);
     await manager.save(context);
   }
+}
+
+export function createMentionReplacer(previous: Speaker, next: Speaker): (text: string) => string {
+  const options = { ignoreCase: false };
+  const shortenName = createWordReplacer(getDisplayName(previous), getShortName(previous), options);
+  const replaceName = createWordReplacer(getShortName(previous), getShortName(next), options);
+  return text => replaceName(shortenName(text));
 }
 
 function getShortName(speaker: Speaker): string {

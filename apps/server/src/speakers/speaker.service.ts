@@ -48,7 +48,10 @@ export async function updateSpeaker(
       await unlinkMember(manager, context, speaker);
     }
     if (changes.name !== undefined) {
-      await renameSpeaker(manager, context, speaker, changes.name);
+      await renameSpeaker(manager, context, speaker, {
+        name: changes.name,
+        nameSourceUserId: null,
+      });
     }
     return toSpeakerView(speaker);
   });
@@ -76,7 +79,7 @@ export async function mergeSpeaker(
     await absorbSpeaker(manager, source, target);
     if (!target.name) {
       target.userId ??= source.userId;
-      await renameSpeaker(manager, context, target, source.name);
+      await renameSpeaker(manager, context, target, source);
     }
     await replaceSpeakerMentions(manager, context, source, target);
     return toSpeakerView(target);

@@ -48,7 +48,7 @@ export async function lockWorkspaceAsMember(
 /** Like `lockContext`, for many contexts. The order by id keeps two callers from deadlocking. */
 export function lockContexts(
   manager: EntityManager,
-  where: FindOptionsWhere<Context>
+  where: FindOptionsWhere<Context> | FindOptionsWhere<Context>[]
 ): Promise<Context[]> {
   return manager.find(Context, {
     where,

@@ -21,7 +21,9 @@ import { Workspace } from '../teams/workspace.entity.js';
 @Entity('contexts')
 @Index(['workspaceId', 'startedAt', 'id'])
 @Index(['ownerId', 'workspaceId', 'startedAt', 'id'])
+@Index(['workspaceId', 'ownerId', 'startedAt', 'id'], { where: 'needs_speaker_confirmation' })
 @Index(['spaceId', 'startedAt', 'id'])
+@Index(['spaceId', 'ownerId', 'startedAt'])
 @Check(`title <> ''`)
 @Check(`(status = 'failed') = (failure_reason IS NOT NULL)`)
 export class Context {

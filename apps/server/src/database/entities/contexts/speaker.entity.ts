@@ -26,6 +26,12 @@ export class Speaker {
   @Column('text', { nullable: true })
   name!: string | null;
 
+  /** The user whose display name `name` copies. Deleting that account erases the copy. */
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => User, { onDelete: 'RESTRICT' })
+  @Index()
+  nameSourceUserId!: string | null;
+
   /** The workspace member who is this speaker. */
   @Column('uuid', { nullable: true })
   @ForeignKey(() => User, { onDelete: 'SET NULL' })

@@ -9,6 +9,9 @@ import { TopicShare } from './topic-share.entity.js';
 @Unique(['contextId', 'recipientId'])
 @Index(['recipientId', 'state', 'decidedAt', 'id'])
 @Index(['recipientId'], { where: `state = 'approved' AND read_at IS NULL` })
+@Index(['recipientId', 'contextSpaceId', 'contextStartedAt', 'contextId'], {
+  where: `state = 'approved'`,
+})
 @Index(['topicShareId', 'state', 'createdAt', 'id'])
 export class ShareRequest {
   @IdColumn()
@@ -22,6 +25,14 @@ export class ShareRequest {
   @Column('uuid')
   @ForeignKey(() => Context, { onDelete: 'CASCADE' })
   contextId!: string;
+
+  /** A copy for counting a Space from an index. `syncShareRequests` writes it from approval on. */
+  @Column('uuid', { nullable: true })
+  contextSpaceId!: string | null;
+
+  /** A copy, like `contextSpaceId`. */
+  @TimestampColumn({ nullable: true })
+  contextStartedAt!: Date | null;
 
   @Column('uuid')
   @ForeignKey(() => User, { onDelete: 'CASCADE' })
