@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import { announceContextChange, announceTranscriptChange } from '../contexts/context-change.js';
 import { Answer, Segment, Speaker, type Context } from '../database/entities/index.js';
 import type { Transaction } from '../database/transaction.js';
-import { indexContext } from '../retrieval/search-index.js';
+import { reindexLabels } from '../retrieval/search-index.js';
 import { getFirstName } from '../speakers/name-replacement.js';
 import { createMentionReplacer, renameSpeaker } from '../speakers/speaker-identity.js';
 import { getDisplayName } from '../speakers/speaker-view.js';
@@ -31,7 +31,7 @@ export async function eraseSpeakerNames(
     await renameSpeaker(manager, context, speaker, { name, nameSourceUserId: null });
   }
   await syncTodos(transaction, contextId);
-  await indexContext(manager, contextId);
+  await reindexLabels(manager, contextId);
   await announceContextChange(transaction, contextId);
   await announceTranscriptChange(transaction, contextId);
 }

@@ -5,3 +5,9 @@ export function buildPersonJson(userAlias: string): string {
     'displayName', ${userAlias}.display_name, 'avatarColor', ${userAlias}.avatar_color
   )`;
 }
+
+/** A `Person` as columns. */
+export function buildPersonColumns(userAlias: string): string {
+  return `${userAlias}.id, ${userAlias}.handle, ${userAlias}.display_name AS "displayName",
+    ${userAlias}.avatar_color AS "avatarColor"`;
+}

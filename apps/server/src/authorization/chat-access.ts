@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 
+import { buildPersonColumns } from '../auth/person-sql.js';
 import type { ParticipantView } from '../chat/chat.schemas.js';
 import { NotFoundError } from '../http/errors.js';
 
@@ -44,8 +45,7 @@ export function listParticipants(
   chatIds: string[]
 ): Promise<Participant[]> {
   return manager.query<Participant[]>(
-    `SELECT person.id, person.handle, person.display_name AS "displayName",
-       person.avatar_color AS "avatarColor", membership.status = 'active' AS "isActive",
+    `SELECT ${buildPersonColumns('person')}, membership.status = 'active' AS "isActive",
        membership.status = 'active' AND membership.agent_auto_reply AS "agentAutoReply",
        chat.id AS "chatId", chat.title AS "chatTitle", chat.workspace_id AS "workspaceId",
        participant.first_sequence AS "firstSequence"

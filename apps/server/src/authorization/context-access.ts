@@ -22,6 +22,18 @@ export function buildReadableCondition(contextAlias: string, userIdSql: string):
   )`;
 }
 
+/**
+ * Selects `started_at` of the contexts in a Space that `buildReadableCondition` accepts for an
+ * active member. It reads only two indexes, where the condition would read each context's row.
+ */
+export function buildReadableInSpaceQuery(spaceIdSql: string, memberIdSql: string): string {
+  return `
+    SELECT started_at FROM contexts WHERE space_id = ${spaceIdSql} AND owner_id = ${memberIdSql}
+    UNION ALL
+    SELECT context_started_at FROM share_requests
+    WHERE context_space_id = ${spaceIdSql} AND recipient_id = ${memberIdSql} AND state = 'approved'`;
+}
+
 export function getReadableContext(
   manager: EntityManager,
   userId: string,

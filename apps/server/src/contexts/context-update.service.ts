@@ -7,6 +7,7 @@ import type { Transaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { regenerateSummaryQueue } from '../processing/processing.queues.js';
 import { reindexLabels } from '../retrieval/search-index.js';
+import { syncShareRequests } from '../sharing/share-request-sync.js';
 import { createMatchingShareRequests } from '../sharing/topic-matching.service.js';
 import { PRIVATE_TYPES, type ConversationType } from '../summarization/conversation-types.js';
 import { syncTodos } from '../todos/todo-sync.js';
@@ -63,6 +64,9 @@ async function applyChanges(
   }
   if (title || type || isPrivate !== undefined) {
     await announceCitationChange(transaction, context.id);
+  }
+  if (spaceId !== undefined) {
+    await syncShareRequests(manager, context.id);
   }
   if (topicTags) {
     await createMatchingShareRequests(transaction, context);

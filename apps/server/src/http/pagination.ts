@@ -40,16 +40,24 @@ export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<P
 }
 
 /** Builds a page from a query for `limit + 1` rows; the extra row signals a next page. */
+export function createKeyedPage<Row>(
+  rows: Row[],
+  limit: number,
+  encodeCursor: (row: Row) => string
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && rows.length > limit ? encodeCursor(lastItem) : null };
+}
+
+/** `createKeyedPage` for a list that is ordered by a timestamp and the id. */
 export function createPage<Row>(
   rows: Row[],
   limit: number,
   getCursor: (row: Row) => Cursor
 ): Page<Row> {
-  const items = rows.slice(0, limit);
-  const lastItem = items.at(-1);
-  if (!lastItem || rows.length <= limit) {
-    return { items, nextCursor: null };
-  }
-  const { timestamp, id } = getCursor(lastItem);
-  return { items, nextCursor: `${timestamp.toISOString()}_${id}` };
+  return createKeyedPage(rows, limit, row => {
+    const { timestamp, id } = getCursor(row);
+    return `${timestamp.toISOString()}_${id}`;
+  });
 }

@@ -18,6 +18,7 @@ import { ConflictError, NotFoundError } from '../http/errors.js';
 import type { Page } from '../http/pagination.js';
 import { lockMembership, lockWorkspaceAsMember } from '../workspaces/workspace-locks.js';
 import { lockRecipient } from './recipient-lock.js';
+import { syncShareRequests } from './share-request-sync.js';
 import type { ContextShare } from './sharing.schemas.js';
 
 const TRANSITIONS = {
@@ -100,6 +101,7 @@ async function grantAccess(
     { contextId, recipientId, state: 'approved', decidedAt, readAt: null },
     ['contextId', 'recipientId']
   );
+  await syncShareRequests(manager, contextId);
   await announceContextChange(transaction, contextId);
   const owner = await manager.findOneByOrFail(User, { id: ownerId });
   transaction.emitEvent([recipientId], 'notification:new', {

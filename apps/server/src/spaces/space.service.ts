@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 
-import { buildReadableCondition } from '../authorization/context-access.js';
+import { buildReadableInSpaceQuery } from '../authorization/context-access.js';
 import { assertMemberWhenEmpty, buildMemberCondition } from '../authorization/workspace-access.js';
 import { Space, Workspace } from '../database/entities/index.js';
 import { runTransaction } from '../database/transaction.js';
@@ -18,16 +18,13 @@ export async function listSpaces(
 ): Promise<Page<SpaceView>> {
   const items = await dataSource.query<SpaceView[]>(
     `SELECT space.id, space.workspace_id AS "workspaceId", space.name,
-       space.created_by AS "createdBy", COALESCE(readable.context_count, 0) AS "contextCount",
+       space.created_by AS "createdBy", readable.context_count AS "contextCount",
        readable.last_context_at AS "lastContextAt"
      FROM spaces space
-     LEFT JOIN (
-       SELECT context.space_id, count(*)::integer AS context_count,
-         max(context.started_at) AS last_context_at
-       FROM contexts context
-       WHERE context.workspace_id = $2 AND ${buildReadableCondition('context', '$1')}
-       GROUP BY context.space_id
-     ) readable ON readable.space_id = space.id
+     CROSS JOIN LATERAL (
+       SELECT count(*)::integer AS context_count, max(started_at) AS last_context_at
+       FROM (${buildReadableInSpaceQuery('space.id', '$1')}) context
+     ) readable
      WHERE space.workspace_id = $2 AND ${buildMemberCondition('$2', '$1')}
      ORDER BY COALESCE(readable.last_context_at, space.created_at) DESC, space.id`,
     [userId, workspaceId]

@@ -1,33 +1,57 @@
+import { buildPersonColumns } from '../auth/person-sql.js';
 import { buildReadableCondition } from '../authorization/context-access.js';
 import { assertMemberWhenEmpty, buildMemberCondition } from '../authorization/workspace-access.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Page } from '../http/pagination.js';
+import { createMemberPage, type MemberSortKey } from '../workspaces/member-paging.js';
 import { createTodoPage, getCursorDate, type TodoSortKey } from './todo-paging.js';
-import type { ListTeamTodosQuery, TeamMember, TeamTodo } from './todo.schemas.js';
+import {
+  MAX_OPEN_TODO_COUNT,
+  type ListTeamMembersQuery,
+  type ListTeamTodosQuery,
+  type TeamMember,
+  type TeamTodo,
+} from './todo.schemas.js';
 
 const VISIBLE_TO_TEAM = 'NOT todo.done AND NOT todo.is_private';
 
+/** Members with open to-dos have rank 0. The others are read only when those leave room. */
 export async function listTeamMembers(
   { dataSource }: Dependencies,
   userId: string,
-  workspaceId: string
+  { workspaceId, before, limit }: ListTeamMembersQuery
 ): Promise<Page<TeamMember>> {
-  const items = await dataSource.query<TeamMember[]>(
-    `SELECT member.id, member.handle, member.display_name AS "displayName",
-       member.avatar_color AS "avatarColor",
-       (SELECT count(*)::integer FROM (
-         SELECT FROM todos todo
-         WHERE todo.workspace_id = $2 AND todo.owner_id = member.id AND ${VISIBLE_TO_TEAM}
-         LIMIT 100
-       ) counted) AS "openTodoCount"
-     FROM memberships membership JOIN users member ON member.id = membership.user_id
-     WHERE membership.workspace_id = $2 AND membership.status = 'active'
-       AND ${buildMemberCondition('$2', '$1')}
-     ORDER BY member.display_name, member.id`,
-    [userId, workspaceId]
+  const rows = await dataSource.query<(TeamMember & MemberSortKey)[]>(
+    `WITH first_rank AS (${buildRankQuery(0)} LIMIT $6)
+     SELECT * FROM first_rank
+     UNION ALL (${buildRankQuery(1)} LIMIT $6 - (SELECT count(*) FROM first_rank))
+     ORDER BY rank, "displayName", id`,
+    [userId, workspaceId, before?.rank, before?.displayName, before?.id, limit + 1]
   );
-  await assertMemberWhenEmpty(dataSource.manager, userId, workspaceId, items);
-  return { items, nextCursor: null };
+  await assertMemberWhenEmpty(dataSource.manager, userId, workspaceId, rows);
+  return createMemberPage(rows, limit);
+}
+
+/** The inner ORDER BY lets a LIMIT stop the counting after one page of members. */
+function buildRankQuery(rank: 0 | 1): string {
+  return `
+    SELECT member.*, counted.todo_count AS "openTodoCount", ${rank} AS rank
+    FROM (
+      SELECT ${buildPersonColumns('person')}
+      FROM memberships membership JOIN users person ON person.id = membership.user_id
+      WHERE membership.workspace_id = $2 AND membership.status = 'active'
+        AND ${buildMemberCondition('$2', '$1')}
+        AND ($3::integer IS NULL OR (${rank}, person.display_name, person.id) > ($3, $4, $5))
+      ORDER BY person.display_name, person.id
+    ) member
+    JOIN LATERAL (
+      SELECT count(*)::integer AS todo_count FROM (
+        SELECT FROM todos todo
+        WHERE todo.workspace_id = $2 AND todo.owner_id = member.id AND ${VISIBLE_TO_TEAM}
+        LIMIT ${MAX_OPEN_TODO_COUNT}
+      ) open_todo
+    ) counted ON ${rank === 0 ? 'todo_count > 0' : 'todo_count = 0'}
+    ORDER BY "displayName", id`;
 }
 
 export async function listTeamTodos(

@@ -1,8 +1,8 @@
-import { workspaceQuerySchema } from '../http/common.schemas.js';
 import { createPageSchema, workspacePageQuerySchema } from '../http/pagination.js';
 import { defineRoute, type Route } from '../http/route.js';
 import { listTeamMembers, listTeamTodos } from './team-todo.service.js';
 import {
+  listTeamMembersQuerySchema,
   listTeamTodosQuerySchema,
   listTodosQuerySchema,
   teamMemberSchema,
@@ -37,12 +37,11 @@ export const todoRoutes: Route[] = [
     operationId: 'listTeamTodoMembers',
     method: 'get',
     path: '/team-todos/members',
-    summary: 'List all members with their count of open to-dos that are not private',
+    summary: 'List members by name, those with open to-dos that are not private first',
     tags: ['Todos', 'Members'],
-    query: workspaceQuerySchema,
+    query: listTeamMembersQuerySchema,
     response: createPageSchema(teamMemberSchema),
-    handle: (dependencies, { userId, query }) =>
-      listTeamMembers(dependencies, userId, query.workspaceId),
+    handle: (dependencies, { userId, query }) => listTeamMembers(dependencies, userId, query),
   }),
   defineRoute({
     operationId: 'listTeamTodos',

@@ -4,6 +4,7 @@ import { personSchema } from '../auth/auth.schemas.js';
 import { conversationTypeSchema } from '../contexts/context.schemas.js';
 import { booleanQuerySchema, idSchema, timestampSchema } from '../http/common.schemas.js';
 import { workspacePageQuerySchema } from '../http/pagination.js';
+import { memberPageQuerySchema } from '../workspaces/member-paging.js';
 
 export const todoSchema = z
   .object({
@@ -44,11 +45,17 @@ export const todoCandidateSchema = z
 
 export type TodoCandidate = z.output<typeof todoCandidateSchema>;
 
+export const MAX_OPEN_TODO_COUNT = 100;
+
 export const teamMemberSchema = personSchema
-  .extend({ openTodoCount: z.int().meta({ description: 'Capped at 100' }) })
+  .extend({ openTodoCount: z.int().meta({ description: `Capped at ${MAX_OPEN_TODO_COUNT}` }) })
   .meta({ id: 'TeamTodoMember' });
 
 export type TeamMember = z.output<typeof teamMemberSchema>;
+
+export const listTeamMembersQuerySchema = memberPageQuerySchema.extend({ workspaceId: idSchema });
+
+export type ListTeamMembersQuery = z.output<typeof listTeamMembersQuerySchema>;
 
 export const teamTodoSchema = z
   .object({

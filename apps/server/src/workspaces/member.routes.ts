@@ -1,6 +1,7 @@
 import { idParamsSchema } from '../http/common.schemas.js';
 import { createPageSchema } from '../http/pagination.js';
 import { defineRoute, type Route } from '../http/route.js';
+import { memberPageQuerySchema } from './member-paging.js';
 import { memberParamsSchema, memberSchema, membershipChangesSchema } from './member.schemas.js';
 import { leaveWorkspace, listMembers, removeMember, updateMembership } from './member.service.js';
 
@@ -9,11 +10,13 @@ export const memberRoutes: Route[] = [
     operationId: 'listMembers',
     method: 'get',
     path: '/workspaces/:id/members',
-    summary: 'List all active members, the owner first',
+    summary: 'List the active members by name, the owner first',
     tags: ['Members'],
     params: idParamsSchema,
+    query: memberPageQuerySchema,
     response: createPageSchema(memberSchema),
-    handle: (dependencies, { userId, params }) => listMembers(dependencies, userId, params.id),
+    handle: (dependencies, { userId, params, query }) =>
+      listMembers(dependencies, userId, params.id, query),
   }),
   defineRoute({
     operationId: 'removeMember',

@@ -1,3 +1,4 @@
+import { buildPersonColumns } from '../auth/person-sql.js';
 import {
   assertMemberWhenEmpty,
   assertWorkspaceMember,
@@ -9,6 +10,7 @@ import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ConflictError, NotFoundError } from '../http/errors.js';
 import type { Page } from '../http/pagination.js';
+import { createMemberPage, type MemberPageQuery, type MemberSortKey } from './member-paging.js';
 import type { Member, MembershipChanges } from './member.schemas.js';
 import { endMembership } from './membership-lifecycle.js';
 import { announceWorkspaceChange } from './workspace-events.js';
@@ -23,20 +25,24 @@ class OwnerCannotLeaveError extends ConflictError {
 export async function listMembers(
   { dataSource }: Dependencies,
   userId: string,
-  workspaceId: string
+  workspaceId: string,
+  { before, limit }: MemberPageQuery
 ): Promise<Page<Member>> {
-  const items = await dataSource.query<Member[]>(
-    `SELECT member.id, member.handle, member.display_name AS "displayName",
-       member.avatar_color AS "avatarColor", membership.role,
-       membership.agent_auto_reply AS "agentAutoReply"
-     FROM memberships membership JOIN users member ON member.id = membership.user_id
-     WHERE membership.workspace_id = $2 AND membership.status = 'active'
-       AND ${buildMemberCondition('$2', '$1')}
-     ORDER BY membership.role, member.display_name, member.id`,
-    [userId, workspaceId]
+  const rows = await dataSource.query<(Member & MemberSortKey)[]>(
+    `SELECT * FROM (
+       SELECT ${buildPersonColumns('person')}, membership.role,
+         membership.agent_auto_reply AS "agentAutoReply", (membership.role <> 'owner')::integer AS rank
+       FROM memberships membership JOIN users person ON person.id = membership.user_id
+       WHERE membership.workspace_id = $2 AND membership.status = 'active'
+         AND ${buildMemberCondition('$2', '$1')}
+     ) member
+     WHERE $3::integer IS NULL OR (rank, "displayName", id) > ($3, $4, $5)
+     ORDER BY rank, "displayName", id
+     LIMIT $6`,
+    [userId, workspaceId, before?.rank, before?.displayName, before?.id, limit + 1]
   );
-  await assertMemberWhenEmpty(dataSource.manager, userId, workspaceId, items);
-  return { items, nextCursor: null };
+  await assertMemberWhenEmpty(dataSource.manager, userId, workspaceId, rows);
+  return createMemberPage(rows, limit);
 }
 
 export function updateMembership(

@@ -2,21 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import type { MessageView } from '../../src/chat/message.schemas.js';
 import { connectToChat, createDirectChat, postMessage } from '../support/chats.js';
+import { listAllPages } from '../support/lists.js';
 import { useTestServer } from '../support/test-server.js';
 import type { TestUser } from '../support/users.js';
 
 const server = useTestServer();
-
-async function listAllPages(viewer: TestUser, chat: { id: string }) {
-  const pages: MessageView[][] = [];
-  let before: string | undefined;
-  do {
-    const { body } = await viewer.api.get(`/chats/${chat.id}/messages`).query({ before });
-    pages.push(body.items);
-    before = body.nextCursor;
-  } while (before);
-  return pages;
-}
 
 async function postNumberedMessages(author: TestUser, chat: { id: string }, messageCount: number) {
   const bodies = Array.from({ length: messageCount }, (_, index) => `Message ${index + 1}`);
@@ -35,7 +25,7 @@ describe('paging', () => {
       [chat.id]
     );
 
-    const pages = await listAllPages(maya, chat);
+    const pages: MessageView[][] = await listAllPages(maya, `/chats/${chat.id}/messages`);
 
     expect(pages.map(page => page.length)).toEqual([30, 30, 30, 10]);
     expect(pages.flat().map(message => message.body)).toEqual(bodies.toReversed());
@@ -50,7 +40,7 @@ describe('paging', () => {
       .poll(() => connection.listPayloads('message:new'))
       .toMatchObject([{ sequence: 46 }]);
 
-    const pages = await listAllPages(maya, chat);
+    const pages: MessageView[][] = await listAllPages(maya, `/chats/${chat.id}/messages`);
 
     expect(pages.flat().map(message => message.body)).toEqual(['Live', ...missedBodies.reverse()]);
   });

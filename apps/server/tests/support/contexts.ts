@@ -5,8 +5,8 @@ import { expect } from 'vitest';
 import { createScriptedContext } from '../../dev/scripted-context.js';
 import type { ContextStatus } from '../../src/contexts/context.constants.js';
 import type { ContextView } from '../../src/contexts/context.schemas.js';
-import { ShareRequest } from '../../src/database/entities/index.js';
 import type { SegmentView } from '../../src/segments/segment.schemas.js';
+import { shareContext } from '../../src/sharing/share-request.service.js';
 import type {
   Summarizer,
   Summary,
@@ -98,16 +98,8 @@ export async function listSegments(user: TestUser, contextId: string): Promise<S
   return (await user.api.get(`/contexts/${contextId}/segments`).expect(200)).body.items;
 }
 
-export function createApprovedShare(context: { id: string }, recipient: TestUser) {
-  const { manager } = getTestServer();
-  return manager.save(
-    manager.create(ShareRequest, {
-      contextId: context.id,
-      recipientId: recipient.id,
-      state: 'approved',
-      decidedAt: new Date(),
-    })
-  );
+export function createApprovedShare(context: { id: string; ownerId: string }, recipient: TestUser) {
+  return shareContext(getTestServer().dependencies, context.ownerId, context.id, recipient.id);
 }
 
 function getContextFields(options: ContextOptions) {
