@@ -43,7 +43,7 @@ export const LIST_SCREENS: DataScreen[] = [
   },
   {
     name: 'workspace-settings',
-    requestPattern: /\/members$/,
+    requestPattern: /\/workspaces\/[^/]+\/members\?/,
     open: page => pressButtons(page, 'Settings', 'Workspace settings'),
   },
 ];

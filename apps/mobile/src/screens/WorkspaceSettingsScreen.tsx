@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useListMembersQuery } from '../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
 import { PanelList, PanelNote, QueryView, Screen, SectionLabel, StackHeader } from '../design';
 import { useOverlays } from '../state/useOverlays';
 import { AddWorkspacePanel } from '../workspaces/AddWorkspacePanel';
 import { AddWorkspaceSheets, type AddWorkspaceForm } from '../workspaces/AddWorkspaceSheets';
+import { useListAllMembersQuery } from '../workspaces/memberDirectoryApi';
 import { InviteSection } from '../workspaces/settings/InviteSection';
 import { MemberRow } from '../workspaces/settings/MemberRow';
 import { WorkspaceExitSection } from '../workspaces/settings/WorkspaceExitSection';
@@ -14,7 +14,7 @@ import { WorkspaceNameSection } from '../workspaces/settings/WorkspaceNameSectio
 export function WorkspaceSettingsScreen(): ReactElement {
   const workspace = useCurrentWorkspace();
   const isOwner = workspace.ownerId === useCurrentUser().id;
-  const membersQuery = useListMembersQuery({ id: workspace.id });
+  const membersQuery = useListAllMembersQuery({ id: workspace.id });
   const { openOverlay, getOverlayProps } = useOverlays<AddWorkspaceForm>();
 
   const header = (

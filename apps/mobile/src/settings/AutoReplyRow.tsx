@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { api, useListMembersQuery, useUpdateMembershipMutation } from '../api/api.generated';
+import { useUpdateMembershipMutation } from '../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
 import { IconTile, SwitchRow, useErrorToast } from '../design';
 import { useAppDispatch } from '../state/hooks';
+import { memberDirectoryApi, useListAllMembersQuery } from '../workspaces/memberDirectoryApi';
 import { SETTINGS_ICON_SIZE } from './SettingsRow';
 
 export function AutoReplyRow(): ReactElement {
@@ -11,13 +12,13 @@ export function AutoReplyRow(): ReactElement {
   const showError = useErrorToast();
   const { id } = useCurrentWorkspace();
   const user = useCurrentUser();
-  const members = useListMembersQuery({ id }).currentData?.items;
+  const members = useListAllMembersQuery({ id }).currentData?.items;
   const membership = members?.find(member => member.id === user.id);
   const [updateMembership] = useUpdateMembershipMutation();
 
   function setAutoReply(agentAutoReply: boolean): void {
     const optimisticUpdate = dispatch(
-      api.util.updateQueryData('listMembers', { id }, ({ items }) => {
+      memberDirectoryApi.util.updateQueryData('listAllMembers', { id }, ({ items }) => {
         const cachedMember = items.find(member => member.id === user.id);
         if (cachedMember) cachedMember.agentAutoReply = agentAutoReply;
       })

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useListMembersQuery, type ContextListItem } from '../api/api.generated';
+import type { ContextListItem } from '../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../auth/signedInScope';
 import { DraftSheet, QueryView, radii, Skeleton, SkeletonBlock } from '../design';
+import { useListAllMembersQuery } from '../workspaces/memberDirectoryApi';
 import { ContextShareList } from './ContextShareList';
 import { NoTeammatesState } from './NoTeammatesState';
 import { ShareForm } from './ShareForm';
@@ -18,7 +19,7 @@ export function ShareSheet({ isVisible, onClose, context }: ShareSheetProps): Re
   const user = useCurrentUser();
   const currentWorkspace = useCurrentWorkspace();
   const workspaceId = context?.workspaceId ?? currentWorkspace.id;
-  const membersQuery = useListMembersQuery({ id: workspaceId }, { skip: !isVisible });
+  const membersQuery = useListAllMembersQuery({ id: workspaceId }, { skip: !isVisible });
 
   const skeleton = (
     <Skeleton>

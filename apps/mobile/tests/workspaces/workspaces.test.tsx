@@ -76,6 +76,20 @@ describe('the switcher', () => {
 });
 
 describe('Workspace settings', () => {
+  it('lists the members of every page', async () => {
+    const fakes = createTeamFakes();
+    const member = { ...otherUser, role: 'member', agentAutoReply: false };
+    fakes.server.setResponse('GET /workspaces/:id/members', ({ query }) =>
+      query.before
+        ? createPage([{ ...member, id: 'user-zoe', displayName: 'Zoë Adler' }])
+        : createPage([member], 'next-page')
+    );
+
+    await renderApp(fakes, 'WorkspaceSettings');
+
+    expect(await screen.findAllByText(/^(Theo Lind|Zoë Adler)$/)).toHaveLength(2);
+  });
+
   it('invites a handle that was typed with "@"', async () => {
     const fakes = createTeamFakes();
     fakes.server.setResponse('POST /workspaces/:id/invitees', otherUser);

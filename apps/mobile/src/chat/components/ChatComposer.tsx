@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListMembersQuery, type Chat } from '../../api/api.generated';
+import type { Chat } from '../../api/api.generated';
 import { useCurrentUser } from '../../auth/signedInScope';
 import { Composer, formatCount, IconButton, InlineError, spacing } from '../../design';
 import { requestNotificationPermission } from '../../notifications/notificationPermission';
 import { useAppDispatch, useServices } from '../../state/hooks';
+import { useListAllMembersQuery } from '../../workspaces/memberDirectoryApi';
 import { listMentionTargets } from '../mentions/mentionTargets';
 import { findMentions } from '../mentions/mentionText';
 import { useMentionInput } from '../mentions/useMentionInput';
@@ -29,7 +30,7 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
   const [isConfirming, setIsConfirming] = useState(false);
   const announceTyping = useAnnounceTyping(chat.id);
   const members =
-    useListMembersQuery({ id: chat.workspaceId }).currentData?.items ?? chat.participants;
+    useListAllMembersQuery({ id: chat.workspaceId }).currentData?.items ?? chat.participants;
   const targets = useMemo(
     () => listMentionTargets(members, chat.participantIds, userId),
     [chat.participantIds, members, userId]

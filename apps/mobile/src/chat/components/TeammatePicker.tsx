@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { useListMembersQuery, type Member } from '../../api/api.generated';
+import type { Member } from '../../api/api.generated';
 import { useCurrentUser, useCurrentWorkspace } from '../../auth/signedInScope';
 import { CheckboxMark, ListSkeleton, Panel, QueryView, Text, TextField } from '../../design';
+import { useListAllMembersQuery } from '../../workspaces/memberDirectoryApi';
 import { PersonRow } from '../../workspaces/PersonRow';
 import { matchesName } from '../nameSearch';
 
@@ -15,7 +16,7 @@ interface TeammatePickerProps {
 
 export function TeammatePicker({ selectedIds, onToggle }: TeammatePickerProps): ReactElement {
   const { id: userId } = useCurrentUser();
-  const membersQuery = useListMembersQuery({ id: useCurrentWorkspace().id });
+  const membersQuery = useListAllMembersQuery({ id: useCurrentWorkspace().id });
   const [searchText, setSearchText] = useState('');
   const teammates = membersQuery.currentData?.items.filter(member => member.id !== userId) ?? [];
   const matches = teammates.filter(({ displayName, handle }) =>

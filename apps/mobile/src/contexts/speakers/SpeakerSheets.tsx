@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import {
-  useListMembersQuery,
   useMergeSpeakerMutation,
   useUpdateSpeakerMutation,
   type Context,
@@ -9,6 +8,7 @@ import {
 } from '../../api/api.generated';
 import { ActionSheet, Avatar, FormSheet, type SheetAction } from '../../design';
 import { useOverlays, type OverlayProps } from '../../state/useOverlays';
+import { useListAllMembersQuery } from '../../workspaces/memberDirectoryApi';
 import { useRememberVoice, VOICE_PROFILE_EXPLANATION } from './RememberVoiceCard';
 import { toSpeakerAction } from './speakerActions';
 import { useDisplaySpeakers, type DisplaySpeaker } from './useDisplaySpeakers';
@@ -31,7 +31,7 @@ export function SpeakerSheets({
   const rememberVoice = useRememberVoice(context.id);
   const [updateSpeaker] = useUpdateSpeakerMutation();
   const [mergeSpeaker] = useMergeSpeakerMutation();
-  const members = useListMembersQuery({ id: context.workspaceId }).currentData?.items ?? [];
+  const members = useListAllMembersQuery({ id: context.workspaceId }).currentData?.items ?? [];
   const otherSpeakers = useDisplaySpeakers(context).filter(other => other.id !== id);
   const isOwnSpeaker = speaker.userId === context.ownerId;
 
