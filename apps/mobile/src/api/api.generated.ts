@@ -86,6 +86,10 @@ const injectedRtkApi = api
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: queryArg => ({
           url: `/workspaces/${encodeURIComponent(String(queryArg.id))}/members`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+          },
         }),
         providesTags: ['Members'],
       }),
@@ -227,6 +231,22 @@ const injectedRtkApi = api
       }),
       exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
         query: () => ({ url: `/me/export` }),
+        providesTags: [],
+      }),
+      createExportUrl: build.mutation<CreateExportUrlApiResponse, CreateExportUrlApiArg>({
+        query: () => ({ url: `/me/export-url`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      streamAccountArchive: build.query<
+        StreamAccountArchiveApiResponse,
+        StreamAccountArchiveApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/export.zip`,
+          params: {
+            signature: queryArg.signature,
+          },
+        }),
         providesTags: [],
       }),
       createContext: build.mutation<CreateContextApiResponse, CreateContextApiArg>({
@@ -430,6 +450,8 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/team-todos/members`,
           params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
             workspaceId: queryArg.workspaceId,
           },
         }),
@@ -731,6 +753,8 @@ export type ListMembersApiResponse = /** status 200 Success */ {
 };
 export type ListMembersApiArg = {
   id: string;
+  before?: string;
+  limit?: number;
 };
 export type RemoveMemberApiResponse = unknown;
 export type RemoveMemberApiArg = {
@@ -842,6 +866,12 @@ export type ExportContextApiArg = {
 };
 export type ExportAccountApiResponse = unknown;
 export type ExportAccountApiArg = void;
+export type CreateExportUrlApiResponse = /** status 200 Success */ SignedUrl;
+export type CreateExportUrlApiArg = void;
+export type StreamAccountArchiveApiResponse = unknown;
+export type StreamAccountArchiveApiArg = {
+  signature: string;
+};
 export type CreateContextApiResponse = /** status 200 Success */ Context;
 export type CreateContextApiArg = {
   newContext: NewContext;
@@ -949,7 +979,7 @@ export type SaveVoiceProfileApiArg = {
 };
 export type DeleteVoiceProfileApiResponse = unknown;
 export type DeleteVoiceProfileApiArg = void;
-export type CreateAudioUrlApiResponse = /** status 200 Success */ AudioUrl;
+export type CreateAudioUrlApiResponse = /** status 200 Success */ SignedUrl;
 export type CreateAudioUrlApiArg = {
   id: string;
 };
@@ -996,6 +1026,8 @@ export type ListTeamTodoMembersApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListTeamTodoMembersApiArg = {
+  before?: string;
+  limit?: number;
   workspaceId: string;
 };
 export type ListTeamTodosApiResponse = /** status 200 Success */ {
@@ -1514,6 +1546,11 @@ export type ExportedFile = {
   mimeType: string;
   content: string;
 };
+export type SignedUrl = {
+  /** Signed path and query, relative to the server's URL */
+  path: string;
+  expiresAt: string;
+};
 export type ContextListItem = {
   id: string;
   workspaceId: string;
@@ -1543,11 +1580,6 @@ export type Segment = {
   startMs: number;
   endMs: number;
   text: string;
-};
-export type AudioUrl = {
-  /** Signed path and query, relative to the server's URL */
-  path: string;
-  expiresAt: string;
 };
 export type Todo = {
   /** Also the id of the commitment: edit it at /points/{id} */
@@ -1731,6 +1763,9 @@ export const {
   useLazyExportContextQuery,
   useExportAccountQuery,
   useLazyExportAccountQuery,
+  useCreateExportUrlMutation,
+  useStreamAccountArchiveQuery,
+  useLazyStreamAccountArchiveQuery,
   useCreateContextMutation,
   useListContextsQuery,
   useLazyListContextsQuery,
