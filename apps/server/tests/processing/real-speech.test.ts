@@ -46,6 +46,13 @@ describe('the pipeline with the real speech models', () => {
     ]);
   });
 
+  it('gives the commitment to the second voice at a turn without a gap', async () => {
+    const context = await processChunks(await createUser(), [readFixture('turn-without-gap')]);
+
+    const commitments = context.points.filter(point => point.kind === 'commitment');
+    expect(new Set(commitments.map(point => point.ownerName))).toEqual(new Set(['Speaker 2']));
+  });
+
   it('asks which speaker is the user when no name is spoken', async () => {
     const owner = await createUser();
 
@@ -53,6 +60,17 @@ describe('the pipeline with the real speech models', () => {
 
     expect(context.needsSpeakerConfirmation).toBe(true);
     expect(await listTodos(owner)).toEqual([]);
+  });
+
+  it("files only the confirmed speaker's commitment", async () => {
+    const owner = await createUser();
+    const context = await processChunks(owner, [readFixture('two-voices-no-names')]);
+
+    await owner.api
+      .put(`/contexts/${context.id}/own-speaker`)
+      .send({ speakerId: context.speakers[1]?.id });
+
+    expect(await listTodos(owner)).toMatchObject([{ text: 'Send the report' }]);
   });
 
   it('identifies the user by a saved voice profile', async () => {

@@ -66,6 +66,17 @@ describe('chunk boundaries', () => {
     }
   );
 
+  it('keeps start times increasing across a boundary', async () => {
+    const { segments } = await transcribeParts(
+      createSilence(53_000),
+      readFixture('standup-one-voice')
+    );
+
+    const startTimesMs = segments.map(segment => segment.startMs);
+    expect(new Set(startTimesMs).size).toBe(5);
+    expect(startTimesMs).toEqual(startTimesMs.toSorted((left, right) => left - right));
+  });
+
   it('transcribes a sentence that spans several short chunks', async () => {
     const pieces = await transcribeRecording(transcriber, readFixture('price'), 500 * BYTES_PER_MS);
 
