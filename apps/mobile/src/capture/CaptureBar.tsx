@@ -28,7 +28,7 @@ const textProps = {
 /** Shown on every tab, and on Sign-in so that Stop stays reachable after the session expires. */
 export function CaptureBar(): ReactElement | null {
   const styles = useStyles();
-  const { pause, resume, stop } = useCaptureService();
+  const { pauseCapture, resumeCapture, stopCapture } = useCaptureService();
   const status = useAppSelector(selectCaptureStatus);
   const statusText = useAppSelector(selectStatusText);
   const isSignedIn = useAppSelector(selectUserId) !== null;
@@ -53,11 +53,22 @@ export function CaptureBar(): ReactElement | null {
         )}
       </Touchable>
       {status === 'paused' || status === 'interrupted' ? (
-        <IconButton icon="microphone" label="Resume" color="inversePrimary" onPress={resume} />
+        <IconButton
+          icon="microphone"
+          label="Resume"
+          color="inversePrimary"
+          onPress={resumeCapture}
+        />
       ) : (
-        <IconButton icon="pause" label="Pause" color="onInverseSurface" onPress={pause} />
+        <IconButton icon="pause" label="Pause" color="onInverseSurface" onPress={pauseCapture} />
       )}
-      <IconButton icon="stop" iconSize={28} label="Stop" color="inverseError" onPress={stop} />
+      <IconButton
+        icon="stop"
+        iconSize={28}
+        label="Stop"
+        color="inverseError"
+        onPress={stopCapture}
+      />
     </View>
   );
 }

@@ -21,11 +21,11 @@ interface CaptureControllerOptions {
 
 /** Drives the state machine. A command that the current status does not accept has no effect. */
 export interface CaptureController {
-  start: (target: CaptureTarget) => Promise<void>;
-  pause: () => void;
-  resume: () => void;
-  stop: () => void;
-  discard: () => Promise<void>;
+  startCapture: (target: CaptureTarget) => Promise<void>;
+  pauseCapture: () => void;
+  resumeCapture: () => void;
+  stopCapture: () => void;
+  discardCapture: () => Promise<void>;
   getElapsedMs: () => number;
   dispose: () => void;
 }
@@ -103,16 +103,16 @@ export function createCaptureController(
   }
 
   return {
-    start: startCapture,
-    pause() {
+    startCapture,
+    pauseCapture() {
       if (sendEvent('pause')) session?.pause();
     },
-    resume() {
+    resumeCapture() {
       const isInterrupted = store.getState().capture.status === 'interrupted';
       if (isInterrupted || sendEvent('resume')) session?.resume();
     },
-    stop: () => void endSession('user'),
-    discard: () => endSession('discard'),
+    stopCapture: () => void endSession('user'),
+    discardCapture: () => endSession('discard'),
     getElapsedMs: () => session?.getElapsedMs() ?? 0,
     dispose: () => void session?.close(),
   };

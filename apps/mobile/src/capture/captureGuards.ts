@@ -13,14 +13,14 @@ export function startCaptureGuards(
 ): Service {
   return createService([
     watchState(store, selectHasOwnerSignedOut, hasOwnerSignedOut => {
-      if (hasOwnerSignedOut) controller.stop();
+      if (hasOwnerSignedOut) controller.stopCapture();
     }),
     watchState(store, selectActiveManifest, (manifest, previousManifest) => {
       const status = selectCaptureStatus(store.getState());
       if (manifest || !previousManifest || status === 'idle' || status === 'stopping') return;
       const { contextId, userId } = previousManifest;
       store.dispatch(outcomeAdded({ contextId, userId, reason: 'deleted', isSaved: false }));
-      void controller.discard();
+      void controller.discardCapture();
     }),
   ]);
 }

@@ -38,7 +38,7 @@ export function startCaptureRequests(
     const { spaceId, requestedAtMs } = pendingStart;
     pendingStart = null;
     if (clock.getTimeMs() - requestedAtMs > START_TIMEOUT_MS) return;
-    void controller.start({ userId, workspaceId: workspace.id, spaceId });
+    void controller.startCapture({ userId, workspaceId: workspace.id, spaceId });
   }
 
   const service = createService([

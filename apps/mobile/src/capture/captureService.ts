@@ -14,7 +14,9 @@ import { selectActiveManifest } from './selectors';
 import { startUploadQueue } from './upload/uploadQueue';
 
 export interface CaptureService
-  extends Service, Pick<CaptureController, 'pause' | 'resume' | 'stop' | 'discard'> {
+  extends
+    Service,
+    Pick<CaptureController, 'pauseCapture' | 'resumeCapture' | 'stopCapture' | 'discardCapture'> {
   levels: LevelHistory;
   requestCapture: RequestCapture;
   updateDetails: (contextId: string, changes: Partial<CaptureDetails>) => Promise<void>;
@@ -28,14 +30,15 @@ export interface CaptureService
 export function startCaptureService(context: ServiceContext): CaptureService {
   const { store, dependencies } = context;
   const levels = createLevelHistory();
-  const manifests = createManifestStore(context);
-  const uploadQueue = startUploadQueue(context, manifests);
-  const storage = createCaptureStorage(context, manifests, uploadQueue.flush);
+  const manifestStore = createManifestStore(context);
+  const uploadQueue = startUploadQueue(context, manifestStore);
+  const storage = createCaptureStorage(context, manifestStore, uploadQueue.flush);
   const controller = createCaptureController(context, { storage, levels, onEnded: handleEnd });
   const requests = startCaptureRequests(context, controller);
 
   function handleEnd(savedContextId: string | null): void {
-    const ownerId = savedContextId === null ? undefined : manifests.get(savedContextId)?.userId;
+    const ownerId =
+      savedContextId === null ? undefined : manifestStore.getManifest(savedContextId)?.userId;
     navigateAfterCapture(ownerId === selectUserId(store.getState()) ? savedContextId : null);
   }
 
@@ -50,10 +53,10 @@ export function startCaptureService(context: ServiceContext): CaptureService {
       startCaptureGuards(context, controller).dispose,
     ]),
     levels,
-    pause: controller.pause,
-    resume: controller.resume,
-    stop: controller.stop,
-    discard: controller.discard,
+    pauseCapture: controller.pauseCapture,
+    resumeCapture: controller.resumeCapture,
+    stopCapture: controller.stopCapture,
+    discardCapture: controller.discardCapture,
     requestCapture: requests.requestCapture,
     updateDetails: storage.updateDetails,
     discardUpload: storage.discardCapture,
@@ -66,9 +69,11 @@ export function startCaptureService(context: ServiceContext): CaptureService {
     },
 
     async eraseUserAudio(userId) {
-      if (selectActiveManifest(store.getState())?.userId === userId) await controller.discard();
-      const userManifests = manifests.list().filter(manifest => manifest.userId === userId);
-      await Promise.all(userManifests.map(({ contextId }) => manifests.remove(contextId)));
+      const isUserCapturing = selectActiveManifest(store.getState())?.userId === userId;
+      if (isUserCapturing) await controller.discardCapture();
+      for (const manifest of manifestStore.listManifests()) {
+        if (manifest.userId === userId) await manifestStore.removeManifest(manifest.contextId);
+      }
     },
   };
 }

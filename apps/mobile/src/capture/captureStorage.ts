@@ -29,20 +29,21 @@ export interface CaptureStorage {
 
 export function createCaptureStorage(
   { store, dependencies }: ServiceContext,
-  manifests: ManifestStore,
+  manifestStore: ManifestStore,
   flushUploads: () => void
 ): CaptureStorage {
   const { clock, fileStore, generateId } = dependencies;
 
   function updateCapture(contextId: string, changes: Partial<CaptureManifest>): Promise<void> {
-    const persistence = manifests.update(contextId, changes);
+    const persistence = manifestStore.updateManifest(contextId, changes);
     flushUploads();
     return persistence;
   }
 
   async function discardCapture(contextId: string): Promise<void> {
     // No request precedes the first chunk or Stop, so the server has nothing to delete.
-    if (manifests.get(contextId)?.byteCount === 0) return manifests.remove(contextId);
+    if (manifestStore.getManifest(contextId)?.byteCount === 0)
+      return manifestStore.removeManifest(contextId);
     await updateCapture(contextId, { stage: 'discarded' });
     await fileStore.deletePath(getCaptureDirectory(contextId));
   }
@@ -50,7 +51,7 @@ export function createCaptureStorage(
   async function finalizeCapture(contextId: string, reason: StopReason): Promise<boolean> {
     const byteCount = await finalizeChunkFiles(fileStore, contextId);
     const isSaved = byteCount >= MIN_CAPTURE_BYTES;
-    const userId = manifests.get(contextId)?.userId;
+    const userId = manifestStore.getManifest(contextId)?.userId;
     if (userId && (reason !== 'user' || !isSaved)) {
       store.dispatch(outcomeAdded({ contextId, userId, reason, isSaved }));
     }
@@ -65,16 +66,16 @@ export function createCaptureStorage(
     finalizeCapture,
 
     async restoreCaptures() {
-      await manifests.load();
+      await manifestStore.loadManifests();
       flushUploads();
-      for (const { contextId, stage } of manifests.list()) {
+      for (const { contextId, stage } of manifestStore.listManifests()) {
         if (stage === 'recording') await finalizeCapture(contextId, 'crash');
       }
     },
 
     async createCapture({ userId, workspaceId, spaceId }) {
       const contextId = generateId();
-      await manifests.add({
+      await manifestStore.addManifest({
         contextId,
         userId,
         workspaceId,
@@ -92,10 +93,10 @@ export function createCaptureStorage(
     },
 
     async updateDetails(contextId, changes) {
-      const manifest = manifests.get(contextId);
+      const manifest = manifestStore.getManifest(contextId);
       if (!manifest) return;
       const details = { ...manifest.details, ...changes };
-      await manifests.update(contextId, { details, hasUnsentDetails: true });
+      await manifestStore.updateManifest(contextId, { details, hasUnsentDetails: true });
     },
   };
 }

@@ -1,5 +1,6 @@
 import {
   BACKGROUND_UPLOAD_TIMEOUT_MS,
+  type CaptureCommand,
   type CaptureIndicatorState,
 } from '../native/captureIndicator';
 import { createSerialQueue } from '../state/serialQueue';
@@ -20,6 +21,11 @@ export function startIndicatorSync(
 ): Service {
   const { appLifecycle, captureIndicator, permissions, reportError } = dependencies;
   const enqueue = createSerialQueue();
+  const commandHandlers: Record<CaptureCommand, () => void> = {
+    pause: controller.pauseCapture,
+    resume: controller.resumeCapture,
+    stop: controller.stopCapture,
+  };
   let uploadTimer: ReturnType<typeof setTimeout> | undefined;
 
   function showIndicator(): void {
@@ -51,7 +57,7 @@ export function startIndicatorSync(
 
   return createService([
     () => clearTimeout(uploadTimer),
-    captureIndicator.onCommand(command => controller[command]()),
+    captureIndicator.onCommand(command => commandHandlers[command]()),
     watchState(store, state => state.capture.warning, showIndicator),
     watchState(store, selectCaptureStatus, (status, previousStatus) => {
       if (status === 'idle' || status === 'starting') return;

@@ -13,22 +13,22 @@ const KEY_PREFIX = 'capture/manifest/';
 
 /** Keeps each manifest in the Redux store and under its own storage key. */
 export interface ManifestStore {
-  load(): Promise<void>;
-  list(): CaptureManifest[];
-  get(contextId: string): CaptureManifest | undefined;
+  loadManifests(): Promise<void>;
+  listManifests(): CaptureManifest[];
+  getManifest(contextId: string): CaptureManifest | undefined;
   /** Persists the manifest and creates its audio directory. Rejects when the disk is full. */
-  add(manifest: CaptureManifest): Promise<void>;
+  addManifest(manifest: CaptureManifest): Promise<void>;
   /** Applies `changes` synchronously, then persists them. */
-  update(contextId: string, changes: Partial<CaptureManifest>): Promise<void>;
+  updateManifest(contextId: string, changes: Partial<CaptureManifest>): Promise<void>;
   /** Deletes the audio, then the manifest. */
-  remove(contextId: string): Promise<void>;
+  removeManifest(contextId: string): Promise<void>;
 }
 
 export function createManifestStore({ store, dependencies }: ServiceContext): ManifestStore {
   const { fileStore, keyValueStore, reportError } = dependencies;
   const enqueue = createSerialQueue();
 
-  function get(contextId: string): CaptureManifest | undefined {
+  function getManifest(contextId: string): CaptureManifest | undefined {
     return selectManifestsById(store.getState())[contextId];
   }
 
@@ -38,24 +38,24 @@ export function createManifestStore({ store, dependencies }: ServiceContext): Ma
   }
 
   return {
-    get,
-    list: () => selectManifests(store.getState()),
+    getManifest,
+    listManifests: () => selectManifests(store.getState()),
 
-    async load() {
+    async loadManifests() {
       const keys = (await keyValueStore.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
       for (const json of await Promise.all(keys.map(key => keyValueStore.getItem(key)))) {
         if (json) store.dispatch(manifestSaved(JSON.parse(json) as CaptureManifest));
       }
     },
 
-    async add(manifest) {
+    async addManifest(manifest) {
       await fileStore.createDirectory(getCaptureDirectory(manifest.contextId));
       await persistManifest(manifest);
       store.dispatch(manifestSaved(manifest));
     },
 
-    async update(contextId, changes) {
-      const previous = get(contextId);
+    async updateManifest(contextId, changes) {
+      const previous = getManifest(contextId);
       // A response that arrives after Discard must not restore the capture.
       if (!previous || previous.stage === 'discarded') return;
       const manifest = { ...previous, ...changes };
@@ -64,7 +64,7 @@ export function createManifestStore({ store, dependencies }: ServiceContext): Ma
       await persistManifest(manifest).catch(reportError);
     },
 
-    async remove(contextId) {
+    async removeManifest(contextId) {
       store.dispatch(manifestRemoved(contextId));
       await fileStore.deletePath(getCaptureDirectory(contextId));
       await enqueue(() => keyValueStore.removeItem(KEY_PREFIX + contextId));

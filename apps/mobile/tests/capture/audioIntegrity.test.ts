@@ -34,15 +34,15 @@ interface Model {
 
 const ACTIONS = {
   pause(app, model) {
-    app.getService().pause();
+    app.getService().pauseCapture();
     model.isPaused = true;
   },
   resume(app, model) {
-    app.getService().resume();
+    app.getService().resumeCapture();
     model.isPaused = false;
   },
   async stop(app, model) {
-    await app.stop();
+    await app.stopCapture();
     model.active = null;
   },
   async crash(app, model) {
@@ -108,7 +108,7 @@ function createModel(app: CaptureHarness) {
 /** Starts a capture when none is active and a user is signed in, then delivers audio. */
 async function recordAudio(app: CaptureHarness, model: Model, durationMs: number) {
   if (!model.active && app.isSignedIn()) {
-    model.active = { contextId: await app.start(), parts: [], hasCrashed: false };
+    model.active = { contextId: await app.startCapture(), parts: [], hasCrashed: false };
     model.recordings.push(model.active);
     model.isPaused = false;
   }
@@ -117,7 +117,7 @@ async function recordAudio(app: CaptureHarness, model: Model, durationMs: number
 }
 
 async function drainUploads(app: CaptureHarness, model: Model) {
-  await app.stop();
+  await app.stopCapture();
   model.isOnline = true;
   await app.setOnline(true);
   await app.signIn();

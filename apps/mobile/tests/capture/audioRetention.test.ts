@@ -29,7 +29,7 @@ describe('local audio', () => {
     ['failed', 1],
     ['ready', 0],
   ])('of a %s context has %i chunks left', async (status, expectedChunkCount) => {
-    const { contextId } = await app.capture(10);
+    const { contextId } = await app.recordCapture(10);
 
     app.server.contexts.get(contextId)!.status = status;
     await announceContextChange();
@@ -38,7 +38,7 @@ describe('local audio', () => {
   });
 
   it('is deleted when the owner deletes the context during processing', async () => {
-    const { contextId } = await app.capture(10);
+    const { contextId } = await app.recordCapture(10);
 
     app.server.deleteContext(contextId);
     await announceContextChange();
@@ -47,7 +47,7 @@ describe('local audio', () => {
   });
 
   it('is kept when the context is unreadable because the membership ended', async () => {
-    await app.capture(10);
+    await app.recordCapture(10);
 
     app.server.workspaceIds.delete(teamWorkspace.id);
     await announceContextChange();
@@ -56,11 +56,11 @@ describe('local audio', () => {
   });
 
   it('is deleted, and recording ends, when a chunk gets 410', async () => {
-    const contextId = await app.start();
-    await app.record(70);
+    const contextId = await app.startCapture();
+    await app.recordAudio(70);
 
     app.server.deleteContext(contextId);
-    await app.record(60);
+    await app.recordAudio(60);
 
     expect(app.getCapture()).toMatchObject({ status: 'idle', outcomes: [{ reason: 'deleted' }] });
     expect(getLocalChunkCount()).toBe(0);
@@ -77,7 +77,7 @@ describe('rejection', () => {
     'keeps the audio and the error after a proxy’s %i and a restart',
     async status => {
       rejectSecondChunk(status);
-      await app.capture(180);
+      await app.recordCapture(180);
 
       await app.crashAndRelaunch();
 
@@ -88,7 +88,7 @@ describe('rejection', () => {
 
   it('delivers all 180 s on Retry once the size limit is lifted', async () => {
     rejectSecondChunk(413);
-    const { contextId, audio } = await app.capture(180);
+    const { contextId, audio } = await app.recordCapture(180);
     await app.crashAndRelaunch();
     app.server.intercept = null;
 
@@ -99,10 +99,10 @@ describe('rejection', () => {
   });
 
   it('uploads to the personal workspace after the membership ends during the capture', async () => {
-    const contextId = await app.start();
-    const audio = await app.record(70);
+    const contextId = await app.startCapture();
+    const audio = await app.recordAudio(70);
     app.server.workspaceIds.delete(teamWorkspace.id);
-    await app.stop();
+    await app.stopCapture();
     const [upload] = app.getPendingUploads();
 
     await app.getService().moveUpload(contextId, personalWorkspace.id);
@@ -116,10 +116,10 @@ describe('rejection', () => {
 
 describe('discard', () => {
   it('deletes the uploaded chunks and the local audio', async () => {
-    await app.start();
-    await app.record(70);
+    await app.startCapture();
+    await app.recordAudio(70);
 
-    await app.getService().discard();
+    await app.getService().discardCapture();
     await advanceTime();
 
     expect(app.server.contexts.size).toBe(0);
@@ -127,10 +127,10 @@ describe('discard', () => {
   });
 
   it('deletes the context after an offline discard and a restart', async () => {
-    await app.start();
-    await app.record(70);
+    await app.startCapture();
+    await app.recordAudio(70);
     await app.setOnline(false);
-    await app.getService().discard();
+    await app.getService().discardCapture();
 
     await app.crashAndRelaunch();
     await app.setOnline(true);
@@ -143,7 +143,7 @@ describe('discard', () => {
       await waitForTimeout(2000);
       return respond();
     };
-    const { contextId } = await app.capture(10);
+    const { contextId } = await app.recordCapture(10);
 
     await app.getService().discardUpload(contextId);
     await advanceTime(10_000);
@@ -162,11 +162,11 @@ describe('accounts', () => {
   }
 
   it('keeps recording after a 401, and uploads after the next sign-in', async () => {
-    const contextId = await app.start();
-    const before = await app.record(90);
+    const contextId = await app.startCapture();
+    const before = await app.recordAudio(90);
     await expireSession();
-    const after = await app.record(90);
-    await app.stop();
+    const after = await app.recordAudio(90);
+    await app.stopCapture();
     const { hasExpired } = app.getStore().getState().auth;
 
     await app.signIn();
@@ -180,7 +180,7 @@ describe('accounts', () => {
     ['session expiry', expireSession],
   ])('neither shows nor sends a capture to the next user after %s', async (_cause, endSession) => {
     await app.setOnline(false);
-    await app.capture(10);
+    await app.recordCapture(10);
     await endSession();
     await app.setOnline(true);
     app.server.requestNames.length = 0;
@@ -194,7 +194,7 @@ describe('accounts', () => {
 
   it('uploads a held capture when its owner returns after another user', async () => {
     await app.setOnline(false);
-    const { contextId, audio } = await app.capture(10);
+    const { contextId, audio } = await app.recordCapture(10);
     await app.signIn(otherUser);
     await app.setOnline(true);
 
@@ -207,8 +207,8 @@ describe('accounts', () => {
     ['its owner signs out', signOut],
     ['another user signs in', () => app.signIn(otherUser)],
   ])('stops and keeps a capture when %s', async (_cause, changeSession) => {
-    await app.start();
-    await app.record(10);
+    await app.startCapture();
+    await app.recordAudio(10);
 
     await changeSession();
     await advanceTime();
@@ -218,11 +218,11 @@ describe('accounts', () => {
   });
 
   it('erases the audio of a deleted account only', async () => {
-    const { contextId } = await app.capture(10);
+    const { contextId } = await app.recordCapture(10);
     await app.signIn(otherUser);
-    await app.capture(10);
-    await app.start();
-    await app.record(10);
+    await app.recordCapture(10);
+    await app.startCapture();
+    await app.recordAudio(10);
 
     await app.getService().eraseUserAudio(otherUser.id);
 

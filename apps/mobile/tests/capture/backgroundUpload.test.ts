@@ -16,9 +16,9 @@ let audio: Uint8Array;
 beforeEach(async () => {
   app = await launchApp();
   indicator = app.fakes.captureIndicator;
-  contextId = await app.start();
+  contextId = await app.startCapture();
   app.fakes.appLifecycle.setForeground(false);
-  audio = await app.record(10);
+  audio = await app.recordAudio(10);
   indicator.hide.mockClear();
 });
 
@@ -96,10 +96,10 @@ it.each([
 ])("keeps the next capture's indicator when the upload %s", async (_outcome, intercept) => {
   app.server.intercept = () => createErrorResponse(503, 'unavailable');
   await stopOnLockScreen();
-  await app.start();
+  await app.startCapture();
 
   app.server.intercept = intercept;
-  await app.record(BACKGROUND_UPLOAD_TIMEOUT_MS / 1000 + 1);
+  await app.recordAudio(BACKGROUND_UPLOAD_TIMEOUT_MS / 1000 + 1);
 
   expect(indicator.hide).not.toHaveBeenCalled();
 });

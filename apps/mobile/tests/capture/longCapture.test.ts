@@ -23,7 +23,7 @@ beforeEach(async () => {
     fileStore.files.set(path, new Uint8Array());
     return Promise.resolve();
   };
-  await app.start();
+  await app.startCapture();
 });
 
 async function recordMinutes(minuteCount: number) {

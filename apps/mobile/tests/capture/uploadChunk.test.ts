@@ -13,7 +13,7 @@ async function captureWithStalledChunk() {
         signal?.addEventListener('abort', () => reject(new Error('The request was aborted')))
       )
   );
-  const capture = await app.capture(10);
+  const capture = await app.recordCapture(10);
   return { app, ...capture, request: uploadFile.mock.calls[0][0] as FileUploadRequest };
 }
 

@@ -25,16 +25,16 @@ function loseFirstResponse(lostRequestName: string) {
 
 describe('delivery', () => {
   it('sends complete chunks during the capture', async () => {
-    await app.start();
-    await app.record(130);
+    await app.startCapture();
+    await app.recordAudio(130);
 
     expect(app.server.requestNames).toEqual(['create', 'chunk 0', 'chunk 1']);
   });
 
   it('keeps two offline captures apart', async () => {
     await app.setOnline(false);
-    const first = await app.capture(70);
-    const second = await app.capture(20);
+    const first = await app.recordCapture(70);
+    const second = await app.recordCapture(20);
 
     await app.setOnline(true);
 
@@ -49,7 +49,7 @@ describe('delivery', () => {
     async requestName => {
       loseFirstResponse(requestName);
 
-      const { contextId, audio } = await app.capture(70);
+      const { contextId, audio } = await app.recordCapture(70);
       await advanceTime(1000);
 
       expect(app.server.requestNames.filter(name => name === requestName)).toHaveLength(2);
@@ -58,18 +58,18 @@ describe('delivery', () => {
   );
 
   it('resends the chunks that finish reports as missing', async () => {
-    const contextId = await app.start();
-    const audio = await app.record(150);
+    const contextId = await app.startCapture();
+    const audio = await app.recordAudio(150);
     app.server.contexts.get(contextId)!.chunks[1] = undefined;
 
-    await app.stop();
+    await app.stopCapture();
 
     expect(app.server.requestNames.slice(-3)).toEqual(['finish', 'chunk 1', 'finish']);
     expect(app.server.getFinishedAudio()).toEqual({ [contextId]: digestAudio(audio) });
   });
 
   it('uploads everything again to a server that lost the context', async () => {
-    const { contextId, audio } = await app.capture(70);
+    const { contextId, audio } = await app.recordCapture(70);
     app.server.contexts.clear();
 
     await app.crashAndRelaunch();
@@ -81,7 +81,7 @@ describe('delivery', () => {
     app.server.intercept = (name, respond) =>
       name === 'chunk 1' ? new Promise(() => {}) : respond();
 
-    await app.capture(130);
+    await app.recordCapture(130);
 
     expect(app.getPendingUploads()).toMatchObject([
       { statusText: 'Uploading 2 of 3', progress: 1 / 3 },
@@ -97,7 +97,7 @@ describe('delivery', () => {
       await app.setOnline(false);
       Settings.defaultZone = timeZone;
       app.fakes.clock.getTimeMs.mockReturnValue(Date.parse(startedAt));
-      const { contextId } = await app.capture(10);
+      const { contextId } = await app.recordCapture(10);
       Settings.defaultZone = 'UTC';
       app.fakes.clock.getTimeMs.mockReturnValue(Date.parse(startedAt) + 24 * 3_600_000);
 
@@ -112,7 +112,7 @@ describe('retry', () => {
   it.each([408, 429, 500, 503])('waits for a connection after status %i', async status => {
     failAllRequests(status);
 
-    await app.capture(10);
+    await app.recordCapture(10);
 
     expect(app.getPendingUploads()).toMatchObject([{ statusText: 'Waiting for connection' }]);
   });
@@ -124,7 +124,7 @@ describe('retry', () => {
       return createErrorResponse(500, 'internal_error');
     };
 
-    await app.capture(10);
+    await app.recordCapture(10);
     await advanceTime(100_000);
 
     const delaysMs = attemptTimesMs
@@ -139,7 +139,7 @@ describe('retry', () => {
     ['relaunch', () => app.crashAndRelaunch()],
   ])('skips the delay on %s', async (_eventName, triggerEvent) => {
     failAllRequests(500);
-    const { contextId, audio } = await app.capture(10);
+    const { contextId, audio } = await app.recordCapture(10);
     app.server.intercept = null;
 
     await triggerEvent();
@@ -151,9 +151,9 @@ describe('retry', () => {
   it('uploads other captures while one keeps failing', async () => {
     app.server.intercept = (requestName, respond) =>
       requestName === 'chunk 1' ? createErrorResponse(500, 'internal_error') : respond();
-    await app.capture(70);
+    await app.recordCapture(70);
 
-    const { contextId, audio } = await app.capture(10);
+    const { contextId, audio } = await app.recordCapture(10);
 
     expect(app.server.getFinishedAudio()).toEqual({ [contextId]: digestAudio(audio) });
   });
@@ -163,11 +163,11 @@ describe('details', () => {
   const details = { spaceId: 'space-acme', isPrivate: true, note: 'Ask about pricing' };
 
   it('sends details edited after create, before finish', async () => {
-    const contextId = await app.start();
-    await app.record(70);
+    const contextId = await app.startCapture();
+    await app.recordAudio(70);
 
     await app.getService().updateDetails(contextId, details);
-    await app.stop();
+    await app.stopCapture();
 
     expect(app.server.requestNames).toEqual(['create', 'chunk 0', 'update', 'chunk 1', 'finish']);
     expect(app.server.contexts.get(contextId)).toMatchObject(details);
@@ -175,18 +175,18 @@ describe('details', () => {
 
   it('sends details edited after a create whose response was lost', async () => {
     loseFirstResponse('create');
-    const contextId = await app.start();
-    await app.record(60);
+    const contextId = await app.startCapture();
+    await app.recordAudio(60);
 
     await app.getService().updateDetails(contextId, details);
-    await app.stop();
+    await app.stopCapture();
 
     expect(app.server.contexts.get(contextId)).toMatchObject(details);
   });
 
   it('keeps details through a crash', async () => {
-    const contextId = await app.start();
-    await app.record(10);
+    const contextId = await app.startCapture();
+    await app.recordAudio(10);
     await app.getService().updateDetails(contextId, details);
 
     await app.crashAndRelaunch();
@@ -195,15 +195,15 @@ describe('details', () => {
   });
 
   it('leaves the context unfiled when its Space was deleted', async () => {
-    const contextId = await app.start();
-    await app.record(70);
+    const contextId = await app.startCapture();
+    await app.recordAudio(70);
     await app.getService().updateDetails(contextId, details);
     app.server.intercept = () => {
       app.server.intercept = null;
       return createErrorResponse(404, 'space_not_found');
     };
 
-    await app.stop();
+    await app.stopCapture();
 
     expect(app.server.contexts.get(contextId)).toMatchObject({
       ...details,

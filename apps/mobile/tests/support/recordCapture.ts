@@ -13,6 +13,6 @@ export async function recordCapture({ recorder }: Fakes, { store, services }: Ru
   services.capture.requestCapture('button');
   await waitForStatus('recording');
   recorder.emitFrame(new Uint8Array(10 * BYTES_PER_SECOND).fill(1));
-  services.capture.stop();
+  services.capture.stopCapture();
   await waitForStatus('idle');
 }

@@ -11,7 +11,7 @@ interface CaptureControlsProps {
 }
 
 export function CaptureControls({ status }: CaptureControlsProps): ReactElement {
-  const { pause, resume, stop } = useCaptureService();
+  const { pauseCapture, resumeCapture, stopCapture } = useCaptureService();
   const startCapture = useStartCapture();
 
   if (status === 'idle' || status === 'starting') {
@@ -30,9 +30,9 @@ export function CaptureControls({ status }: CaptureControlsProps): ReactElement 
   return (
     <View style={styles.controls}>
       {status === 'paused' || status === 'interrupted' ? (
-        <RoundButton label="Resume" icon="microphone" color="primary" onPress={resume} />
+        <RoundButton label="Resume" icon="microphone" color="primary" onPress={resumeCapture} />
       ) : (
-        <RoundButton label="Pause" icon="pause" color="fill" onPress={pause} />
+        <RoundButton label="Pause" icon="pause" color="fill" onPress={pauseCapture} />
       )}
       <RoundButton
         label="Stop"
@@ -40,7 +40,7 @@ export function CaptureControls({ status }: CaptureControlsProps): ReactElement 
         iconSize={38}
         color="error"
         isLoading={status === 'stopping'}
-        onPress={stop}
+        onPress={stopCapture}
       />
     </View>
   );

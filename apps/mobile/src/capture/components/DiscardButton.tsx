@@ -4,7 +4,7 @@ import { Button, ConfirmDialog } from '../../design';
 import { useCaptureService } from '../hooks';
 
 export function DiscardButton(): ReactElement {
-  const { discard } = useCaptureService();
+  const { discardCapture } = useCaptureService();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -18,7 +18,7 @@ export function DiscardButton(): ReactElement {
         confirmLabel="Discard recording"
         cancelLabel="Keep it"
         isDestructive
-        onConfirm={discard}
+        onConfirm={discardCapture}
       />
     </>
   );

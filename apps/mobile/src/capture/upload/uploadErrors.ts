@@ -7,33 +7,35 @@ export type StepResult = 'continue' | 'retry' | 'wait';
 
 /** Decides what a failed request means. Only a deletion by the owner removes local audio. */
 export async function handleUploadError(
-  manifests: ManifestStore,
+  manifestStore: ManifestStore,
   contextId: string,
   error: unknown
 ): Promise<StepResult> {
-  const manifest = manifests.get(contextId);
+  const manifest = manifestStore.getManifest(contextId);
   const status = getErrorStatus(error);
   const code = getErrorCode(error);
   if (!manifest || status === 401) return 'wait';
 
   const isMissing = code === 'context_not_found';
   if (code === 'context_deleted' || (isMissing && manifest.stage === 'discarded')) {
-    await manifests.remove(contextId);
+    await manifestStore.removeManifest(contextId);
     return 'continue';
   }
   if (isMissing && manifest.isCreatedOnServer) {
     // The response to create distinguishes a deletion, an ended membership and a restored database.
-    await manifests.update(contextId, { isCreatedOnServer: false });
+    await manifestStore.updateManifest(contextId, { isCreatedOnServer: false });
     return 'continue';
   }
   if (code === 'space_not_found') {
-    await manifests.update(contextId, { details: { ...manifest.details, spaceId: null } });
+    await manifestStore.updateManifest(contextId, {
+      details: { ...manifest.details, spaceId: null },
+    });
     return 'continue';
   }
   if (!isRejectionStatus(status)) return 'retry';
 
   if (manifest.stage !== 'processing') {
-    await manifests.update(contextId, { rejection: getRejection(error) });
+    await manifestStore.updateManifest(contextId, { rejection: getRejection(error) });
   }
   return 'wait';
 }

@@ -16,7 +16,10 @@ export interface UploadQueue extends Service {
 }
 
 /** Sends the signed-in user's captures one request at a time, the newest capture first. */
-export function startUploadQueue(context: ServiceContext, manifests: ManifestStore): UploadQueue {
+export function startUploadQueue(
+  context: ServiceContext,
+  manifestStore: ManifestStore
+): UploadQueue {
   const { store } = context;
   const { appLifecycle, networkMonitor, reportError, socket } = context.dependencies;
   /** Captures that wait for the retry timer or an event, so that they block no other capture. */
@@ -29,7 +32,7 @@ export function startUploadQueue(context: ServiceContext, manifests: ManifestSto
   function findTask(): { manifest: CaptureManifest; step: UploadStep } | null {
     if (!isOnline) return null;
     const userId = selectUserId(store.getState());
-    for (const manifest of manifests.list()) {
+    for (const manifest of manifestStore.listManifests()) {
       if (manifest.userId !== userId || deferredIds.has(manifest.contextId)) continue;
       const step = planUploadStep(manifest);
       if (step) return { manifest, step };
@@ -45,7 +48,7 @@ export function startUploadQueue(context: ServiceContext, manifests: ManifestSto
       const { contextId } = manifest;
       // Deferring before the request lets a flush that arrives during the request take effect.
       deferredIds.add(contextId);
-      const result = await runUploadStep({ ...context, manifests, manifest }, step).catch(
+      const result = await runUploadStep({ ...context, manifestStore, manifest }, step).catch(
         reportError
       );
       if (result === 'continue') deferredIds.delete(contextId);
@@ -70,7 +73,7 @@ export function startUploadQueue(context: ServiceContext, manifests: ManifestSto
   }
 
   function checkProcessingContexts(): void {
-    for (const { contextId, stage } of manifests.list()) {
+    for (const { contextId, stage } of manifestStore.listManifests()) {
       if (stage === 'processing') deferredIds.delete(contextId);
     }
     void drainQueue();

@@ -9,7 +9,7 @@ import type { UploadStep } from './uploadPlan';
 const UNTRACKED = { track: false };
 
 interface StepContext extends ServiceContext {
-  manifests: ManifestStore;
+  manifestStore: ManifestStore;
   manifest: CaptureManifest;
 }
 
@@ -19,7 +19,7 @@ export async function runUploadStep(context: StepContext, step: UploadStep): Pro
     if (step.kind === 'send_chunk') return await sendChunk(context, step.chunkIndex);
     return await STEP_HANDLERS[step.kind](context);
   } catch (error) {
-    return handleUploadError(context.manifests, context.manifest.contextId, error);
+    return handleUploadError(context.manifestStore, context.manifest.contextId, error);
   }
 }
 
@@ -31,34 +31,39 @@ const STEP_HANDLERS = {
   delete: deleteContext,
 };
 
-async function createContext({ store, manifests, manifest }: StepContext): Promise<StepResult> {
+async function createContext({ store, manifestStore, manifest }: StepContext): Promise<StepResult> {
   const { contextId: id, workspaceId, startedAt, timeZone, details } = manifest;
   const newContext = { id, workspaceId, startedAt, timeZone, ...details };
   await store.dispatch(api.endpoints.createContext.initiate({ newContext }, UNTRACKED)).unwrap();
   // A server that lost a finished context needs finish again, and then names the missing chunks.
-  if (manifest.stage === 'processing') await manifests.update(id, { stage: 'uploading' });
-  await manifests.update(id, { isCreatedOnServer: true });
+  if (manifest.stage === 'processing')
+    await manifestStore.updateManifest(id, { stage: 'uploading' });
+  await manifestStore.updateManifest(id, { isCreatedOnServer: true });
   return 'continue';
 }
 
-async function sendDetails({ store, manifests, manifest }: StepContext): Promise<StepResult> {
+async function sendDetails({ store, manifestStore, manifest }: StepContext): Promise<StepResult> {
   const { contextId: id, details } = manifest;
   const contextChanges = { ...details, isPrivate: details.isPrivate ?? undefined };
   const request = api.endpoints.updateContext.initiate({ id, contextChanges }, UNTRACKED);
   await store.dispatch(request).unwrap();
-  await manifests.update(id, { hasUnsentDetails: manifests.get(id)?.details !== details });
+  await manifestStore.updateManifest(id, {
+    hasUnsentDetails: manifestStore.getManifest(id)?.details !== details,
+  });
   return 'continue';
 }
 
 async function sendChunk(context: StepContext, chunkIndex: number): Promise<StepResult> {
-  const { store, manifests } = context;
+  const { store, manifestStore } = context;
   const { contextId, sentChunkIndexes } = context.manifest;
   await store.dispatch(uploadChunk(contextId, chunkIndex));
-  await manifests.update(contextId, { sentChunkIndexes: [...sentChunkIndexes, chunkIndex] });
+  await manifestStore.updateManifest(contextId, {
+    sentChunkIndexes: [...sentChunkIndexes, chunkIndex],
+  });
   return 'continue';
 }
 
-async function finishContext({ store, manifests, manifest }: StepContext): Promise<StepResult> {
+async function finishContext({ store, manifestStore, manifest }: StepContext): Promise<StepResult> {
   const id = manifest.contextId;
   const body = { chunkCount: getChunkCount(manifest) };
   const request = api.endpoints.finishContext.initiate({ id, body }, UNTRACKED);
@@ -66,26 +71,28 @@ async function finishContext({ store, manifests, manifest }: StepContext): Promi
 
   if (missingChunkIndexes.length > 0) {
     const isReceived = (chunkIndex: number): boolean => !missingChunkIndexes.includes(chunkIndex);
-    await manifests.update(id, { sentChunkIndexes: manifest.sentChunkIndexes.filter(isReceived) });
+    await manifestStore.updateManifest(id, {
+      sentChunkIndexes: manifest.sentChunkIndexes.filter(isReceived),
+    });
     return 'continue';
   }
-  if (status === 'ready') await manifests.remove(id);
-  else await manifests.update(id, { stage: 'processing' });
+  if (status === 'ready') await manifestStore.removeManifest(id);
+  else await manifestStore.updateManifest(id, { stage: 'processing' });
   return 'wait';
 }
 
-async function checkStatus({ store, manifests, manifest }: StepContext): Promise<StepResult> {
+async function checkStatus({ store, manifestStore, manifest }: StepContext): Promise<StepResult> {
   const id = manifest.contextId;
   const options = { forceRefetch: true, subscribe: false };
   const { data, error } = await store.dispatch(api.endpoints.getContext.initiate({ id }, options));
-  if (error) return handleUploadError(manifests, id, error);
-  if (data?.status === 'ready') await manifests.remove(id);
+  if (error) return handleUploadError(manifestStore, id, error);
+  if (data?.status === 'ready') await manifestStore.removeManifest(id);
   return 'wait';
 }
 
-async function deleteContext({ store, manifests, manifest }: StepContext): Promise<StepResult> {
+async function deleteContext({ store, manifestStore, manifest }: StepContext): Promise<StepResult> {
   const id = manifest.contextId;
   await store.dispatch(api.endpoints.deleteContext.initiate({ id }, UNTRACKED)).unwrap();
-  await manifests.remove(id);
+  await manifestStore.removeManifest(id);
   return 'continue';
 }

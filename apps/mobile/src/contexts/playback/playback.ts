@@ -50,25 +50,25 @@ export function createPlayback({ loadTrack, getTimeMs, onFailure }: PlaybackOpti
     listeners.forEach(listener => listener());
   }
 
-  function pause(): void {
+  function pauseTrack(): void {
     clearInterval(pollTimer);
     track?.pause();
     setState({ status: 'paused' });
   }
 
-  function release(): void {
-    pause();
+  function releaseTrack(): void {
+    pauseTrack();
     track?.release();
     track = null;
   }
 
   function reportFailure(): void {
-    release();
+    releaseTrack();
     onFailure();
   }
 
   function playFrom(positionMs: number, stopAtMs: number | null = null): void {
-    if (getTimeMs() >= trackExpiryMs) release();
+    if (getTimeMs() >= trackExpiryMs) releaseTrack();
     setState({ status: 'loading', positionMs, stopAtMs });
     if (track) startTrack(track);
     else loadTrack().then(acceptTrack, reportFailure);
@@ -95,11 +95,11 @@ export function createPlayback({ loadTrack, getTimeMs, onFailure }: PlaybackOpti
   function updatePosition(positionMs: number): void {
     if (state.status !== 'playing') return;
     setState({ positionMs });
-    if (positionMs >= (state.stopAtMs ?? Infinity)) pause();
+    if (positionMs >= (state.stopAtMs ?? Infinity)) pauseTrack();
   }
 
   function handleEnd(isSuccess: boolean): void {
-    if (isSuccess) pause();
+    if (isSuccess) pauseTrack();
     else if (getTimeMs() >= trackExpiryMs) playFrom(state.positionMs, state.stopAtMs);
     else reportFailure();
   }
@@ -111,8 +111,8 @@ export function createPlayback({ loadTrack, getTimeMs, onFailure }: PlaybackOpti
       return () => listeners.delete(listener);
     },
     playFrom,
-    pause,
-    release,
+    pause: pauseTrack,
+    release: releaseTrack,
     seekTo: positionMs =>
       state.status === 'paused' ? setState({ positionMs }) : playFrom(positionMs),
     setSpeed(speed) {

@@ -48,7 +48,7 @@ export async function launchApp() {
     getPendingUploads: () => selectPendingUploads(runtime.store.getState()),
 
     /** Resolves to the context id. */
-    async start() {
+    async startCapture() {
       app.getService().requestCapture('button');
       await advanceTime();
       return app.getCapture().contextId ?? '';
@@ -66,16 +66,16 @@ export async function launchApp() {
       }
       return audio;
     },
-    record: (durationSec: number) => app.emitAudio(createAudio(durationSec)),
-    async stop() {
-      app.getService().stop();
+    recordAudio: (durationSec: number) => app.emitAudio(createAudio(durationSec)),
+    async stopCapture() {
+      app.getService().stopCapture();
       await advanceTime();
     },
     /** Starts, records and stops. */
-    async capture(durationSec: number) {
-      const contextId = await app.start();
-      const audio = await app.record(durationSec);
-      await app.stop();
+    async recordCapture(durationSec: number) {
+      const contextId = await app.startCapture();
+      const audio = await app.recordAudio(durationSec);
+      await app.stopCapture();
       return { contextId, audio };
     },
     async signIn(user = currentUser) {
