@@ -16,6 +16,7 @@ export function createBrowserNotifier(): Notifier {
       });
       notificationsById.set(id, notification);
     },
+    cancelNotification: id => Promise.resolve(notificationsById.get(id)?.close()),
     clearNotifications() {
       notificationsById.forEach(notification => notification.close());
       notificationsById.clear();

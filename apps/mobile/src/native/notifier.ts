@@ -10,6 +10,8 @@ export interface LocalNotification {
 
 export interface Notifier {
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Does nothing when no notification has `id`. */
+  cancelNotification(id: string): Promise<void>;
   /** Removes every notification that `showNotification` displayed. */
   clearNotifications(): Promise<void>;
   /** Also delivers the press that launched the app, once. */

@@ -72,6 +72,14 @@ it('ignores an initial notification that came from the launch intent', async () 
   expect(listener).not.toHaveBeenCalled();
 });
 
+it('cancels one notification by its id', async () => {
+  const { notifier } = await createNotifier();
+
+  await notifier.cancelNotification('chat-1');
+
+  expect(cancelNotification.mock.calls).toEqual([['chat-1']]);
+});
+
 it('clears its own notifications and keeps the start notification', async () => {
   const { notifier } = await createNotifier();
   await notifier.showNotification(MESSAGE);

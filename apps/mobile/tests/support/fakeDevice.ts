@@ -37,6 +37,7 @@ export function createFakeDevice() {
     networkMonitor: createFakeNetworkMonitor(),
     notifier: {
       showNotification: mockAsync(),
+      cancelNotification: mockAsync(),
       clearNotifications: mockAsync(),
       onPress: notificationPresses.subscribe,
       emitPress: notificationPresses.emit,

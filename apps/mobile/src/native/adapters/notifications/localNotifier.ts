@@ -52,6 +52,7 @@ export function createLocalNotifier(
         ios: { sound: 'default' },
       });
     },
+    cancelNotification: id => notifee.cancelNotification(id),
     async clearNotifications() {
       for (const { notification } of await notifee.getDisplayedNotifications()) {
         if (notification.id && getData(notification).displayId) {
