@@ -13,7 +13,7 @@ const SESSION_TOKEN_KEY = 'preview.sessionToken';
 const resolveImmediately = (): Promise<void> => Promise.resolve();
 const ignoreListener = (): Unsubscribe => () => undefined;
 
-/** The device interfaces in a browser. The lock screen and shortcuts do nothing. */
+/** The device interfaces in a browser. The lock screen and system shortcuts do nothing. */
 export const browserAdapters: Omit<DeviceDependencies, 'identityProvider'> = {
   appLifecycle: {
     isForeground: () => !document.hidden,
@@ -28,7 +28,11 @@ export const browserAdapters: Omit<DeviceDependencies, 'identityProvider'> = {
     onCommand: ignoreListener,
   },
   captureShortcuts: {
-    onCaptureRequest: ignoreListener,
+    // The fragment `#capture` acts as the link saidso://capture.
+    onCaptureRequest: listener =>
+      addListener(window, ['hashchange'], () => {
+        if (location.hash === '#capture') listener('link');
+      }),
     setStartNotificationEnabled: resolveImmediately,
   },
   clipboard: { writeText: text => void navigator.clipboard.writeText(text) },

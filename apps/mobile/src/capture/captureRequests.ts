@@ -10,17 +10,23 @@ import { startFailureChanged } from './captureSlice';
 /** After a sign-in that took longer, Capture opens without starting the microphone. */
 const START_TIMEOUT_MS = 5 * 60_000;
 
-export type RequestCapture = (source: CaptureRequestSource | 'button', spaceId?: string) => void;
+export interface CaptureRequests {
+  requestCapture: (source: CaptureRequestSource | 'button', spaceId?: string) => void;
+  /** Repeats the last request, with its Space, after a start failure. */
+  retryCapture: () => void;
+}
 
 /** Handles capture requests from every source. Recording waits for a session and a workspace. */
 export function startCaptureRequests(
   { store, dependencies }: ServiceContext,
   controller: CaptureController
-): Service & { requestCapture: RequestCapture } {
+): Service & CaptureRequests {
   const { captureShortcuts, clock } = dependencies;
   let pendingStart: { spaceId: string | null; requestedAtMs: number } | null = null;
+  let lastSpaceId: string | undefined;
 
-  const requestCapture: RequestCapture = (source, spaceId) => {
+  const requestCapture: CaptureRequests['requestCapture'] = (source, spaceId) => {
+    lastSpaceId = spaceId;
     store.dispatch(startFailureChanged(null));
     // Any app or web page can send a link, so a link never turns the microphone on.
     if (source !== 'link') {
@@ -45,5 +51,5 @@ export function startCaptureRequests(
     watchState(store, selectCurrentWorkspace, startPendingCapture),
     captureShortcuts.onCaptureRequest(requestCapture),
   ]);
-  return { ...service, requestCapture };
+  return { ...service, requestCapture, retryCapture: () => requestCapture('button', lastSpaceId) };
 }

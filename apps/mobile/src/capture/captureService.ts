@@ -4,7 +4,7 @@ import { createCaptureController, type CaptureController } from './captureContro
 import { startCaptureGuards } from './captureGuards';
 import { navigateAfterCapture } from './captureNavigation';
 import { restoreCapturePreferences } from './capturePreferences';
-import { startCaptureRequests, type RequestCapture } from './captureRequests';
+import { startCaptureRequests, type CaptureRequests } from './captureRequests';
 import { createCaptureStorage } from './captureStorage';
 import { startIndicatorSync } from './indicatorSync';
 import type { CaptureDetails } from './manifest';
@@ -16,9 +16,9 @@ import { startUploadQueue } from './upload/uploadQueue';
 export interface CaptureService
   extends
     Service,
+    CaptureRequests,
     Pick<CaptureController, 'pauseCapture' | 'resumeCapture' | 'stopCapture' | 'discardCapture'> {
   levels: LevelHistory;
-  requestCapture: RequestCapture;
   updateDetails: (contextId: string, changes: Partial<CaptureDetails>) => Promise<void>;
   retryUpload: (contextId: string) => Promise<void>;
   moveUpload: (contextId: string, workspaceId: string) => Promise<void>;
@@ -58,6 +58,7 @@ export function startCaptureService(context: ServiceContext): CaptureService {
     stopCapture: controller.stopCapture,
     discardCapture: controller.discardCapture,
     requestCapture: requests.requestCapture,
+    retryCapture: requests.retryCapture,
     updateDetails: storage.updateDetails,
     discardUpload: storage.discardCapture,
     retryUpload: contextId => storage.updateCapture(contextId, { rejection: null }),

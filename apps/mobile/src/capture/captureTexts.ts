@@ -34,7 +34,7 @@ export const WARNING_NOTICES: Record<CaptureWarning | 'interrupted', Notice> = {
 export const START_FAILURE_NOTICES: Record<StartFailure, Notice> = {
   permission_denied: {
     title: 'Saidso needs your microphone',
-    message: 'It listens only while you capture. Allow the microphone in Settings to start.',
+    message: 'It listens only while you capture. Allow it in Settings to start.',
   },
   microphone_unavailable: {
     title: 'The microphone is busy',

@@ -24,10 +24,14 @@ export function useHasUnsentAudio(): boolean {
   return useAppSelector(state => selectPendingUploads(state).length > 0);
 }
 
+/** Includes the uploads whose own workspace is unavailable, which no other list would show. */
 export function usePendingUploads(workspaceId: string): PendingUpload[] {
   const uploads = useAppSelector(selectPendingUploads);
   return useMemo(
-    () => uploads.filter(upload => upload.workspaceId === workspaceId),
+    () =>
+      uploads.filter(
+        upload => upload.workspaceId === workspaceId || upload.status === 'workspace_unavailable'
+      ),
     [uploads, workspaceId]
   );
 }

@@ -40,3 +40,8 @@ export const selectPendingUploads = createSelector(
         describePendingUpload(manifest, isNetworkAvailable && !retryingUploads[manifest.contextId])
       )
 );
+
+/** The captures that the user deleted, and that the server lists until it receives the request. */
+export const selectDiscardedContextIds = createSelector([selectManifests], manifests =>
+  manifests.filter(({ stage }) => stage === 'discarded').map(({ contextId }) => contextId)
+);

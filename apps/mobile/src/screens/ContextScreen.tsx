@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useGetContextQuery } from '../api/api.generated';
 import { isGoneError } from '../api/errors';
-import { PendingUploadView } from '../capture/components/PendingUploadView';
 import { usePendingUpload } from '../capture/hooks';
 import { ContextSkeleton } from '../contexts/detail/ContextSkeleton';
+import { PendingUploadView } from '../contexts/detail/PendingUploadView';
 import { ReadyContextView } from '../contexts/detail/ReadyContextView';
 import { UnfinishedContextView } from '../contexts/detail/UnfinishedContextView';
 import { QueryView, Screen, StackHeader } from '../design';
@@ -19,7 +19,6 @@ export function ContextScreen({ route }: RootScreenProps<'Context'>): ReactEleme
   if (upload) {
     return (
       <Screen>
-        <StackHeader title="New conversation" />
         <PendingUploadView upload={upload} />
       </Screen>
     );

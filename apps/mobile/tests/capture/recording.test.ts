@@ -38,11 +38,12 @@ describe('background', () => {
     expectServerAudio(before, during);
   });
 
-  it('cuts chunks of 60, 60 and 30 s while timers are frozen', async () => {
-    await app.emitAudio(createAudio(150), { areTimersFrozen: true });
+  it('uploads 150 s as chunks of 60, 60 and 30 s while timers are frozen', async () => {
+    const audio = await app.emitAudio(createAudio(150), { areTimersFrozen: true });
     await app.stopCapture();
 
     expect(getChunkDurationsSec()).toEqual([60, 60, 30]);
+    expectServerAudio(audio);
   });
 });
 
@@ -152,6 +153,16 @@ describe('interruption', () => {
 
     expect(app.fakes.recorder.start).toHaveBeenCalledTimes(2);
     expect(app.getCapture()).toMatchObject({ status: 'recording', contextId, elapsedSec: 31 });
+  });
+
+  it('uploads the audio from both sides of a restart as one context', async () => {
+    const before = await app.recordAudio(30);
+    await advanceTime(3000);
+    const after = await app.recordAudio(30);
+
+    await app.stopCapture();
+
+    expectServerAudio(before, after);
   });
 
   it('restarts the recorder at once on Resume', async () => {

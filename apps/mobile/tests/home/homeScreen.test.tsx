@@ -85,6 +85,12 @@ it('derives the progress of a processing context from its chunks', async () => {
   expect(screen.getByLabelText('Progress')).toHaveAccessibilityValue({ now: 50 });
 });
 
+it('names the cause of a failed context', async () => {
+  await renderHome([createContextListItem({ status: 'failed', failureReason: 'decoding_failed' })]);
+
+  expect(screen.getByText('Unreadable file')).toBeOnTheScreen();
+});
+
 it('reprocesses a failed context with Retry', async () => {
   const { server } = await renderHome([createContextListItem({ status: 'failed' })]);
   const processingContext = createContextListItem({ status: 'processing' });
@@ -169,16 +175,16 @@ describe('paging', () => {
 
   it('loads the next page when the end is reached during a refetch', async () => {
     const { server, socket } = await renderHome(contexts);
-    const gate = createDeferred<void>();
+    const refetch = createDeferred<void>();
     const handler = jest.fn(request =>
-      gate.promise.then(() => createPagedHandler(contexts)(request))
+      refetch.promise.then(() => createPagedHandler(contexts)(request))
     );
     server.setResponse('GET /contexts', handler);
     act(() => socket.receiveEvent('cache:invalidate', { tags: ['Contexts'] }));
     await waitFor(() => expect(handler).toHaveBeenCalled());
 
     fireEvent(getList(), 'endReached');
-    gate.resolve();
+    refetch.resolve();
 
     await waitFor(() => expect(getRows()).toHaveLength(60));
   });

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useGetServerInfoQuery } from '../../api/api.generated';
-import { Button, Icon, radii, spacing, Text, useTheme } from '../../design';
+import { Button, Icon, radii, spacing, Text, useIsTextLarge, useTheme } from '../../design';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { saveCapturePreferences } from '../capturePreferences';
 import { WARNING_NOTICES } from '../captureTexts';
@@ -13,6 +13,10 @@ export function CaptureBanner(): ReactElement | null {
     capture.status === 'interrupted' ? capture.status : capture.warning
   );
   const { isFirstCaptureNoticeDismissed } = useAppSelector(state => state.capturePreferences);
+
+  useEffect(() => {
+    if (warning) AccessibilityInfo.announceForAccessibility(WARNING_NOTICES[warning].title);
+  }, [warning]);
 
   if (warning) return <Banner isWarning {...WARNING_NOTICES[warning]} />;
   return isFirstCaptureNoticeDismissed ? null : <FirstCaptureNotice />;
@@ -45,12 +49,17 @@ interface BannerProps {
 
 function Banner({ title, message, isWarning = false, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const backgroundColor = isWarning ? colors.highlight : colors.primaryContainer;
 
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       {isWarning && <Icon name="alert-outline" size={22} color="warning" />}
-      <View accessible role={isWarning ? 'alert' : 'note'} aria-live="polite" style={styles.texts}>
+      <View
+        accessible
+        role={isWarning ? 'alert' : 'note'}
+        style={[styles.texts, isTextLarge && styles.fullWidth]}
+      >
         <Text variant="label" color={isWarning ? 'warning' : 'text'}>
           {title}
         </Text>
@@ -66,9 +75,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.lg,
     flexDirection: 'row',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  fullWidth: { minWidth: '100%' },
 });

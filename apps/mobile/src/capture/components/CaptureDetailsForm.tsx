@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useListSpacesQuery } from '../../api/api.generated';
-import { Chip, spacing, Text, TextField, type IconName } from '../../design';
+import { NoteField } from '../../contexts/editing/NoteField';
+import { Chip, spacing, Text, type IconName } from '../../design';
 import { SpacePickerSheet } from '../../spaces/SpacePickerSheet';
 import { useCaptureService } from '../hooks';
 import type { CaptureDetails, CaptureManifest } from '../manifest';
-
-const MAX_NOTE_LENGTH = 10_000;
 
 interface CaptureDetailsFormProps {
   manifest: CaptureManifest;
@@ -41,17 +40,10 @@ export function CaptureDetailsForm({ manifest }: CaptureDetailsFormProps): React
           onPress={() => saveChanges({ isPrivate: !details.isPrivate })}
         />
       </View>
-      <TextField
-        label="Note"
-        isLabelHidden
-        icon="pencil-outline"
+      <NoteField
         placeholder="Jot a note…"
-        multiline
-        maxLength={MAX_NOTE_LENGTH}
         value={details.note}
-
-        // The server refuses U+0000, and a refused note would hold the audio back.
-        onChangeText={note => saveChanges({ note: note.replaceAll('\u0000', '') })}
+        onChangeText={note => saveChanges({ note })}
       />
       <Text aria-live="polite" variant="detail" color="textSecondary" align="center">
         {privacy.hint}

@@ -5,7 +5,7 @@ import { Button, EmptyState, spacing } from '../../design';
 import { useDependencies } from '../../state/hooks';
 import type { StartFailure } from '../captureSlice';
 import { START_FAILURE_NOTICES } from '../captureTexts';
-import { useStartCapture } from '../hooks';
+import { useCaptureService } from '../hooks';
 
 interface StartFailureViewProps {
   failure: StartFailure;
@@ -13,7 +13,7 @@ interface StartFailureViewProps {
 
 export function StartFailureView({ failure }: StartFailureViewProps): ReactElement {
   const { permissions, reportError } = useDependencies();
-  const startCapture = useStartCapture();
+  const { retryCapture } = useCaptureService();
   const isDenied = failure === 'permission_denied';
   const openSettings = (): void => void permissions.openSystemSettings().catch(reportError);
 
@@ -28,7 +28,7 @@ export function StartFailureView({ failure }: StartFailureViewProps): ReactEleme
           <Button
             label="Try again"
             variant={isDenied ? 'text' : 'primary'}
-            onPress={startCapture}
+            onPress={retryCapture}
           />
         </View>
       }

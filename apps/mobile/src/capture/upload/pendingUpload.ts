@@ -1,6 +1,8 @@
 import { getDurationMs } from '../audioFormat';
 import { getChunkCount, type CaptureManifest, type UploadRejection } from '../manifest';
 
+export const PENDING_UPLOAD_TITLE = 'New conversation';
+
 const REJECTION_TEXTS: Record<UploadRejection, string> = {
   workspace_unavailable: 'You’re no longer in its workspace',
   too_large: 'Too large for the server',

@@ -2,41 +2,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Context } from '../../api/api.generated';
-import {
-  Avatar,
-  Badge,
-  conversationTypeStyles,
-  formatDay,
-  formatDuration,
-  formatTime,
-  Icon,
-  spacing,
-  Text,
-} from '../../design';
-import { useTodayMs } from '../../state/useTodayMs';
+import { Avatar, Badge, conversationTypeStyles, Icon, spacing, Text } from '../../design';
 import { useSaveContext } from '../contextEdits';
 import { EditableText } from '../editing/EditableText';
 import { useIsOwner } from '../useIsOwner';
+import { ContextTiming } from './ContextTiming';
+import { useTitleVariant } from './useTitleVariant';
 
 const MAX_TITLE_LENGTH = 120;
-const LONG_TITLE_LENGTH = 60;
 
 interface ContextHeadingProps {
   context: Context;
 }
 
 export function ContextHeading({ context }: ContextHeadingProps): ReactElement {
-  const { owner, startedAt, timeZone, spaceName } = context;
+  const { owner, spaceName } = context;
   const { label, color } = conversationTypeStyles[context.type];
   const isOwner = useIsOwner(context);
   const saveContext = useSaveContext(context.id);
-  const start = `${formatDay(startedAt, useTodayMs(), timeZone)}, ${formatTime(startedAt, timeZone)}`;
+  const titleVariant = useTitleVariant(context.title);
 
   return (
     <View style={styles.heading}>
       <EditableText
         label="Title"
-        variant={context.title.length > LONG_TITLE_LENGTH ? 'heading' : 'contextTitle'}
+        variant={titleVariant}
         value={context.title}
         maxLength={MAX_TITLE_LENGTH}
         isEditable={isOwner}
@@ -44,7 +34,7 @@ export function ContextHeading({ context }: ContextHeadingProps): ReactElement {
       />
       <View style={styles.details}>
         {context.status === 'ready' && <Badge label={label} color={color} />}
-        <Detail text={`${start} · ${formatDuration(context.durationSec)}`} />
+        <ContextTiming context={context} />
         {spaceName !== null && (
           <Detail
             text={spaceName}

@@ -7,20 +7,22 @@ import {
   type Context,
   type FailureReason,
 } from '../../api/api.generated';
-import { Button, EmptyState, InlineError, spacing, StackHeader, useSubmission } from '../../design';
+import {
+  Button,
+  EmptyState,
+  InlineError,
+  ScreenScrollView,
+  spacing,
+  StackHeader,
+  useSubmission,
+} from '../../design';
 import { useOverlays } from '../../state/useOverlays';
+import { FAILURE_TEXTS } from '../failureTexts';
+import { getProcessingProgress } from '../processingProgress';
+import { ContextHeading } from './ContextHeading';
 import { ContextMenu } from './ContextMenu';
 import { DeleteContextDialog } from './DeleteContextDialog';
-import { ProcessingView } from './ProcessingView';
-
-const FAILURE_MESSAGES: Record<FailureReason, string> = {
-  speech_models_missing:
-    'Your server has no speech models yet. The recording is safe: retry once they’re installed.',
-  decoding_failed: 'The audio file couldn’t be read. Retry, or import it in another format.',
-  transcription_failed: 'Transcribing stopped partway. The recording is safe, so you can retry.',
-  summarization_failed:
-    'The transcript is done, but the write-up isn’t. Nothing is lost, so you can retry.',
-};
+import { ProgressSection } from './ProgressSection';
 
 interface UnfinishedContextViewProps {
   context: Context;
@@ -31,11 +33,19 @@ export function UnfinishedContextView({ context }: UnfinishedContextViewProps): 
   const isProcessing = context.status === 'processing';
   return (
     <>
-      <StackHeader
-        title={isProcessing ? undefined : context.title}
-        actions={isProcessing && <ContextMenu context={context} />}
-      />
-      {isProcessing ? <ProcessingView context={context} /> : <RecoveryView context={context} />}
+      <StackHeader actions={isProcessing && <ContextMenu context={context} />} />
+      <ScreenScrollView>
+        <ContextHeading context={context} />
+        {isProcessing ? (
+          <ProgressSection
+            statusText="Writing up…"
+            progress={getProcessingProgress(context)}
+            note="No need to wait. It will be on Home."
+          />
+        ) : (
+          <RecoveryView context={context} />
+        )}
+      </ScreenScrollView>
     </>
   );
 }
@@ -47,8 +57,7 @@ function RecoveryView({ context }: UnfinishedContextViewProps): ReactElement {
       <EmptyState
         illustration="error"
         tone="muted"
-        title="Couldn’t write it up"
-        message={FAILURE_MESSAGES[context.failureReason]}
+        {...FAILURE_TEXTS[context.failureReason]}
         action={action}
       />
     );
@@ -58,7 +67,7 @@ function RecoveryView({ context }: UnfinishedContextViewProps): ReactElement {
       illustration="microphone"
       tone="muted"
       title="Waiting for audio"
-      message="The rest is still on the phone that recorded it. Open Saidso there to send it."
+      message="To send the rest, open Saidso on the phone that recorded it."
       action={action}
     />
   );

@@ -14,8 +14,9 @@ interface ContextListProps {
 }
 
 export function ContextList({ list, emptyState, bottomPadding }: ContextListProps): ReactElement {
-  // Rows scroll under a floating control, but the skeleton and the error state stay above it.
-  const paddingBottom = list.currentData === undefined ? bottomPadding : 0;
+  // Rows scroll under a floating control, but the error state stays above it.
+  const hasFailed = list.currentData === undefined && list.error !== undefined;
+  const paddingBottom = hasFailed ? bottomPadding : 0;
   return (
     <View style={[styles.container, { paddingBottom }]}>
       <QueryView query={list} isEmpty={sections => sections.length === 0} emptyState={emptyState}>

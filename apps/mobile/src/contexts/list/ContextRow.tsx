@@ -15,6 +15,7 @@ import {
   Text,
   useErrorToast,
 } from '../../design';
+import { FAILURE_TEXTS } from '../failureTexts';
 import { getProcessingProgress } from '../processingProgress';
 import { useIsOwner } from '../useIsOwner';
 import { StatusRow } from './StatusRow';
@@ -47,7 +48,8 @@ export const ContextRow = memo(function ContextRow({ context }: ContextRowProps)
   }
 });
 
-function FailedContextRow({ context: { id, title } }: ContextRowProps): ReactElement {
+function FailedContextRow({ context }: ContextRowProps): ReactElement {
+  const { id, title, failureReason } = context;
   const showError = useErrorToast();
   const [retryContext, { isLoading }] = useRetryContextMutation();
 
@@ -59,7 +61,7 @@ function FailedContextRow({ context: { id, title } }: ContextRowProps): ReactEle
     <StatusRow
       contextId={id}
       title={title}
-      statusText="Couldn’t write it up"
+      statusText={FAILURE_TEXTS[failureReason ?? 'summarization_failed'].title}
       statusColor="error"
       onRetry={retryProcessing}
       isRetrying={isLoading}

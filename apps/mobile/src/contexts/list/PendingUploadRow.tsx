@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useCaptureService } from '../../capture/hooks';
-import type { PendingUpload } from '../../capture/upload/pendingUpload';
+import { PENDING_UPLOAD_TITLE, type PendingUpload } from '../../capture/upload/pendingUpload';
 import type { ColorName } from '../../design';
 import { StatusRow } from './StatusRow';
 
@@ -18,6 +19,7 @@ interface PendingUploadRowProps {
 }
 
 export function PendingUploadRow({ upload }: PendingUploadRowProps): ReactElement {
+  const navigation = useNavigation();
   const captureService = useCaptureService();
   const { contextId, status } = upload;
   const retryUpload = (): void => void captureService.retryUpload(contextId);
@@ -25,10 +27,11 @@ export function PendingUploadRow({ upload }: PendingUploadRowProps): ReactElemen
   return (
     <StatusRow
       contextId={contextId}
-      title="New conversation"
+      title={PENDING_UPLOAD_TITLE}
       statusText={upload.statusText}
       statusColor={STATUS_COLORS[status]}
       progress={upload.progress}
+      onPress={status === 'recording' ? () => navigation.navigate('Capture') : undefined}
       onRetry={status === 'rejected' ? retryUpload : undefined}
     />
   );

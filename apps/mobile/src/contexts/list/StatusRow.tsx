@@ -19,6 +19,8 @@ interface StatusRowProps {
   statusColor?: ColorName;
   /** From 0 to 1. */
   progress?: number | null;
+  /** Replaces the navigation to Context. */
+  onPress?: () => void;
   onRetry?: () => void;
   isRetrying?: boolean;
 }
@@ -30,13 +32,17 @@ export function StatusRow({
   statusText,
   statusColor = 'primary',
   progress = null,
+  onPress,
   onRetry,
   isRetrying,
 }: StatusRowProps): ReactElement {
   const navigation = useNavigation();
+  const openContext = (): void => navigation.navigate('Context', { contextId });
   return (
     <ListRow
       title={title}
+      titleLineCount={1}
+      aria-label={`${title}, ${statusText}`}
       leading={<IconTile icon="waveform" />}
       detail={
         <View style={styles.status}>
@@ -59,7 +65,7 @@ export function StatusRow({
           />
         )
       }
-      onPress={() => navigation.navigate('Context', { contextId })}
+      onPress={onPress ?? openContext}
     />
   );
 }

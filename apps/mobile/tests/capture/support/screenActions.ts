@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakes, pressButton, renderApp, type Fakes } from '../../support';
 import { createAudio } from './audio';
@@ -8,7 +8,11 @@ export type CaptureFakes = ReturnType<typeof createCaptureFakes>;
 
 let frameTimer: ReturnType<typeof setInterval>;
 
-afterEach(() => clearInterval(frameTimer));
+afterEach(stopEmptyFrames);
+
+export function stopEmptyFrames() {
+  clearInterval(frameTimer);
+}
 
 export function createCaptureFakes(options?: { isSignedIn: boolean }) {
   const fakes = createFakes(options);
@@ -29,4 +33,11 @@ export async function renderRecording(fakes: Fakes, durationSec = 10) {
 
 export function emitAudio(fakes: Fakes, audio: Uint8Array) {
   return act(() => Promise.resolve(fakes.recorder.emitFrame(audio)));
+}
+
+export function waitForFinishedContext(fakes: CaptureFakes, expectedFields: object = {}) {
+  const expectedContext = { status: 'processing', ...expectedFields };
+  return waitFor(() =>
+    expect([...fakes.uploadServer.contexts.values()]).toMatchObject([expectedContext])
+  );
 }

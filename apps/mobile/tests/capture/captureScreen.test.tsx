@@ -14,6 +14,8 @@ import {
   createCaptureFakes,
   emitAudio,
   renderRecording,
+  stopEmptyFrames,
+  waitForFinishedContext,
   type CaptureFakes,
 } from './support/screenActions';
 
@@ -22,13 +24,6 @@ let fakes: CaptureFakes;
 beforeEach(() => {
   fakes = createCaptureFakes();
 });
-
-function waitForFinishedContext(expectedFields: object = {}) {
-  const expectedContext = { status: 'processing', ...expectedFields };
-  return waitFor(() =>
-    expect([...fakes.uploadServer.contexts.values()]).toMatchObject([expectedContext])
-  );
-}
 
 describe('start', () => {
   it('acceptance 2: a denied microphone shows a settings link and creates no context', async () => {
@@ -52,6 +47,19 @@ describe('start', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Recording')).toBeOnTheScreen();
+  });
+
+  it('keeps the requested Space on Try again', async () => {
+    fakes.permissions.requestMicrophone.mockResolvedValueOnce('denied');
+    const { services } = await renderApp(fakes);
+    act(() => services.capture.requestCapture('button', 'space-acme'));
+
+    await pressButton('Try again');
+    await screen.findByText('Recording');
+    await emitAudio(fakes, createAudio(10));
+    await pressButton('Stop');
+
+    await waitForFinishedContext(fakes, { spaceId: 'space-acme' });
   });
 
   it('names the server’s language in the first-capture notice', async () => {
@@ -78,6 +86,37 @@ describe('recording', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('1:15');
   });
 
+  it('re-renders no control while the timer and the level meter advance', async () => {
+    await renderRecording(fakes);
+    await screen.findByText(/Saidso understands/);
+    const getProps = () =>
+      ['Recording', 'Stop', 'No Space'].map(text => screen.getByText(text).props);
+    const previousProps = getProps();
+
+    await emitAudio(fakes, createAudio(5));
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:15');
+    getProps().forEach((props, index) => expect(props).toBe(previousProps[index]));
+  });
+
+  it('shows an interruption, with Resume, when the frames stop', async () => {
+    await renderRecording(fakes);
+
+    stopEmptyFrames();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Microphone interrupted/);
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
+  });
+
+  it('returns to Capture from its row on Home', async () => {
+    await renderRecording(fakes);
+    await pressButton('Minimize');
+
+    await pressButton('New conversation, Recording…');
+
+    expect(getCurrentRoute()?.name).toBe('Capture');
+  });
+
   it('shows the no-sound warning', async () => {
     await renderRecording(fakes);
 
@@ -90,10 +129,10 @@ describe('recording', () => {
     await renderRecording(fakes);
 
     await pressButton('Privacy: Auto');
-    fireEvent.changeText(screen.getByLabelText('Note'), 'Ask about pricing');
+    fireEvent.changeText(screen.getByLabelText('Your note'), 'Ask about pricing');
     await pressButton('Stop');
 
-    await waitForFinishedContext({ isPrivate: true, note: 'Ask about pricing' });
+    await waitForFinishedContext(fakes, { isPrivate: true, note: 'Ask about pricing' });
   });
 
   it('keeps its new Space and its workspace through a change of tab and workspace', async () => {
@@ -112,7 +151,7 @@ describe('recording', () => {
     await screen.findByText(`In ${teamWorkspace.name}`);
     await pressButton('Stop');
 
-    await waitForFinishedContext({ workspaceId: teamWorkspace.id, spaceId: space.id });
+    await waitForFinishedContext(fakes, { workspaceId: teamWorkspace.id, spaceId: space.id });
   });
 
   it('keeps Stop reachable on Sign-in after the session expires', async () => {
@@ -135,7 +174,7 @@ describe('end', () => {
     await renderRecording(fakes);
 
     await pressButton('Stop');
-    await waitForFinishedContext();
+    await waitForFinishedContext(fakes);
 
     const [contextId] = fakes.uploadServer.contexts.keys();
     expect(getCurrentRoute()).toMatchObject({ name: 'Context', params: { contextId } });
@@ -157,7 +196,7 @@ describe('end', () => {
     await pressButton('Keep it');
     await pressButton('Stop');
 
-    await waitForFinishedContext();
+    await waitForFinishedContext(fakes);
   });
 
   it('deletes the audio and returns Home when Discard is confirmed', async () => {
@@ -177,39 +216,5 @@ describe('end', () => {
     await renderApp(fakes);
 
     expect(await screen.findByText('Your recording was recovered')).toBeOnTheScreen();
-  });
-});
-
-describe('pending upload on Context', () => {
-  it('uploads on Retry after a rejection', async () => {
-    fakes.fileUploader.uploadFile.mockResolvedValueOnce({ status: 413, body: '' });
-    await renderRecording(fakes);
-    await pressButton('Stop');
-    await screen.findByRole('heading', { name: 'Too large for the server' });
-
-    await pressButton('Retry');
-
-    await waitForFinishedContext();
-  });
-
-  it('offers the personal workspace when the membership has ended', async () => {
-    fakes.uploadServer.workspaceIds.delete(teamWorkspace.id);
-    await renderRecording(fakes);
-    await pressButton('Stop');
-
-    await pressButton('Move to personal workspace');
-
-    await waitForFinishedContext({ workspaceId: personalWorkspace.id });
-  });
-
-  it('deletes the audio while offline after a confirmation', async () => {
-    await renderRecording(fakes);
-    act(() => fakes.setOnline(false));
-    await pressButton('Stop');
-
-    await pressButton('Delete');
-    await pressButton('Delete recording');
-
-    await waitFor(() => expect(fakes.fileStore.files.size).toBe(0));
   });
 });
