@@ -10,9 +10,11 @@ import {
   Switch,
   TabHeader,
   Text,
+  useIsTextLarge,
 } from '../design';
 import { MyTodoList } from '../todos/MyTodoList';
 import { TeamTodoList } from '../todos/TeamTodoList';
+import { useListTeamTodoMemberPagesInfiniteQuery } from '../todos/todoPagesApi';
 
 const SEGMENTS = [
   { value: 'mine', label: 'Mine' },
@@ -21,8 +23,11 @@ const SEGMENTS = [
 
 export function TodosScreen(): ReactElement {
   const workspaceId = useCurrentWorkspace().id;
+  const isTextLarge = useIsTextLarge();
   const [segment, setSegment] = useState<'mine' | 'team'>('mine');
   const [showsDone, setShowsDone] = useState(false);
+  // Loads Team early, so it is in the offline cache before its first visit.
+  useListTeamTodoMemberPagesInfiniteQuery({ workspaceId });
 
   const doneSwitch = (
     <Switch label="Show done" isOn={showsDone} onChange={setShowsDone}>
@@ -31,7 +36,7 @@ export function TodosScreen(): ReactElement {
         color="textSecondary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
-        Show done
+        {isTextLarge ? 'Done' : 'Show done'}
       </Text>
     </Switch>
   );

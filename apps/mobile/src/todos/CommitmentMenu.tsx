@@ -10,7 +10,6 @@ import { DueDateSheet } from './DueDateSheet';
 
 interface CommitmentMenuProps {
   commitment: Pick<Point, 'id' | 'text' | 'dueDate'>;
-  isEditable: boolean;
   onOpenSource: () => void;
   onChangeOwner?: () => void;
 }
@@ -18,39 +17,32 @@ interface CommitmentMenuProps {
 /** The button at the end of a commitment's or to-do's row, with the sheets that it opens. */
 export function CommitmentMenu({
   commitment,
-  isEditable,
   onOpenSource,
   onChangeOwner,
 }: CommitmentMenuProps): ReactElement {
   const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'text' | 'dueDate' | 'remove'>();
   const savePoint = useSavePoint();
 
-  const actions: SheetAction[] = [
+  const actions: (SheetAction | undefined)[] = [
     { label: 'Show the source line', icon: 'format-quote-close', onPress: onOpenSource },
-  ];
-  if (isEditable && onChangeOwner) {
-    actions.push({
+    onChangeOwner && {
       label: 'Change the owner',
       icon: 'account-switch-outline',
       onPress: onChangeOwner,
-    });
-  }
-  if (isEditable) {
-    actions.push(
-      {
-        label: commitment.dueDate ? 'Change the due date' : 'Set a due date',
-        icon: 'calendar-outline',
-        onPress: () => openOverlay('dueDate'),
-      },
-      { label: 'Edit', icon: 'pencil-outline', onPress: () => openOverlay('text') },
-      {
-        label: 'Remove',
-        icon: 'trash-can-outline',
-        isDestructive: true,
-        onPress: () => openOverlay('remove'),
-      }
-    );
-  }
+    },
+    {
+      label: commitment.dueDate ? 'Change the due date' : 'Set a due date',
+      icon: 'calendar-outline',
+      onPress: () => openOverlay('dueDate'),
+    },
+    { label: 'Edit', icon: 'pencil-outline', onPress: () => openOverlay('text') },
+    {
+      label: 'Remove',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => openOverlay('remove'),
+    },
+  ];
 
   return (
     <View style={styles.button}>
@@ -61,7 +53,11 @@ export function CommitmentMenu({
         label={`Options for ${commitment.text}`}
         onPress={() => openOverlay('menu')}
       />
-      <ActionSheet {...getOverlayProps('menu')} title={commitment.text} actions={actions} />
+      <ActionSheet
+        {...getOverlayProps('menu')}
+        title={commitment.text}
+        actions={actions.filter(action => action !== undefined)}
+      />
       <DueDateSheet
         {...getOverlayProps('dueDate')}
         dueDate={commitment.dueDate}
@@ -69,14 +65,19 @@ export function CommitmentMenu({
       />
       <FormSheet
         {...getOverlayProps('text')}
-        title="Edit"
+        multiline
+        title="Edit to-do"
         label="What needs doing"
         initialValue={commitment.text}
         maxLength={MAX_POINT_LENGTH}
         submitLabel="Save"
         onSubmit={text => savePoint(commitment.id, { text })}
       />
-      <RemovePointDialog {...getOverlayProps('remove')} point={commitment} />
+      <RemovePointDialog
+        {...getOverlayProps('remove')}
+        title="Remove this to-do?"
+        point={commitment}
+      />
     </View>
   );
 }

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { useListTeamTodoMembersQuery, type TeamTodoMember } from '../api/api.generated';
-import { EmptyState, PanelList, QueryView } from '../design';
+import { usePagedList } from '../api/paging';
+import { EmptyState, PanelList, PanelNote, QueryView } from '../design';
 import { CaptureButton } from '../home/CaptureButton';
 import { MemberTodos } from './MemberTodos';
+import { useListTeamTodoMemberPagesInfiniteQuery } from './todoPagesApi';
 
 interface TeamTodoListProps {
   workspaceId: string;
 }
 
 export function TeamTodoList({ workspaceId }: TeamTodoListProps): ReactElement {
-  const query = useListTeamTodoMembersQuery({ workspaceId });
+  const list = usePagedList(useListTeamTodoMemberPagesInfiniteQuery({ workspaceId }));
   return (
     <QueryView
-      query={query}
-      isEmpty={({ items }) => items.every(member => member.openTodoCount === 0)}
+      query={list}
+      isEmpty={members => members.every(member => member.openTodoCount === 0)}
       emptyState={
         <EmptyState
           illustration="people"
@@ -24,22 +25,17 @@ export function TeamTodoList({ workspaceId }: TeamTodoListProps): ReactElement {
         />
       }
     >
-      {({ items }) => (
+      {members => (
         <PanelList
-          sections={sortByOpenTodos(items).map(member => ({ key: member.id, data: [member] }))}
+          sections={members.map(member => ({ key: member.id, data: [member] }))}
           getKey={member => member.id}
           renderRow={member => <MemberTodos workspaceId={workspaceId} member={member} />}
-          onRefresh={query.refetch}
+          footer={<PanelNote text="To-dos from private conversations stay hidden." />}
+          onRefresh={list.refetch}
+          onEndReached={list.loadMore}
+          isLoadingMore={list.isLoadingMore}
         />
       )}
     </QueryView>
   );
-}
-
-/** Members without open to-dos come last. The server's order is otherwise kept. */
-function sortByOpenTodos(members: TeamTodoMember[]): TeamTodoMember[] {
-  return [
-    ...members.filter(member => member.openTodoCount > 0),
-    ...members.filter(member => member.openTodoCount === 0),
-  ];
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Todo } from '../api/api.generated';
 import {
-  COMPACT_FONT_SCALE_LIMIT,
   conversationTypeStyles,
   getDayOffset,
   Icon,
@@ -32,11 +31,7 @@ export function TodoContent({
   const isTextLarge = useIsTextLarge();
   const isOverdue = !isDone && dueDate !== null && getDayOffset(dueDate, todayMs) < 0;
   const dueLabel = dueDate !== null && (
-    <Text
-      variant="detail"
-      color={isOverdue ? 'error' : 'textSecondary'}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-    >
+    <Text variant="detail" color={isOverdue ? 'error' : 'textSecondary'}>
       {formatDueDate(dueDate, todayMs)}
     </Text>
   );

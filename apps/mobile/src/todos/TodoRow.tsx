@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Todo } from '../api/api.generated';
-import { Checkbox, ROW_PADDING, spacing, Touchable } from '../design';
+import { Touchable } from '../design';
 import { CommitmentMenu } from './CommitmentMenu';
+import { CompletableRow } from './CompletableRow';
 import { TodoContent } from './TodoContent';
 import { useCompletion } from './useCompletion';
 
@@ -17,8 +18,7 @@ export const TodoRow = memo(function TodoRow({ todo }: TodoRowProps): ReactEleme
   const navigation = useNavigation();
   const { isDone, setDone } = useCompletion(todo);
   return (
-    <View style={styles.row}>
-      <Checkbox label={todo.text} isChecked={isDone} onChange={setDone} />
+    <CompletableRow text={todo.text} isDone={isDone} onDoneChange={setDone}>
       <Touchable
         onPress={() => navigation.navigate('Context', { contextId })}
         style={styles.content}
@@ -26,20 +26,13 @@ export const TodoRow = memo(function TodoRow({ todo }: TodoRowProps): ReactEleme
         <TodoContent text={todo.text} dueDate={todo.dueDate} source={todo} isDone={isDone} />
       </Touchable>
       <CommitmentMenu
-        isEditable
         commitment={todo}
         onOpenSource={() => navigation.navigate('Context', { contextId, segmentId })}
       />
-    </View>
+    </CompletableRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: ROW_PADDING,
-  },
   content: { flex: 1 },
 });

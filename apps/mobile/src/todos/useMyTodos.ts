@@ -10,6 +10,7 @@ export function useMyTodos(workspaceId: string, showsDone: boolean): PagedList<T
   );
   const openTodos = openList.currentData;
   if (!showsDone || !openTodos || openList.hasMore) return openList;
+  if (openTodos.length === 0 && !doneList.currentData) return doneList;
 
   // The two lists refetch separately, so a to-do that has just changed can be in both.
   const openIds = new Set(openTodos.map(todo => todo.id));
@@ -17,6 +18,7 @@ export function useMyTodos(workspaceId: string, showsDone: boolean): PagedList<T
   return {
     ...doneList,
     currentData: [...openTodos, ...doneTodos],
+    isLoadingMore: doneList.currentData ? doneList.isLoadingMore : doneList.isFetching,
     refetch: () => Promise.all([openList.refetch(), doneList.refetch()]),
   };
 }

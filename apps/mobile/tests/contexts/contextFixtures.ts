@@ -26,6 +26,7 @@ const COMMITMENT: Point = {
   section: null,
   text: 'Send the revised quote',
   sourceSegmentId: 'segment-1',
+  sourceStartMs: 9000,
   ownerSpeakerId: 'speaker-maya',
   ownerName: 'Maya Okafor',
   dueDate: '2027-01-15',

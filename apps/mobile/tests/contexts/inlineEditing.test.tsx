@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, pressButton } from '../support';
+import { createDeferred, createErrorResponse, pressButton } from '../support';
 import { openContext } from './contextFixtures';
 
 const PATCH_CONTEXT = 'PATCH /contexts/:id';
@@ -35,6 +35,34 @@ describe('editing in place', () => {
     act(() => fakes.appLifecycle.setForeground(false));
 
     await waitFor(() => expect(getBodies(PATCH_CONTEXT)).toEqual([{ title: 'Acme contract' }]));
+  });
+
+  it('saves a return to the original title while the first edit is pending', async () => {
+    const { fakes, getBodies } = await typeTitle('Acme contract');
+    fakes.server.setResponse(PATCH_CONTEXT, () => createDeferred().promise);
+    fireEvent(screen.getByLabelText('Title'), 'blur');
+    await pressButton('Acme contract');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Acme renewal pricing');
+
+    fireEvent(screen.getByLabelText('Title'), 'blur');
+
+    await waitFor(() =>
+      expect(getBodies(PATCH_CONTEXT).at(-1)).toEqual({ title: 'Acme renewal pricing' })
+    );
+  });
+
+  it('hides the Ask field during an edit', async () => {
+    await typeTitle('Acme contract');
+
+    expect(screen.queryByLabelText('Ask about this')).toBeNull();
+  });
+
+  it('restores the Ask field after an edit', async () => {
+    await typeTitle('Acme contract');
+
+    fireEvent(screen.getByLabelText('Title'), 'blur');
+
+    expect(await screen.findByLabelText('Ask about this')).toBeOnTheScreen();
   });
 
   it('reverts an empty title', async () => {

@@ -51,6 +51,17 @@ describe('the transcript', () => {
     await waitFor(() => expect(getBodies('PATCH /speakers/speaker-1')).toEqual([{ name: 'Dana' }]));
   });
 
+  it('seeks by 15 s on a screen reader’s increment action', async () => {
+    await openContext();
+    fireEvent.press(await screen.findByRole('tab', { name: 'Transcript' }));
+
+    fireEvent(screen.getByLabelText('Position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({ text: '0:15 of 42:00' });
+  });
+
   it('plays from the signed URL', async () => {
     const { fakes } = await openContext({}, 'segment-1');
     fakes.server.setResponse('POST /contexts/:id/audio-url', { path: '/audio.wav?signature=s' });

@@ -104,6 +104,17 @@ describe('Mine', () => {
     expect(await findCheckbox()).toBeChecked();
   });
 
+  it('shows the error when completed to-dos are the only ones and fail to load', async () => {
+    const fakes = createFakesWithTodos([]);
+    await openTodos(fakes);
+    await screen.findByText('Nothing promised yet');
+    fakes.server.setResponse('GET /todos', createErrorResponse(500, 'internal_error'));
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Show done' }));
+
+    expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  });
+
   it("confirms a candidate commitment's speaker with one press", async () => {
     const fakes = createFakesWithTodos([]);
     const commitment = {

@@ -25,7 +25,7 @@ export function DeleteContextDialog({
     <ConfirmDialog
       {...dialogProps}
       title="Delete this conversation?"
-      message="Its recording, write-up and to-dos are deleted for good, also for anyone you shared it with."
+      message="Its write-up, to-dos and recording are deleted for good, also for anyone you shared it with."
       confirmLabel="Delete conversation"
       isDestructive
       onConfirm={deleteAndGoBack}

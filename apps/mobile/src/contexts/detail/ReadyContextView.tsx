@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { api, type Context } from '../../api/api.generated';
 import { AskComposer } from '../../ask/components/AskComposer';
-import { SegmentedControl, spacing, StackHeader } from '../../design';
+import { createThemedStyles, SegmentedControl, spacing, StackHeader } from '../../design';
 import { useMarkContextRead } from '../../sharing/useMarkContextRead';
+import { SetEditCountContext } from '../editing/useInlineEdit';
 import { PlayerBar } from '../playback/PlayerBar';
 import { usePlayback } from '../playback/usePlayback';
 import { SummaryTab } from '../summary/SummaryTab';
@@ -25,51 +26,72 @@ interface ReadyContextViewProps {
   segmentId?: string;
 }
 
+/** The transcript covers the summary, which stays mounted to keep its scroll offset and drafts. */
 export function ReadyContextView({ context, segmentId }: ReadyContextViewProps): ReactElement {
+  const styles = useStyles();
   const [tab, setTab] = useState<Tab>(segmentId ? 'transcript' : 'summary');
   const [citedSegmentId, setCitedSegmentId] = useState(segmentId);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const [editCount, setEditCount] = useState(0);
   const playback = usePlayback(context);
   useMarkContextRead(context);
   // Loads the transcript early, so a source link opens at once and also offline.
   api.endpoints.listSegments.useQuerySubscription({ id: context.id });
 
+  const isTranscriptOpen = tab === 'transcript';
+  const showsPlayer = isTranscriptOpen && playback !== null;
+  // Above the keyboard of an inline edit, the composer would look like the focused input.
+  const showsComposer = context.hasSpeech && !showsPlayer && editCount === 0;
+
   function openTab(nextTab: Tab, nextSegmentId?: string): void {
+    if (nextTab === tab) return;
+    Keyboard.dismiss();
     playback?.pause();
     setCitedSegmentId(nextSegmentId);
     setTab(nextTab);
   }
 
-  const actions = (
-    <>
-      <ShareMenu context={context} />
-      <ContextMenu context={context} />
-    </>
-  );
-
-  if (tab === 'summary') {
-    return (
-      <>
-        <SummaryTab
-          context={context}
-          playback={playback}
-          headerActions={actions}
-          tabControl={<SegmentedControl options={TABS} value={tab} onChange={openTab} />}
-          onOpenSegment={id => openTab('transcript', id)}
-        />
-        {context.hasSpeech && <AskComposer scope="context" scopeId={context.id} />}
-      </>
-    );
-  }
   return (
     <>
-      <StackHeader title={context.title} actions={actions} />
-      <SegmentedControl options={TABS} value={tab} onChange={openTab} style={styles.tabs} />
-      <TranscriptTab context={context} playback={playback} citedSegmentId={citedSegmentId} />
-      {playback && <PlayerBar playback={playback} durationMs={context.durationSec * 1000} />}
+      <StackHeader
+        title={isTranscriptOpen || isTitleHidden ? context.title : undefined}
+        actions={
+          <>
+            <ShareMenu context={context} />
+            <ContextMenu context={context} />
+          </>
+        }
+      />
+      <View style={styles.body}>
+        <View aria-hidden={isTranscriptOpen} style={styles.body}>
+          <SetEditCountContext value={setEditCount}>
+            <SummaryTab
+              context={context}
+              playback={playback}
+              tabControl={<SegmentedControl options={TABS} value={tab} onChange={openTab} />}
+              onTitleHiddenChange={setIsTitleHidden}
+              onOpenSegment={id => openTab('transcript', id)}
+            />
+          </SetEditCountContext>
+        </View>
+        {isTranscriptOpen && (
+          <View style={[StyleSheet.absoluteFill, styles.transcript]}>
+            <SegmentedControl options={TABS} value={tab} onChange={openTab} style={styles.tabs} />
+            <TranscriptTab context={context} playback={playback} citedSegmentId={citedSegmentId} />
+          </View>
+        )}
+      </View>
+      {showsPlayer && <PlayerBar playback={playback} durationMs={context.durationSec * 1000} />}
+      <View style={!showsComposer && styles.hidden}>
+        <AskComposer scope="context" scopeId={context.id} />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  body: { flex: 1 },
+  transcript: { backgroundColor: colors.background },
   tabs: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
-});
+  hidden: { display: 'none' },
+}));

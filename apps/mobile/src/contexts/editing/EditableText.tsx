@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import {
@@ -31,22 +31,16 @@ export function EditableText(props: EditableTextProps): ReactElement {
   const { label, value, variant, color, maxLength, isEditable, onSave, onEditStart } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const [isEditing, setIsEditing] = useState(false);
-  const { text, isSaving, errorMessage, changeText, saveDraft } = useInlineEdit({ value, onSave });
+  const edit = useInlineEdit({ value, onSave });
 
   function startEditing(): void {
-    setIsEditing(true);
+    edit.startEditing();
     onEditStart?.();
   }
 
-  function stopEditing(): void {
-    setIsEditing(false);
-    saveDraft();
-  }
-
   const staticText = (
-    <Text variant={variant} color={isSaving ? 'textSecondary' : color}>
-      {text || value}
+    <Text variant={variant} color={edit.isSaving ? 'textSecondary' : color}>
+      {edit.text || value}
     </Text>
   );
   if (!isEditable) return staticText;
@@ -55,7 +49,7 @@ export function EditableText(props: EditableTextProps): ReactElement {
   const overhang = (MIN_TOUCH_SIZE - typography[variant].lineHeight) / 2;
   return (
     <View>
-      {isEditing ? (
+      {edit.isEditing ? (
         <View style={styles.field}>
           {/* The hidden text gives the input the height of its content. */}
           <View aria-hidden style={styles.hidden}>
@@ -65,15 +59,15 @@ export function EditableText(props: EditableTextProps): ReactElement {
             autoFocus
             multiline
             aria-label={label}
-            value={text}
+            value={edit.text}
             maxLength={maxLength}
             maxFontSizeMultiplier={2}
             cursorColor={colors.primary}
             enterKeyHint="done"
             submitBehavior="blurAndSubmit"
             scrollEnabled={false}
-            onChangeText={nextText => changeText(nextText.replaceAll('\n', ' '))}
-            onBlur={stopEditing}
+            onChangeText={nextText => edit.changeText(nextText.replaceAll('\n', ' '))}
+            onBlur={edit.stopEditing}
             style={[StyleSheet.absoluteFill, typography[variant], styles.input]}
           />
         </View>
@@ -86,7 +80,7 @@ export function EditableText(props: EditableTextProps): ReactElement {
           {staticText}
         </Touchable>
       )}
-      <SaveError message={errorMessage} onRetry={saveDraft} />
+      <SaveError message={edit.errorMessage} onRetry={edit.saveDraft} />
     </View>
   );
 }

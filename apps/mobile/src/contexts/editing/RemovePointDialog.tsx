@@ -5,6 +5,7 @@ import { ConfirmDialog } from '../../design';
 import type { OverlayProps } from '../../state/useOverlays';
 
 interface RemovePointDialogProps extends OverlayProps {
+  title: string;
   point: Pick<Point, 'id' | 'text'>;
 }
 
@@ -13,7 +14,6 @@ export function RemovePointDialog({ point, ...dialogProps }: RemovePointDialogPr
   return (
     <ConfirmDialog
       {...dialogProps}
-      title="Remove this?"
       message={`“${point.text}” is removed for good. The transcript stays as it is.`}
       confirmLabel="Remove"
       isDestructive

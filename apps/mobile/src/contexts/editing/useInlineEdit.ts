@@ -1,8 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 
 import { describeError } from '../../api/errorMessages';
 import { useIsMountedRef, useToast } from '../../design';
 import { useDependencies } from '../../state/hooks';
+
+/** Lets a screen count the inline inputs that are being edited. */
+export const SetEditCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 interface InlineEditOptions {
   value: string;
@@ -14,9 +25,13 @@ interface InlineEditOptions {
 interface InlineEdit {
   /** The unsaved draft if there is one, or else `value`. */
   text: string;
+  isEditing: boolean;
   isSaving: boolean;
   errorMessage: string | null;
+  startEditing: () => void;
   changeText: (text: string) => void;
+  /** Also saves the draft. */
+  stopEditing: () => void;
   saveDraft: () => void;
 }
 
@@ -24,6 +39,8 @@ interface InlineEdit {
 export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions): InlineEdit {
   const { appLifecycle } = useDependencies();
   const showToast = useToast();
+  const setEditCount = useContext(SetEditCountContext);
+  const [isEditing, setIsEditing] = useState(false);
   const [draft, setDraft] = useState<string | null>(null);
   const [submittedDraft, setSubmittedDraft] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -41,14 +58,16 @@ export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions)
         showToast({ message: 'Your edit wasn’t saved', action });
       }
     } finally {
-      setSubmittedDraft(null);
+      setSubmittedDraft(latestDraft => (latestDraft === text ? null : latestDraft));
     }
   }
 
   function saveDraft(): void {
     if (draft === null || draft === submittedDraft) return;
     setErrorMessage(null);
-    if (draft.trim() === value || (draft.trim() === '' && !allowsEmpty)) setDraft(null);
+    // A pending save is about to replace `value`, so a return to `value` needs a request too.
+    const isUnchanged = draft.trim() === value && submittedDraft === null;
+    if (isUnchanged || (draft.trim() === '' && !allowsEmpty)) setDraft(null);
     else void submitDraft(draft);
   }
 
@@ -63,11 +82,23 @@ export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions)
     };
   }, [appLifecycle]);
 
+  useEffect(() => {
+    if (!isEditing) return undefined;
+    setEditCount?.(count => count + 1);
+    return () => setEditCount?.(count => count - 1);
+  }, [isEditing, setEditCount]);
+
   return {
     text: draft ?? value,
+    isEditing,
     isSaving: submittedDraft !== null,
     errorMessage,
+    startEditing: () => setIsEditing(true),
     changeText: setDraft,
+    stopEditing() {
+      setIsEditing(false);
+      saveDraft();
+    },
     saveDraft,
   };
 }

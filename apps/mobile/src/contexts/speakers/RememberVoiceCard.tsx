@@ -14,7 +14,7 @@ import {
 } from '../../design';
 
 export const VOICE_PROFILE_EXPLANATION =
-  'Saidso will know you next time. Only your own voice is kept, and you can delete it in Settings.';
+  'Saidso will know you by voice. Only yours is kept, and you can delete it in Settings.';
 
 interface RememberVoiceCardProps {
   contextId: string;

@@ -46,7 +46,7 @@ export function AddPointButton({ context, kind }: AddPointButtonProps): ReactEle
       />
       <NewPointSheet
         {...getOverlayProps('form')}
-        title={LABELS[kind]}
+        title={needsSection && section ? `Add to ${SECTION_TITLES[section]}` : LABELS[kind]}
         contextId={context.id}
         kind={kind}
         section={needsSection ? section : undefined}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Context, Point } from '../../api/api.generated';
-import { ActionSheet, Avatar, Checkbox, ROW_PADDING, spacing, Text } from '../../design';
+import { ActionSheet, Avatar, spacing, Text } from '../../design';
 import { useOverlays } from '../../state/useOverlays';
 import { useTodayMs } from '../../state/useTodayMs';
 import { CommitmentMenu } from '../../todos/CommitmentMenu';
+import { CompletableRow } from '../../todos/CompletableRow';
 import { describeDueDate } from '../../todos/dueDates';
 import { useCompletion } from '../../todos/useCompletion';
 import { MAX_POINT_LENGTH, useSavePoint } from '../contextEdits';
@@ -13,6 +14,7 @@ import { EditableText } from '../editing/EditableText';
 import { toSpeakerAction } from '../speakers/speakerActions';
 import { useDisplaySpeakers } from '../speakers/useDisplaySpeakers';
 import { useIsOwner } from '../useIsOwner';
+import { SourceLink } from './SourceLink';
 
 interface CommitmentRowProps {
   context: Context;
@@ -37,8 +39,7 @@ export function CommitmentRow({ context, point, onOpenSegment }: CommitmentRowPr
   }));
 
   return (
-    <View style={styles.row}>
-      <Checkbox label={point.text} isChecked={isDone} onChange={isOwner ? setDone : undefined} />
+    <CompletableRow text={point.text} isDone={isDone} onDoneChange={isOwner ? setDone : undefined}>
       <View style={styles.texts}>
         <EditableText
           label="Commitment"
@@ -51,34 +52,31 @@ export function CommitmentRow({ context, point, onOpenSegment }: CommitmentRowPr
         />
         <View style={styles.owner}>
           {speaker && <Avatar name={speaker.displayName} color={speaker.color} size={20} />}
-          <Text variant="detail" color="textSecondary" style={styles.texts}>
+          <Text variant="detail" color="textSecondary" style={styles.ownerText}>
             {`${speaker?.title ?? 'Unassigned'}${dueText}`}
           </Text>
         </View>
       </View>
-      <CommitmentMenu
-        commitment={point}
-        isEditable={isOwner}
-        onOpenSource={() => onOpenSegment(point.sourceSegmentId)}
-        onChangeOwner={() => openOverlay('owner')}
-      />
+      {isOwner ? (
+        <CommitmentMenu
+          commitment={point}
+          onOpenSource={() => onOpenSegment(point.sourceSegmentId)}
+          onChangeOwner={() => openOverlay('owner')}
+        />
+      ) : (
+        <SourceLink point={point} onOpenSegment={onOpenSegment} />
+      )}
       <ActionSheet
         {...getOverlayProps('owner')}
         title="Who promised this?"
         actions={ownerActions}
       />
-    </View>
+    </CompletableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: ROW_PADDING,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
   owner: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  ownerText: { flex: 1 },
 });

@@ -8,11 +8,17 @@ import {
   type SummarySection,
 } from '../../api/api.generated';
 import { UserFacingError } from '../../api/errorMessages';
-import { FormSheet } from '../../design';
+import { FormSheet, Text } from '../../design';
 import type { OverlayProps } from '../../state/useOverlays';
 import { MAX_POINT_LENGTH } from '../contextEdits';
 import { findSourceCandidates } from './sourceCandidates';
 import { SourcePicker } from './SourcePicker';
+
+const FIELD_LABELS: Record<PointKind, string> = {
+  summary: 'What was said',
+  decision: 'What was decided',
+  commitment: 'What needs doing',
+};
 
 interface NewPointSheetProps extends OverlayProps {
   title: string;
@@ -32,13 +38,12 @@ export function NewPointSheet({
   const [createPoint] = useCreatePointMutation();
   const [chosenSegmentId, setChosenSegmentId] = useState<string>();
 
-  const findCandidates = (text: string): Segment[] =>
-    findSourceCandidates(currentData?.items ?? [], text);
+  const segments = currentData?.items ?? [];
   const selectSource = (candidates: Segment[]): Segment | undefined =>
     candidates.find(segment => segment.id === chosenSegmentId) ?? candidates[0];
 
   async function addPoint(text: string): Promise<void> {
-    const source = selectSource(findCandidates(text));
+    const source = selectSource(findSourceCandidates(segments, text)) ?? segments[0];
     if (!source) throw new UserFacingError('The transcript hasn’t loaded. Check your connection.');
     const newPoint = { kind, section, text, sourceSegmentId: source.id };
     await createPoint({ id: contextId, newPoint }).unwrap();
@@ -46,9 +51,16 @@ export function NewPointSheet({
   }
 
   function renderSourcePicker(text: string): ReactElement | null {
-    const candidates = text === '' ? [] : findCandidates(text);
+    if (text.trim() === '') return null;
+    const candidates = findSourceCandidates(segments, text);
     const source = selectSource(candidates);
-    if (!source) return null;
+    if (!source) {
+      return (
+        <Text variant="detail" color="textSecondary">
+          No line matches yet, so this will link to the start.
+        </Text>
+      );
+    }
     return (
       <SourcePicker segments={candidates} selectedId={source.id} onSelect={setChosenSegmentId} />
     );
@@ -57,7 +69,8 @@ export function NewPointSheet({
   return (
     <FormSheet
       {...sheetProps}
-      label="Text"
+      multiline
+      label={FIELD_LABELS[kind]}
       submitLabel="Add"
       maxLength={MAX_POINT_LENGTH}
       onSubmit={addPoint}

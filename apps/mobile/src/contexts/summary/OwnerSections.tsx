@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Context } from '../../api/api.generated';
-import { Icon, InlineError, Panel, SwitchRow, TextField, useSubmission } from '../../design';
+import { Icon, InlineError, Panel, SwitchRow, useSubmission } from '../../design';
 import { useSaveContext } from '../contextEdits';
+import { NoteField } from '../editing/NoteField';
 import { SaveError } from '../editing/SaveError';
 import { useInlineEdit } from '../editing/useInlineEdit';
 import { SectionHeading } from './SectionHeading';
-
-const MAX_NOTE_LENGTH = 10_000;
 
 interface OwnerSectionsProps {
   context: Context;
@@ -25,20 +24,16 @@ export function OwnerSections({ context }: OwnerSectionsProps): ReactElement {
 
   return (
     <>
-      <SectionHeading title="Your note" />
-      <TextField
-        multiline
-        isLabelHidden
-        label="Your note"
-        icon="pencil-outline"
+      <SectionHeading title="Your note" isSaving={noteEdit.isSaving} />
+      <NoteField
         placeholder="Only you can see this"
-        maxLength={MAX_NOTE_LENGTH}
         value={noteEdit.text}
         onChangeText={noteEdit.changeText}
-        onBlur={noteEdit.saveDraft}
+        onFocus={noteEdit.startEditing}
+        onBlur={noteEdit.stopEditing}
       />
       <SaveError message={noteEdit.errorMessage} onRetry={noteEdit.saveDraft} />
-      <SectionHeading title="Privacy" />
+      <SectionHeading title="Privacy" isSaving={privacyChange.isSubmitting} />
       <Panel>
         <SwitchRow
           title="Private"

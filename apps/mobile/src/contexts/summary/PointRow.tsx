@@ -12,7 +12,7 @@ import { SourceLink } from './SourceLink';
 interface PointRowProps {
   point: Point;
   isEditable: boolean;
-  /** The point that was edited last also offers its removal. */
+  /** The point that is being edited also offers its removal. */
   isSelected: boolean;
   onSelect: () => void;
   onOpenSegment: (segmentId: string) => void;
@@ -56,7 +56,7 @@ export function PointRow({
           style={styles.remove}
         />
       )}
-      <RemovePointDialog {...getOverlayProps('remove')} point={point} />
+      <RemovePointDialog {...getOverlayProps('remove')} title="Remove this point?" point={point} />
     </>
   );
 }
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', flexDirection: 'row', paddingVertical: 5 },
   bullet: { marginRight: spacing.sm },
   text: { flex: 1 },
-  remove: { alignSelf: 'flex-start' },
+  remove: { alignSelf: 'flex-start', marginLeft: 6 },
 });

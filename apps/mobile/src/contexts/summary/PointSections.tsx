@@ -1,5 +1,5 @@
-import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Context, Point, PointKind } from '../../api/api.generated';
 import { Panel, spacing, Text } from '../../design';
@@ -22,6 +22,11 @@ export function PointSections({ context, onOpenSegment }: PointSectionsProps): R
   const listPoints = (kind: PointKind): Point[] =>
     context.points.filter(point => point.kind === kind);
   const commitments = listPoints('commitment');
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setSelectedPointId(null));
+    return () => subscription.remove();
+  }, []);
 
   const renderHeading = (kind: PointKind, title: string, placeholder: string): ReactElement => (
     <>
@@ -46,7 +51,7 @@ export function PointSections({ context, onOpenSegment }: PointSectionsProps): R
     const points = context.points.filter(point => point.section === section);
     return (
       <Fragment key={section}>
-        {points.length > 0 && (
+        {points.length > 0 && context.sections.length > 1 && (
           <Text variant="label" color="primary" style={styles.sectionTitle}>
             {SECTION_TITLES[section]}
           </Text>

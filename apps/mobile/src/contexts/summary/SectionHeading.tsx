@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing, Text } from '../../design';
+import { MIN_TOUCH_SIZE, spacing, Spinner, Text } from '../../design';
 
 interface SectionHeadingProps {
   title: string;
   /** An icon button at the end of the row. */
   action?: ReactNode;
+  isSaving?: boolean;
 }
 
-export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
+export function SectionHeading({ title, action, isSaving }: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
+      {isSaving && <Spinner style={styles.spinner} />}
       {action}
     </View>
   );
@@ -36,5 +38,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  spinner: { width: MIN_TOUCH_SIZE },
 });

@@ -1,14 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { api, type Context } from '../../api/api.generated';
-import {
-  EmptyState,
-  ScreenScrollView,
-  spacing,
-  StackHeader,
-  useRefreshControl,
-} from '../../design';
+import { EmptyState, ScreenScrollView, spacing, useRefreshControl } from '../../design';
 import { ContextHeading } from '../detail/ContextHeading';
 import type { Playback } from '../playback/playback';
 import { SpeakerPrompt } from '../speakers/SpeakerPrompt';
@@ -22,57 +16,56 @@ const TITLE_HIDDEN_OFFSET = 32;
 interface SummaryTabProps {
   context: Context;
   playback: Playback | null;
-  headerActions: ReactElement;
   /** Scrolls with the title above it. */
   tabControl: ReactElement;
+  onTitleHiddenChange: (isHidden: boolean) => void;
   onOpenSegment: (segmentId: string) => void;
 }
 
 export function SummaryTab({
   context,
   playback,
-  headerActions,
   tabControl,
+  onTitleHiddenChange,
   onOpenSegment,
 }: SummaryTabProps): ReactElement {
   const isOwner = useIsOwner(context);
-  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const [fetchContext] = api.endpoints.getContext.useLazyQuery();
   const refreshControl = useRefreshControl(() => fetchContext({ id: context.id }));
 
   return (
-    <>
-      <StackHeader title={isTitleHidden ? context.title : undefined} actions={headerActions} />
-      <ScreenScrollView
-        refreshControl={refreshControl}
-        onScroll={({ nativeEvent }) =>
-          setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
-        }
-      >
-        <View style={styles.top}>
-          <ContextHeading context={context} />
-          {tabControl}
-          {isOwner && <SpeakerPrompt context={context} playback={playback} />}
-        </View>
-        {context.hasSpeech ? (
-          <>
-            <PointSections context={context} onOpenSegment={onOpenSegment} />
-            <TopicTags context={context} />
-          </>
-        ) : (
+    <ScreenScrollView
+      refreshControl={refreshControl}
+      onScroll={({ nativeEvent }) =>
+        onTitleHiddenChange(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
+      }
+    >
+      <View style={styles.top}>
+        <ContextHeading context={context} />
+        {tabControl}
+        {isOwner && <SpeakerPrompt context={context} playback={playback} />}
+      </View>
+      {context.hasSpeech ? (
+        <>
+          <PointSections context={context} onOpenSegment={onOpenSegment} />
+          <TopicTags context={context} />
+        </>
+      ) : (
+        <View style={styles.emptyState}>
           <EmptyState
             illustration="microphone"
             tone="muted"
             title="Nothing to write up"
             message="We couldn’t hear anyone talk. Next time, try the phone closer to the conversation."
           />
-        )}
-        {isOwner && <OwnerSections context={context} />}
-      </ScreenScrollView>
-    </>
+        </View>
+      )}
+      {isOwner && <OwnerSections context={context} />}
+    </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   top: { gap: spacing.md },
+  emptyState: { flexGrow: 1, marginTop: spacing.lg },
 });

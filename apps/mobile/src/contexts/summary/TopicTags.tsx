@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Context } from '../../api/api.generated';
+import { UserFacingError } from '../../api/errorMessages';
 import {
   Chip,
   FormSheet,
@@ -18,6 +19,7 @@ import { useIsOwner } from '../useIsOwner';
 import { SectionHeading, SectionPlaceholder } from './SectionHeading';
 
 const MAX_TAG_LENGTH = 60;
+const MAX_TAG_COUNT = 30;
 
 interface TopicTagsProps {
   context: Context;
@@ -41,6 +43,13 @@ export function TopicTags({ context }: TopicTagsProps): ReactElement {
       onPress: () => void saveContext({ topicTags }).catch(showError),
     };
     showToast({ message: 'Topic removed', action });
+  }
+
+  async function addTag(tag: string): Promise<void> {
+    if (topicTags.length >= MAX_TAG_COUNT) {
+      throw new UserFacingError(`${MAX_TAG_COUNT} topics is the limit. Remove one first.`);
+    }
+    await saveContext({ topicTags: [...topicTags, tag] });
   }
 
   const addButton = (
@@ -80,7 +89,7 @@ export function TopicTags({ context }: TopicTagsProps): ReactElement {
         label="Topic"
         submitLabel="Add"
         maxLength={MAX_TAG_LENGTH}
-        onSubmit={tag => saveContext({ topicTags: [...topicTags, tag] })}
+        onSubmit={addTag}
       />
     </>
   );

@@ -2,7 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Segment } from '../../api/api.generated';
-import { Avatar, createThemedStyles, formatTimer, spacing, Text, Touchable } from '../../design';
+import {
+  Avatar,
+  COMPACT_FONT_SCALE_LIMIT,
+  createThemedStyles,
+  formatTimer,
+  spacing,
+  Text,
+  Touchable,
+} from '../../design';
 import type { DisplaySpeaker } from '../speakers/useDisplaySpeakers';
 
 const MARKER_WIDTH = 3;
@@ -27,6 +35,7 @@ export const SegmentRow = memo(function SegmentRow(props: SegmentRowProps): Reac
     <View style={[styles.row, isCited && styles.cited, isPlaying && styles.playing]}>
       {(isTurnStart || isCited) && (
         <Touchable
+          role={isEditable ? 'button' : 'heading'}
           disabled={!isEditable}
           onPress={() => onOpenMenu('speaker', segment.index)}
           style={styles.header}
@@ -36,11 +45,15 @@ export const SegmentRow = memo(function SegmentRow(props: SegmentRowProps): Reac
             {speaker?.title ?? segment.speaker}
           </Text>
           {isEditable && speaker?.name === null && (
-            <Text variant="label" color="primary">
+            <Text variant="label" color="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
               Name
             </Text>
           )}
-          <Text variant="detail" color="textSecondary">
+          <Text
+            variant="detail"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {formatTimer(segment.startMs)}
           </Text>
         </Touchable>
