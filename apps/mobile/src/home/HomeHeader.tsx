@@ -58,7 +58,9 @@ export function HomeHeader(): ReactElement {
           </Text>
           <OfflineBadge />
         </Touchable>
-        <ImportButton />
+        <View style={styles.importTile}>
+          <ImportButton />
+        </View>
       </View>
     </View>
   );
@@ -78,7 +80,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     gap: spacing.sm,
     minHeight: 46,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
   },
+  importTile: { backgroundColor: colors.fill, borderRadius: radii.lg, padding: 1 },
   searchText: { flex: 1 },
 }));

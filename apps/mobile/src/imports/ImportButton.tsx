@@ -46,7 +46,13 @@ export function ImportButton(): ReactElement {
 
   return (
     <>
-      <IconButton icon="tray-arrow-down" label="Import" onPress={() => setIsVisible(true)} />
+      <IconButton
+        icon="file-plus-outline"
+        iconSize={22}
+        color="textSecondary"
+        label="Import"
+        onPress={() => setIsVisible(true)}
+      />
       <BottomSheet
         isVisible={isVisible}
         onClose={closeSheet}

@@ -24,7 +24,7 @@ export function HomeScreen(): ReactElement {
           <EmptyState
             illustration="waveform"
             title="No conversations yet"
-            message="Tap Capture and start talking. The write-up is ready moments after you stop."
+            message="Tap Capture and start talking. Saidso writes it up when you stop."
             action={<CaptureButton />}
           />
         }
