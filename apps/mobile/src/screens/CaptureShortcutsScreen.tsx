@@ -30,7 +30,7 @@ export function CaptureShortcutsScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <StackHeader title="Capture shortcuts" />
       <ScreenScrollView>
         <SectionLabel title="Notification" />

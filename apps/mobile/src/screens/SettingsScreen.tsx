@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCurrentWorkspace } from '../auth/signedInScope';
 import { Panel, Screen, ScreenScrollView, SectionLabel, StackHeader } from '../design';
 import { ExportDataRow } from '../exports/ExportDataRow';
+import { ExportRecordingsRow } from '../exports/ExportRecordingsRow';
 import type { RootScreenProps } from '../navigation/routes';
 import { AutoReplyRow } from '../settings/AutoReplyRow';
 import { DeleteAccountRow } from '../settings/DeleteAccountRow';
@@ -64,6 +65,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         <SectionLabel title="Account" />
         <Panel>
           <ExportDataRow />
+          <ExportRecordingsRow />
           <SignOutRow />
           <DeleteAccountRow />
         </Panel>

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { openContext } from '../contexts/contextFixtures';
 import { createFakes, pressButton, renderApp } from '../support';
@@ -6,6 +7,7 @@ import { createFakes, pressButton, renderApp } from '../support';
 async function pressShareAction(label: string) {
   const { fakes } = await openContext();
   fakes.server.setResponse('GET /contexts/:id/export', ({ query }) => ({ content: query.format }));
+  fakes.server.setResponse('POST /contexts/:id/audio-url', { path: '/audio.wav?signature=s' });
   await pressButton('Share');
   await pressButton(label);
   return fakes;
@@ -28,6 +30,26 @@ describe('exporting', () => {
     const { shareSheet } = await pressShareAction('Transcript as WebVTT');
 
     await waitFor(() => expect(shareSheet.shareFile).toHaveBeenCalledWith({ content: 'webvtt' }));
+  });
+
+  it("opens the recording's signed URL in the browser", async () => {
+    await pressShareAction('Download recording');
+
+    await waitFor(() =>
+      expect(Linking.openURL).toHaveBeenCalledWith('https://saidso.test/audio.wav?signature=s')
+    );
+  });
+
+  it("opens the account archive's signed URL in the browser", async () => {
+    const fakes = createFakes();
+    fakes.server.setResponse('POST /me/export-url', { path: '/export.zip?signature=s' });
+    await renderApp(fakes, 'Settings');
+
+    await pressButton(/Export with recordings/);
+
+    await waitFor(() =>
+      expect(Linking.openURL).toHaveBeenCalledWith('https://saidso.test/export.zip?signature=s')
+    );
   });
 
   it("shares the account's data from Settings", async () => {

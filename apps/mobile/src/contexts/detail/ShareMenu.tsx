@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { Context, ExportedFile, ExportFormat } from '../../api/api.generated';
+import {
+  useCreateAudioUrlMutation,
+  type Context,
+  type ExportedFile,
+  type ExportFormat,
+} from '../../api/api.generated';
 import { ActionSheet, IconButton, useErrorToast, useToast, type SheetAction } from '../../design';
 import { useDownloadContextMutation } from '../../exports/exportApi';
+import { useOpenSignedUrl } from '../../exports/useOpenSignedUrl';
 import { ShareSheet } from '../../sharing/ShareSheet';
 import { useDependencies } from '../../state/hooks';
 import { useOverlays } from '../../state/useOverlays';
@@ -15,13 +21,18 @@ interface ShareMenuProps {
 export function ShareMenu({ context }: ShareMenuProps): ReactElement {
   const { clipboard, shareSheet } = useDependencies();
   const { openOverlay, getOverlayProps } = useOverlays<'menu' | 'topic'>();
-  const [downloadContext, { isLoading }] = useDownloadContextMutation();
+  const [downloadContext, exportRequest] = useDownloadContextMutation();
+  const [createAudioUrl, audioUrlRequest] = useCreateAudioUrlMutation();
+  const openSignedUrl = useOpenSignedUrl();
   const showToast = useToast();
   const showError = useErrorToast();
   const isOwner = useIsOwner(context);
 
   function exportAs(format: ExportFormat, deliverFile: (file: ExportedFile) => unknown): void {
     downloadContext({ id: context.id, format }).unwrap().then(deliverFile).catch(showError);
+  }
+  function downloadAudio(): void {
+    createAudioUrl({ id: context.id }).unwrap().then(openSignedUrl).catch(showError);
   }
   function copyText({ content }: ExportedFile): void {
     clipboard.writeText(content);
@@ -30,13 +41,13 @@ export function ShareMenu({ context }: ShareMenuProps): ReactElement {
   const shareText = ({ content }: ExportedFile): Promise<void> => shareSheet.shareText(content);
   const shareFile = (file: ExportedFile): Promise<void> => shareSheet.shareFile(file);
 
-  const topicAction: SheetAction = {
-    label: 'Share topic',
-    detail: 'With a teammate in Saidso',
-    icon: 'account-multiple-outline',
-    onPress: () => openOverlay('topic'),
-  };
-  const exportActions: SheetAction[] = [
+  const actions: (SheetAction | false)[] = [
+    isOwner && {
+      label: 'Share topic',
+      detail: 'With a teammate in Saidso',
+      icon: 'account-multiple-outline',
+      onPress: () => openOverlay('topic'),
+    },
     { label: 'Send recap', icon: 'send-outline', onPress: () => exportAs('recap', shareText) },
     { label: 'Copy recap', icon: 'content-copy', onPress: () => exportAs('recap', copyText) },
     {
@@ -49,6 +60,7 @@ export function ShareMenu({ context }: ShareMenuProps): ReactElement {
       icon: 'subtitles-outline',
       onPress: () => exportAs('webvtt', shareFile),
     },
+    context.hasAudio && { label: 'Download recording', icon: 'waveform', onPress: downloadAudio },
   ];
 
   return (
@@ -56,13 +68,13 @@ export function ShareMenu({ context }: ShareMenuProps): ReactElement {
       <IconButton
         icon="export-variant"
         label="Share"
-        isLoading={isLoading}
+        isLoading={exportRequest.isLoading || audioUrlRequest.isLoading}
         onPress={() => openOverlay('menu')}
       />
       <ActionSheet
         {...getOverlayProps('menu')}
         title="Share"
-        actions={isOwner ? [topicAction, ...exportActions] : exportActions}
+        actions={actions.filter(action => action !== false)}
       />
       {isOwner && <ShareSheet {...getOverlayProps('topic')} context={context} />}
     </>
