@@ -8,6 +8,8 @@ export interface ChatScript {
   messages: ScriptedMessage[];
 }
 
+/** The scripts' times assume this delay, whatever `AUTO_REPLY_DELAY_MS` is. */
+export const SCRIPTED_AUTO_REPLY_DELAY_MS = 120_000;
 const MINUTES_PER_DAY = 24 * 60;
 
 export const CHAT_SCRIPTS: ChatScript[] = [
@@ -46,6 +48,27 @@ export const CHAT_SCRIPTS: ChatScript[] = [
       [MINUTES_PER_DAY + 70, 'maya', 'How did Brightwell go?'],
       [MINUTES_PER_DAY + 55, 'jonas', 'Really well. They want to start with a pilot.'],
       [MINUTES_PER_DAY + 54, 'maya', 'Nice work. Tell me if you want me on the next call.'],
+    ],
+  },
+  {
+    handles: ['theo', 'priya'],
+    messages: [
+      [
+        MINUTES_PER_DAY + 20,
+        'theo',
+        'Lena was strong on Postgres. I’d take her to the next round.',
+      ],
+      [MINUTES_PER_DAY + 16, 'priya', 'Great, thanks!'],
+      [35, 'theo', 'The progress bar is on staging if you want to try it.'],
+    ],
+  },
+  {
+    handles: ['jonas', 'priya'],
+    messages: [
+      [MINUTES_PER_DAY + 180, 'jonas', 'Pipeline numbers are in the board folder.'],
+      [MINUTES_PER_DAY + 172, 'priya', 'Got them. They’re on slide six.'],
+      [16, 'jonas', 'Harbor asked about offline mode. Can I promise photos too?'],
+      [12, 'priya', 'Text only for now. Photos are planned for April.'],
     ],
   },
 ];

@@ -4,9 +4,10 @@ import { sendAutoReply } from '../../src/agent/auto-reply.service.js';
 import { markChatRead } from '../../src/chat/chat-activity.service.js';
 import { createChat } from '../../src/chat/chat.service.js';
 import { sendMessage } from '../../src/chat/send-message.service.js';
-import { AgentTimer } from '../../src/database/entities/index.js';
+import { AgentTimer, Message } from '../../src/database/entities/index.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { CHAT_SCRIPTS, type ChatScript } from './chat-scripts.js';
+import { freezeClock } from './frozen-clock.js';
 import type { SeededTeam } from './seed-team.js';
 
 export async function seedChats(dependencies: Dependencies, team: SeededTeam): Promise<void> {
@@ -21,7 +22,6 @@ async function seedChat(
   { workspace, users }: SeededTeam,
   { handles, title, messages }: ChatScript
 ): Promise<void> {
-  const { config, dataSource } = dependencies;
   const { id: chatId } = await createChat(dependencies, users[handles[0]].id, {
     workspaceId: workspace.id,
     participantIds: handles.map(handle => users[handle].id),
@@ -31,16 +31,25 @@ async function seedChat(
   for (const [minutesAgo, handle, body] of messages) {
     const authorId = users[handle].id;
     const sentAtMs = Date.now() - minutesAgo * 60_000;
+    await runDueTimers(dependencies, chatId, sentAtMs);
     const input = { chatId, clientId: randomUUID(), body };
     const { sequence } = await sendMessage(freezeClock(dependencies, sentAtMs), authorId, input);
     await markChatRead(dependencies, authorId, { chatId, sequence });
-    for (const timer of await dataSource.manager.findBy(AgentTimer, { chatId })) {
-      const dueAtMs = sentAtMs + config.autoReplyDelayMs;
-      await sendAutoReply(freezeClock(dependencies, dueAtMs), { ...timer });
-    }
   }
 }
 
-function freezeClock(dependencies: Dependencies, timeMs: number): Dependencies {
-  return { ...dependencies, getNow: () => new Date(timeMs) };
+/** Runs the chat's agent timers that are due by `timeMs`, each at its due time. */
+async function runDueTimers(
+  dependencies: Dependencies,
+  chatId: string,
+  timeMs: number
+): Promise<void> {
+  const { manager } = dependencies.dataSource;
+  for (const { memberId, sequence } of await manager.findBy(AgentTimer, { chatId })) {
+    const { createdAt } = await manager.findOneByOrFail(Message, { chatId, sequence });
+    const dueAtMs = createdAt.getTime() + dependencies.config.autoReplyDelayMs;
+    if (dueAtMs <= timeMs) {
+      await sendAutoReply(freezeClock(dependencies, dueAtMs), { chatId, memberId, sequence });
+    }
+  }
 }

@@ -5,14 +5,12 @@ import { DateTime } from 'luxon';
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
 
-import { Space, Workspace } from '../../src/database/entities/index.js';
+import { Context, Space, Workspace } from '../../src/database/entities/index.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createBuiltInSummarizer } from '../../src/summarization/built-in-summarizer.js';
-import { createScriptedContext } from '../scripted-context.js';
+import { createScriptedContext, type ScriptedContextFields } from '../scripted-context.js';
 import { TEST_ACCOUNTS } from '../test-accounts.js';
 import type { SeededTeam } from './seed-team.js';
-
-const CONVERSATIONS_DIRECTORY = path.join(import.meta.dirname, 'conversations');
 
 const conversationSchema = z.object({
   ownerHandle: z.enum(TEST_ACCOUNTS.map(account => account.handle)),
@@ -23,52 +21,82 @@ const conversationSchema = z.object({
   segments: z.array(z.object({ speaker: z.string(), text: z.string() })),
 });
 
-type Conversation = z.output<typeof conversationSchema>;
+/** `name` is the file name without its extension. */
+type Conversation = z.output<typeof conversationSchema> & { name: string };
+
+export type GetSeededContext = (conversationName: string) => Promise<Context>;
 
 export async function seedConversations(
   dependencies: Dependencies,
   team: SeededTeam
-): Promise<void> {
+): Promise<GetSeededContext> {
   const { manager } = dependencies.dataSource;
   const summarizer = createBuiltInSummarizer();
-  for (const conversation of await readSeedConversations()) {
-    const ownerId = team.users[conversation.ownerHandle].id;
-    const { id: workspaceId } =
-      conversation.workspace === 'team'
-        ? team.workspace
-        : await manager.findOneByOrFail(Workspace, { ownerId, isPersonal: true });
-    const space = conversation.spaceName
-      ? await findOrCreateSpace(manager, { workspaceId, name: conversation.spaceName }, ownerId)
-      : null;
-    const startedAt = getStartTime(conversation);
-    await createScriptedContext(
+  const conversations = [
+    ...(await readSeedConversations()),
+    ...(await readConversations('unlabelled-conversations')),
+  ];
+  const contextIdByName = new Map<string, string>();
+  for (const conversation of conversations) {
+    const contextId = await createScriptedContext(
       { ...dependencies, summarizer },
-      {
-        ownerId,
-        workspaceId,
-        spaceId: space?.id,
-        startedAt: startedAt.toJSDate(),
-        timeZone: DateTime.now().zoneName,
-      },
+      await resolveContextFields(manager, team, conversation),
       conversation.segments
     );
+    contextIdByName.set(conversation.name, contextId);
   }
+
+  return conversationName => {
+    const id = contextIdByName.get(conversationName);
+    if (!id) {
+      throw new Error(`conversationName "${conversationName}" has no file in dev/seed`);
+    }
+    return manager.findOneByOrFail(Context, { id });
+  };
 }
 
-export async function readSeedConversations(): Promise<Conversation[]> {
-  const fileNames = await readdir(CONVERSATIONS_DIRECTORY);
-  return Promise.all(
-    fileNames.map(async fileName => {
-      const content = await readFile(path.join(CONVERSATIONS_DIRECTORY, fileName), 'utf8');
-      return conversationSchema.parse(JSON.parse(content));
-    })
-  );
+/** Returns the conversations for which the retrieval evaluation has labelled questions. */
+export function readSeedConversations(): Promise<Conversation[]> {
+  return readConversations('conversations');
 }
 
 /** A conversation of today starts no later than 20 minutes ago. */
 export function getStartTime({ daysAgo, localTime }: Conversation): DateTime {
   const scheduledTime = DateTime.fromISO(localTime).minus({ days: daysAgo });
   return DateTime.min(scheduledTime, DateTime.now().minus({ minutes: 20 }));
+}
+
+async function readConversations(directoryName: string): Promise<Conversation[]> {
+  const directory = path.join(import.meta.dirname, directoryName);
+  const fileNames = await readdir(directory);
+  return Promise.all(
+    fileNames.map(async fileName => {
+      const content = await readFile(path.join(directory, fileName), 'utf8');
+      return { ...conversationSchema.parse(JSON.parse(content)), name: path.parse(fileName).name };
+    })
+  );
+}
+
+async function resolveContextFields(
+  manager: EntityManager,
+  team: SeededTeam,
+  conversation: Conversation
+): Promise<ScriptedContextFields> {
+  const ownerId = team.users[conversation.ownerHandle].id;
+  const { id: workspaceId } =
+    conversation.workspace === 'team'
+      ? team.workspace
+      : await manager.findOneByOrFail(Workspace, { ownerId, isPersonal: true });
+  const space = conversation.spaceName
+    ? await findOrCreateSpace(manager, { workspaceId, name: conversation.spaceName }, ownerId)
+    : null;
+  return {
+    ownerId,
+    workspaceId,
+    spaceId: space?.id,
+    startedAt: getStartTime(conversation).toJSDate(),
+    timeZone: DateTime.now().zoneName,
+  };
 }
 
 async function findOrCreateSpace(
