@@ -4,20 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { parseConfig } from '../src/config.js';
-import { Workspace } from '../src/database/entities/index.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
 import type { RunningApi } from '../src/http/api.js';
 import { createMissingDatabase, dropDatabase, replaceDatabaseName } from './database-admin.js';
 import { startDevApi } from './dev-api.js';
 import { readDevEnvironment } from './environment.js';
-
-export interface ApiUser {
-  userId: string;
-  /** The user's personal workspace. */
-  workspaceId: string;
-  /** Sends a POST with `body`, or else a GET, and returns the JSON response. */
-  sendRequest: <Result>(path: string, body?: object) => Promise<Result>;
-}
 
 /** Runs `work` against the API on a new database and audio directory, and removes both. */
 export async function runWithTemporaryApi<Result>(
@@ -42,27 +33,4 @@ export async function runWithTemporaryApi<Result>(
     await dropDatabase(databaseUrl);
     await rm(audioDirectory, { recursive: true, force: true });
   }
-}
-
-export async function signUpUser(api: RunningApi, displayName: string): Promise<ApiUser> {
-  const headers = new Headers({ 'Content-Type': 'application/json' });
-  async function sendRequest<Result>(path: string, body?: object): Promise<Result> {
-    const method = body ? 'POST' : 'GET';
-    const response = await fetch(api.url + path, { method, headers, body: JSON.stringify(body) });
-    if (!response.ok) {
-      throw new Error(`${method} ${path} responded ${response.status}: ${await response.text()}`);
-    }
-    return (await response.json()) as Result;
-  }
-
-  const handle = `user${randomBytes(5).toString('hex')}`;
-  const identity = await sendRequest<object>('/dev/identity-tokens', { handle, displayName });
-  const { sessionToken, user } = await sendRequest<{ sessionToken: string; user: { id: string } }>(
-    '/auth/session',
-    identity
-  );
-  headers.set('Authorization', `Bearer ${sessionToken}`);
-  const { manager } = api.dependencies.dataSource;
-  const workspace = await manager.findOneByOrFail(Workspace, { ownerId: user.id });
-  return { userId: user.id, workspaceId: workspace.id, sendRequest };
 }

@@ -1,5 +1,5 @@
+import { signUpUser, type ApiUser } from '../../dev/api-user.js';
 import { createScriptedContext } from '../../dev/scripted-context.js';
-import { signUpUser, type ApiUser } from '../../dev/temporary-api.js';
 import type { AskTurnView } from '../../src/ask/ask.schemas.js';
 import type { RunningApi } from '../../src/http/api.js';
 import type { Page } from '../../src/http/pagination.js';

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { signUpUser } from '../../../dev/temporary-api.js';
+import { signUpUser } from '../../../dev/api-user.js';
 import { retrieveForQuery } from '../../../src/ask/finding.service.js';
 import { parseQuestion } from '../../../src/ask/questions/parse-question.js';
 import type { SelectionInput } from '../../../src/ask/selection/selection.types.js';
