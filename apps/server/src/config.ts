@@ -9,8 +9,8 @@ export const MODELS_DIRECTORY = path.join(SERVER_DIRECTORY, '.models');
 export type Environment = Record<string, string | undefined>;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
-const countSchema = z.coerce.number().int().nonnegative();
-const portSchema = countSchema.max(65_535);
+const nonNegativeIntegerSchema = z.coerce.number().int().nonnegative();
+const portSchema = nonNegativeIntegerSchema.max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const domainListSchema = z
   .string()
@@ -22,14 +22,14 @@ export const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   WORKER_HEALTH_PORT: portSchema.optional(),
-  TRUSTED_PROXY_COUNT: countSchema.default(0),
-  MAX_REQUESTS_PER_MINUTE: countSchema.default(3000),
-  MAX_SIGN_INS_PER_MINUTE: countSchema.default(120),
+  TRUSTED_PROXY_COUNT: nonNegativeIntegerSchema.default(0),
+  MAX_REQUESTS_PER_MINUTE: nonNegativeIntegerSchema.default(3000),
+  MAX_SIGN_INS_PER_MINUTE: nonNegativeIntegerSchema.default(120),
   SIGN_UP_EMAIL_DOMAINS: domainListSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SIGNING_SECRET: z.string().min(32),
   AUDIO_DIRECTORY: z.string().default(path.join(SERVER_DIRECTORY, '.data', 'audio')),
-  AUDIO_RETENTION_DAYS: countSchema.max(36_500).optional(),
+  AUDIO_RETENTION_DAYS: nonNegativeIntegerSchema.max(36_500).optional(),
   S3_BUCKET: z.string().optional(),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),

@@ -40,7 +40,7 @@ export async function eraseSpeakerNames(
 async function findSpokenName(manager: EntityManager, speaker: Speaker): Promise<string | null> {
   const segments = await manager.findBy(Segment, { contextId: speaker.contextId });
   const fullName = getDisplayName(speaker);
-  // The letter case tells the name "Will" from the verb.
+  // The letter case distinguishes the name "Will" from the verb.
   const isSpoken = (name: string): boolean =>
     segments.some(({ text }) => text.includes(name) && containsWholeWords(text, name));
   return [fullName, getFirstName(fullName)].find(isSpoken) ?? null;

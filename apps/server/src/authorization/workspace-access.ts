@@ -26,7 +26,7 @@ export async function assertWorkspaceMember(
 }
 
 /**
- * Tells an empty list from a forbidden workspace. `rows` comes from a query that already requires
+ * Distinguishes an empty list from a forbidden workspace. `rows` comes from a query that already requires
  * the membership, so a non-empty result needs no second query.
  */
 export async function assertMemberWhenEmpty(

@@ -2,7 +2,7 @@ import { getChatAccess, getRecipientIds } from '../authorization/chat-access.js'
 import type { Dependencies } from '../dependencies.js';
 import type { ReadState } from './chat-event.schemas.js';
 
-/** Moves the user's read position forward, at most to the last message, and tells their devices. */
+/** Moves the user's read position forward, at most to the last message, and notifies their devices. */
 export async function markChatRead(
   { dataSource: { manager }, realtime }: Dependencies,
   userId: string,

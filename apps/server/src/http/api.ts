@@ -73,7 +73,7 @@ function createApp(dependencies: ApiDependencies, middleware: RequestHandler[]):
   const app = express();
   app.disable('etag');
   app.set('trust proxy', dependencies.config.trustedProxyCount);
-  app.use(createRequestLogger(dependencies.logger), helmet(), forbidCaching, ...middleware);
+  app.use(createRequestLogger(dependencies.logger), helmet(), disableCaching, ...middleware);
   app.use(createRouter(dependencies));
   app.use(rejectUnknownRoute);
   app.use(handleError);
@@ -81,7 +81,7 @@ function createApp(dependencies: ApiDependencies, middleware: RequestHandler[]):
 }
 
 /** A phone's HTTP cache would keep responses after sign-out or a revoked share. */
-const forbidCaching: RequestHandler = (_request, response, next) => {
+const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   next();
 };

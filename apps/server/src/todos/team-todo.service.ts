@@ -15,7 +15,7 @@ import {
 
 const VISIBLE_TO_TEAM = 'NOT todo.done AND NOT todo.is_private';
 
-/** Members with open to-dos have rank 0. The others are read only when those leave room. */
+/** Members with open to-dos have rank 0. Rank 1 is read only when they do not fill the page. */
 export async function listTeamMembers(
   { dataSource }: Dependencies,
   userId: string,

@@ -74,7 +74,7 @@ export const workspaceCases: AccessCases = {
     buildRequest: async scenario => ({ params: { id: (await createInvite(scenario)).id } }),
   },
   redeemInvite: {
-    // The first signed-in caller uses the code up.
+    // The first signed-in caller redeems the single-use code.
     allowed: ['outsider'],
     buildRequest: async scenario => ({ body: { code: (await createInvite(scenario)).code } }),
   },

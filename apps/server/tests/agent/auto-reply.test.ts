@@ -144,7 +144,7 @@ it("does not trigger the other person's agent", async () => {
   expect(await listAgentReplies(maya, chat)).toMatchObject([{ agentOfUserId: theo.id }]);
 });
 
-it('tells its member what it said', async () => {
+it('notifies its member with the quote', async () => {
   const { maya, theo, chat } = await createAgentChat();
   const connection = await connectToChat(theo, chat);
   await postMessage(maya, chat, QUESTION);

@@ -113,7 +113,7 @@ describe('retrieval scope', () => {
     expect(reply.body).toBe(NOT_FOUND_TEXT);
   });
 
-  it('does not pass on a context that its member only received', async () => {
+  it('does not quote a context that its member only received', async () => {
     const { maya, priya, workspace, context } = await createAgentChat();
     await createApprovedShare(context, priya);
     await setAutoReply(workspace, priya, true);

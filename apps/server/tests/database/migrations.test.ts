@@ -10,9 +10,9 @@ import {
   waitForStatus,
 } from '../support/contexts.js';
 import { encodeSpeech } from '../support/fake-speech.js';
+import { listItems } from '../support/lists.js';
 import { useTestServer } from '../support/test-server.js';
 import { createSpace, createTeam } from '../support/users.js';
-import { listItems } from '../support/workspaces.js';
 
 const server = useTestServer();
 

@@ -8,17 +8,14 @@ import {
   postMessage,
 } from '../support/chats.js';
 import { createReadyContext, getContext } from '../support/contexts.js';
+import { listItems } from '../support/lists.js';
 import { listInbox } from '../support/sharing.js';
 import { connectSocket } from '../support/sockets.js';
+import { listTablesContaining } from '../support/tables.js';
 import { useTestServer } from '../support/test-server.js';
 import { createTeam, createUser } from '../support/users.js';
-import { listItems, removeMember } from '../support/workspaces.js';
-import {
-  createCitedContext,
-  listTablesContaining,
-  QUESTION,
-  REMOVED_ANSWER,
-} from './cited-context.js';
+import { removeMember } from '../support/workspaces.js';
+import { createCitedContext, QUESTION, REMOVED_ANSWER } from './cited-context.js';
 
 useTestServer();
 

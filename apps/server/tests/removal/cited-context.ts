@@ -4,6 +4,7 @@ import path from 'node:path';
 import { expect } from 'vitest';
 
 import { Context } from '../../src/database/entities/index.js';
+import { askQuestion } from '../support/ask.js';
 import {
   askAgent,
   createDirectChat,
@@ -13,10 +14,10 @@ import {
 } from '../support/chats.js';
 import { listSegments, uploadCapture, waitForStatus } from '../support/contexts.js';
 import { encodeSpeech } from '../support/fake-speech.js';
+import { listItems } from '../support/lists.js';
 import { createTopicShare } from '../support/sharing.js';
 import { getTestServer } from '../support/test-server.js';
 import type { TestUser } from '../support/users.js';
-import { listItems } from '../support/workspaces.js';
 
 export const QUESTION = 'What is the code word?';
 export const TYPED_MESSAGE = 'Lunch is at noon.';
@@ -46,7 +47,10 @@ export async function createCitedContext() {
   await theo.api.post(`/contexts/${id}/shares`).send({ recipientId: priya.id }).expect(204);
   await setAutoReply(workspace, theo, true);
   await postMessage(theo, chat, TYPED_MESSAGE);
-  const answers = [await askQuestion(priya, workspace), await askAgent(maya, chat, theo, QUESTION)];
+  const answers = [
+    await askForCodeWord(priya, workspace),
+    await askAgent(maya, chat, theo, QUESTION),
+  ];
   expect(answers).toMatchObject([{ answerStatus: 'answered' }, { answerStatus: 'answered' }]);
 
   const context = await getTestServer().manager.findOneByOrFail(Context, { id });
@@ -68,21 +72,6 @@ export async function createCitedContext() {
   };
 }
 
-export async function askQuestion(user: TestUser, workspace: { id: string }) {
-  const body = { workspaceId: workspace.id, scope: 'all', question: QUESTION, timeZone: 'UTC' };
-  return (await user.api.post('/ask').send(body).expect(200)).body;
-}
-
-/** Returns the names of the tables in which any column of any row contains `text`. */
-export async function listTablesContaining(text: string) {
-  const { dataSource } = getTestServer().dependencies;
-  const tableNames: string[] = [];
-  for (const { tableName } of dataSource.entityMetadatas) {
-    const rows = await dataSource.query(
-      `SELECT 1 FROM ${tableName} record WHERE record::text ILIKE $1`,
-      [`%${text}%`]
-    );
-    if (rows.length > 0) tableNames.push(tableName);
-  }
-  return tableNames;
+export function askForCodeWord(user: TestUser, workspace: { id: string }) {
+  return askQuestion(user, QUESTION, { workspaceId: workspace.id });
 }

@@ -3,14 +3,15 @@ import { expect, it } from 'vitest';
 import { listMessages } from '../support/chats.js';
 import { uploadCapture, waitForStatus } from '../support/contexts.js';
 import { encodeSpeech } from '../support/fake-speech.js';
+import { listItems } from '../support/lists.js';
 import { listApprovals, listInbox } from '../support/sharing.js';
+import { listTablesContaining } from '../support/tables.js';
 import { useTestServer } from '../support/test-server.js';
 import { listTodos } from '../support/todos.js';
 import { createUser } from '../support/users.js';
 import {
-  askQuestion,
+  askForCodeWord,
   createCitedContext,
-  listTablesContaining,
   REMOVED_ANSWER,
   TYPED_MESSAGE,
 } from './cited-context.js';
@@ -38,7 +39,7 @@ it('erases the audio of a shared context', async () => {
 it('leaves nothing for Ask to find', async () => {
   const { theo, workspace } = await deleteCitedContext();
 
-  expect(await askQuestion(theo, workspace)).toMatchObject({ answerStatus: 'not_found' });
+  expect(await askForCodeWord(theo, workspace)).toMatchObject({ answerStatus: 'not_found' });
 });
 
 it('stores nothing from a job that was queued before the deletion', async () => {
@@ -83,6 +84,17 @@ it('marks the answers that cite it as source_removed', async () => {
   const { listAnswers } = await deleteCitedContext();
 
   expect(await listAnswers()).toMatchObject([REMOVED_ANSWER, REMOVED_ANSWER]);
+});
+
+it('returns the quote from no list', async () => {
+  const { maya, theo, priya, workspace, codeWord } = await deleteCitedContext();
+  const paths = ['/ask-turns', '/chats', '/contexts', '/inbox', '/search?query=code word'];
+
+  const lists = await Promise.all(
+    [maya, theo, priya].flatMap(user => paths.map(path => listItems(user, path, workspace)))
+  );
+
+  expect(JSON.stringify(lists)).not.toContain(codeWord);
 });
 
 it('keeps typed messages', async () => {

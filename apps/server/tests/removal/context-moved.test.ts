@@ -7,7 +7,12 @@ import { useTestServer } from '../support/test-server.js';
 import { listTodos } from '../support/todos.js';
 import { addMember, createSpace, createTeam } from '../support/users.js';
 import { moveContexts } from '../support/workspaces.js';
-import { askQuestion, createCitedContext, REMOVED_ANSWER, TYPED_MESSAGE } from './cited-context.js';
+import {
+  askForCodeWord,
+  createCitedContext,
+  REMOVED_ANSWER,
+  TYPED_MESSAGE,
+} from './cited-context.js';
 
 useTestServer();
 
@@ -29,13 +34,13 @@ it('moves the context with its audio and index', async () => {
     workspaceId: destination.id,
     hasAudio: true,
   });
-  expect(await askQuestion(theo, destination)).toMatchObject({ answerStatus: 'answered' });
+  expect(await askForCodeWord(theo, destination)).toMatchObject({ answerStatus: 'answered' });
 });
 
 it('leaves nothing for Ask to find in the previous workspace', async () => {
   const { theo, workspace } = await moveCitedContext();
 
-  expect(await askQuestion(theo, workspace)).toMatchObject({ answerStatus: 'not_found' });
+  expect(await askForCodeWord(theo, workspace)).toMatchObject({ answerStatus: 'not_found' });
 });
 
 it('clears the Space', async () => {

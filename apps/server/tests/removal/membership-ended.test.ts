@@ -10,12 +10,13 @@ import {
   setAutoReply,
 } from '../support/chats.js';
 import { createApprovedShare, createReadyContext } from '../support/contexts.js';
+import { listItems } from '../support/lists.js';
 import { createTopicShare, listApprovals, listInbox } from '../support/sharing.js';
 import { connectSocket } from '../support/sockets.js';
 import { useTestServer } from '../support/test-server.js';
-import { createInvite, listItems, redeemInvite, removeMember } from '../support/workspaces.js';
+import { createInvite, redeemInvite, removeMember } from '../support/workspaces.js';
 import {
-  askQuestion,
+  askForCodeWord,
   createCitedContext,
   QUESTION,
   REMOVED_ANSWER,
@@ -55,7 +56,7 @@ describe.each(['is removed', 'leaves'])('a member who %s', ending => {
 
     await rejoinWorkspace();
 
-    expect(await askQuestion(theo, workspace)).toMatchObject({ answerStatus: 'answered' });
+    expect(await askForCodeWord(theo, workspace)).toMatchObject({ answerStatus: 'answered' });
     expect(await listTeamTodos()).toHaveLength(1);
     expect(hasAudio()).toBe(true);
   });

@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { askQuestion, parseSegments } from '../support/ask.js';
 import { createReadyContext, getContext } from '../support/contexts.js';
+import { listTablesContaining } from '../support/tables.js';
 import { useTestServer } from '../support/test-server.js';
 import { addMember, createTeam, createUser } from '../support/users.js';
 import { moveContexts } from '../support/workspaces.js';
-import { listTablesContaining } from './cited-context.js';
 
 useTestServer();
 

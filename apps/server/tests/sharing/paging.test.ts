@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { createApprovedShare, createReadyContext } from '../support/contexts.js';
+import { listItems } from '../support/lists.js';
 import { createTopicShare } from '../support/sharing.js';
 import { useTestServer } from '../support/test-server.js';
 import { createTeam } from '../support/users.js';
-import { listItems } from '../support/workspaces.js';
 
 useTestServer();
 

@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
 
 import { createApprovedShare, createReadyContext, getContext } from '../support/contexts.js';
+import { listItems } from '../support/lists.js';
 import { createPendingShare } from '../support/sharing.js';
 import { connectSocket } from '../support/sockets.js';
 import { useTestServer } from '../support/test-server.js';
 import { createSpace, createTeam, type TestUser } from '../support/users.js';
-import { listItems, removeMember } from '../support/workspaces.js';
+import { removeMember } from '../support/workspaces.js';
 
 useTestServer();
 

@@ -1,7 +1,7 @@
 import type { Approval, InboxItem, TopicShareView } from '../../src/sharing/sharing.schemas.js';
 import { createReadyContext } from './contexts.js';
+import { listItems } from './lists.js';
 import { createTeam, type TestUser } from './users.js';
-import { listItems } from './workspaces.js';
 
 interface TopicShareOptions {
   owner: TestUser;

@@ -5,11 +5,6 @@ interface OwnedWorkspace {
   workspace: { id: string };
 }
 
-/** Returns the first page of a list. */
-export async function listItems(user: TestUser, path: string, workspace?: { id: string }) {
-  return (await user.api.get(path).query({ workspaceId: workspace?.id }).expect(200)).body.items;
-}
-
 export function inviteMember({ owner, workspace }: OwnedWorkspace, handle: string) {
   return owner.api.post(`/workspaces/${workspace.id}/invitees`).send({ handle });
 }

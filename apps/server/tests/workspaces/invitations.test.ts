@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
+import { listItems } from '../support/lists.js';
 import { connectSocket } from '../support/sockets.js';
 import { useTestServer } from '../support/test-server.js';
 import { createTeam, createUser } from '../support/users.js';
-import { inviteMember, listItems } from '../support/workspaces.js';
+import { inviteMember } from '../support/workspaces.js';
 
 useTestServer();
 
@@ -56,7 +57,7 @@ it('adds the workspace to the list once accepted', async () => {
   });
 });
 
-it('leaves both lists once declined', async () => {
+it('is removed from both lists once declined', async () => {
   const { owner, invitee, workspace, sendAnswer } = await createInvitation();
 
   await sendAnswer('decline').expect(204);

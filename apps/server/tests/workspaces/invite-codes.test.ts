@@ -2,16 +2,17 @@ import { expect, it } from 'vitest';
 
 import { RATE_LIMIT_WINDOW_MS } from '../../src/http/rate-limit.js';
 import { MAX_FAILED_JOIN_COUNT } from '../../src/workspaces/workspace.constants.js';
+import { listItems } from '../support/lists.js';
 import { useTestServer } from '../support/test-server.js';
 import { createTeam, createUser, type TestUser } from '../support/users.js';
-import { createInvite, listItems, redeemInvite, removeMember } from '../support/workspaces.js';
+import { createInvite, redeemInvite, removeMember } from '../support/workspaces.js';
 
 const server = useTestServer();
 const DAY_MS = 24 * 3_600_000;
 
 async function createTeamWithInvite() {
   const team = await createTeam();
-  return { ...team, invite: await createInvite(team), newcomer: await createUser() };
+  return { ...team, invite: await createInvite(team), invitee: await createUser() };
 }
 
 async function exhaustAttempts(user: TestUser) {
@@ -21,9 +22,9 @@ async function exhaustAttempts(user: TestUser) {
 }
 
 it('accepts a code in any letter case and with surrounding spaces', async () => {
-  const { workspace, invite, newcomer } = await createTeamWithInvite();
+  const { workspace, invite, invitee } = await createTeamWithInvite();
 
-  const response = await redeemInvite(newcomer, ` ${invite.code.toLowerCase()} `);
+  const response = await redeemInvite(invitee, ` ${invite.code.toLowerCase()} `);
 
   expect(response.body).toMatchObject({ id: workspace.id, memberCount: 4 });
 });
@@ -40,28 +41,28 @@ it('admits one of several users who redeem a code concurrently', async () => {
 it.each([
   { ageDays: 6.9, status: 200 },
   { ageDays: 7.1, status: 404 },
-])('answers $status for a code that is $ageDays days old', async ({ ageDays, status }) => {
-  const { invite, newcomer } = await createTeamWithInvite();
+])('responds $status for a code that is $ageDays days old', async ({ ageDays, status }) => {
+  const { invite, invitee } = await createTeamWithInvite();
   server.setClockOffset(ageDays * DAY_MS);
 
-  const response = await redeemInvite(newcomer, invite.code);
+  const response = await redeemInvite(invitee, invite.code);
 
   expect(response.status).toBe(status);
 });
 
 it('refuses a revoked code', async () => {
-  const { owner, invite, newcomer } = await createTeamWithInvite();
+  const { owner, invite, invitee } = await createTeamWithInvite();
   await owner.api.delete(`/invites/${invite.id}`).expect(204);
 
-  const response = await redeemInvite(newcomer, invite.code);
+  const response = await redeemInvite(invitee, invite.code);
 
   expect(response.status).toBe(404);
 });
 
 it('refuses a used code after its user deleted their account', async () => {
-  const { invite, newcomer } = await createTeamWithInvite();
-  await redeemInvite(newcomer, invite.code).expect(200);
-  await newcomer.api.delete('/me').expect(204);
+  const { invite, invitee } = await createTeamWithInvite();
+  await redeemInvite(invitee, invite.code).expect(200);
+  await invitee.api.delete('/me').expect(204);
 
   const response = await redeemInvite(await createUser(), invite.code);
 
@@ -90,21 +91,21 @@ it('keeps a code valid when a member enters it', async () => {
 });
 
 it('refuses a valid code after too many failures, also after a restart', async () => {
-  const { invite, newcomer } = await createTeamWithInvite();
-  await exhaustAttempts(newcomer);
+  const { invite, invitee } = await createTeamWithInvite();
+  await exhaustAttempts(invitee);
   await server.restartApi();
 
-  const response = await redeemInvite(newcomer, invite.code).expect(429);
+  const response = await redeemInvite(invitee, invite.code).expect(429);
 
   expect(response.body.error.code).toBe('rate_limited');
 });
 
-it('lifts the rate limit when its window ends', async () => {
-  const { invite, newcomer } = await createTeamWithInvite();
-  await exhaustAttempts(newcomer);
+it('resets the rate limit when its window ends', async () => {
+  const { invite, invitee } = await createTeamWithInvite();
+  await exhaustAttempts(invitee);
   server.setClockOffset(RATE_LIMIT_WINDOW_MS);
 
-  const response = await redeemInvite(newcomer, invite.code);
+  const response = await redeemInvite(invitee, invite.code);
 
   expect(response.status).toBe(200);
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createCitedContext, listTablesContaining } from '../removal/cited-context.js';
+import { createCitedContext } from '../removal/cited-context.js';
 import {
   createReadyContext,
   getContext,
@@ -8,9 +8,10 @@ import {
   waitForStatus,
 } from '../support/contexts.js';
 import { encodeSpeech } from '../support/fake-speech.js';
+import { listItems } from '../support/lists.js';
+import { listTablesContaining } from '../support/tables.js';
 import { useTestServer } from '../support/test-server.js';
 import { createTeam, createUser } from '../support/users.js';
-import { listItems } from '../support/workspaces.js';
 
 useTestServer();
 

@@ -27,7 +27,7 @@ function toUtterance(line: TextLine): Utterance {
     : { speakerName: null, ...line };
 }
 
-/** Tells "Acme renewal: pricing call" from speech: it is no sentence, and its label never recurs. */
+/** Detects a title such as "Acme renewal: pricing call": not a sentence, with a unique label. */
 function hasTitle([firstLine = '', ...otherLines]: string[]): boolean {
   const label = firstLine.slice(0, firstLine.indexOf(':'));
   return (

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { useTestServer } from '../support/test-server.js';
-import { createAnonymousApi } from '../support/users.js';
+import { createAnonymousApi, createUser } from '../support/users.js';
 
 useTestServer();
 
@@ -17,5 +17,13 @@ describe('X-Request-Id', () => {
 
   it('replaces a malformed id with a UUID', async () => {
     expect(await getResponseId('not an id')).toMatch(/^[0-9a-f-]{36}$/);
+  });
+});
+
+describe('Cache-Control', () => {
+  it('is no-store, so that a phone keeps no response after sign-out', async () => {
+    const response = await (await createUser()).api.get('/me');
+
+    expect(response.get('Cache-Control')).toBe('no-store');
   });
 });
