@@ -1,16 +1,14 @@
 import { makeZip } from 'client-zip';
-import { DateTime } from 'luxon';
 
 import type { SignedUrl } from '../auth/auth.schemas.js';
 import { findSignerId, signUrl } from '../auth/signed-url.js';
 import { iterateOwnedContexts } from '../authorization/context-access.js';
-import type { Context } from '../database/entities/index.js';
 import type { Dependencies } from '../dependencies.js';
 import { NotFoundError } from '../http/errors.js';
 import { createWavFile } from '../playback/wav-file.js';
 import { listAudioChunks } from '../storage/recorded-audio.js';
 import { streamAccountJson } from './account-json.service.js';
-import { ACCOUNT_JSON_FILE_NAME, toBaseName } from './file-name.js';
+import { ACCOUNT_JSON_FILE_NAME, getRecordingFileName } from './file-name.js';
 
 export const ARCHIVE_PATH = '/me/export.zip';
 /** Short, because the URL enters a browser's history. A download that has started outlasts it. */
@@ -51,12 +49,7 @@ async function* iterateEntries(
     if (chunks.length > 0) {
       const file = createWavFile(storage, context, chunks);
       const input = file.readRange({ startByte: 0, endByte: file.byteCount });
-      yield { name: getRecordingPath(context), input };
+      yield { name: `recordings/${getRecordingFileName(context)}`, input };
     }
   }
-}
-
-function getRecordingPath({ id, title, startedAt, timeZone }: Context): string {
-  const startDate = DateTime.fromJSDate(startedAt, { zone: timeZone }).toISODate();
-  return `recordings/${startDate}_${toBaseName(title)}_${id}.wav`;
 }
