@@ -35,7 +35,8 @@ export async function findChatAccess(
   userId: string,
   chatId: string
 ): Promise<ChatAccess | null> {
-  const participants = await listParticipants(manager, [chatId]);
+  // With `= ANY` of one id, PostgreSQL would plan the join again for every message.
+  const participants = await manager.query<Participant[]>(buildParticipantQuery('$1'), [chatId]);
   const caller = participants.find(({ id, isActive }) => id === userId && isActive);
   return caller ? { caller, participants } : null;
 }
@@ -44,19 +45,7 @@ export function listParticipants(
   manager: EntityManager,
   chatIds: string[]
 ): Promise<Participant[]> {
-  return manager.query<Participant[]>(
-    `SELECT ${buildPersonColumns('person')}, membership.status = 'active' AS "isActive",
-       membership.status = 'active' AND membership.agent_auto_reply AS "agentAutoReply",
-       chat.id AS "chatId", chat.title AS "chatTitle", chat.workspace_id AS "workspaceId",
-       participant.first_sequence AS "firstSequence"
-     FROM chat_participants participant
-     JOIN chats chat ON chat.id = participant.chat_id
-     JOIN users person ON person.id = participant.user_id
-     JOIN memberships membership USING (workspace_id, user_id)
-     WHERE participant.chat_id = ANY ($1)
-     ORDER BY participant.first_sequence, person.display_name, person.id`,
-    [chatIds]
-  );
+  return manager.query<Participant[]>(buildParticipantQuery('ANY ($1)'), [chatIds]);
 }
 
 /** Returns the ids of the participants who receive the chat's events. */
@@ -64,4 +53,17 @@ export function getRecipientIds(participants: Participant[], excludedId?: string
   return participants
     .filter(({ id, isActive }) => isActive && id !== excludedId)
     .map(({ id }) => id);
+}
+
+function buildParticipantQuery(chatIdSql: string): string {
+  return `SELECT ${buildPersonColumns('person')}, membership.status = 'active' AS "isActive",
+       membership.status = 'active' AND membership.agent_auto_reply AS "agentAutoReply",
+       chat.id AS "chatId", chat.title AS "chatTitle", chat.workspace_id AS "workspaceId",
+       participant.first_sequence AS "firstSequence"
+     FROM chat_participants participant
+     JOIN chats chat ON chat.id = participant.chat_id
+     JOIN users person ON person.id = participant.user_id
+     JOIN memberships membership USING (workspace_id, user_id)
+     WHERE participant.chat_id = ${chatIdSql}
+     ORDER BY participant.first_sequence, person.display_name, person.id`;
 }

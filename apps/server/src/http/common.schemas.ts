@@ -1,5 +1,6 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
+
+import { isValidTimeZone } from './time-zone.js';
 
 /** OpenAPI tags. The app uses them as cache tags, and `cache:invalidate` names the stale ones. */
 export const cacheTagSchema = z
@@ -49,7 +50,7 @@ export const dateSchema = z.iso
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(value => IANAZone.isValidZone(value), 'must be an IANA time zone')
+  .refine(isValidTimeZone, 'must be an IANA time zone')
   .meta({ example: 'Europe/Berlin' });
 
 export const booleanQuerySchema = z.enum(['true', 'false']).transform(value => value === 'true');

@@ -1,7 +1,8 @@
 import type { Server } from 'socket.io';
 
 const BATCH_EVENT = 'events:batch';
-const FLUSH_DELAY_MS = 1;
+/** Limits a busy process to 20 statements a second. After a quiet period, a batch leaves at once. */
+const MIN_FLUSH_INTERVAL_MS = 50;
 
 export interface RoomEvent {
   rooms: string[];
@@ -21,15 +22,18 @@ export interface EventRelay {
  */
 export function createEventRelay(io: Server, isPublisherBusy: () => boolean): EventRelay {
   const pendingEvents: RoomEvent[] = [];
+  let nextFlushAtMs = 0;
 
   function emitLocally({ rooms, eventName, payload }: RoomEvent): void {
     io.local.to(rooms).emit(eventName, payload);
   }
   function scheduleFlush(): void {
-    setTimeout(() => (isPublisherBusy() ? scheduleFlush() : flushEvents()), FLUSH_DELAY_MS);
+    const delayMs = Math.max(nextFlushAtMs - performance.now(), 1);
+    setTimeout(() => (isPublisherBusy() ? scheduleFlush() : flushEvents()), delayMs);
   }
   function flushEvents(): void {
     if (pendingEvents.length > 0) {
+      nextFlushAtMs = performance.now() + MIN_FLUSH_INTERVAL_MS;
       // As JSON, because the adapter's encoding of large payloads turns undefined into null.
       io.serverSideEmit(BATCH_EVENT, JSON.stringify(pendingEvents.splice(0)));
     }

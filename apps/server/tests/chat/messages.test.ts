@@ -110,6 +110,15 @@ describe('sending', () => {
     });
   });
 
+  it('rejects an unknown time zone', async () => {
+    const { maya, chat } = await createDirectChat();
+    const sender = await connectToChat(maya, chat);
+
+    const acknowledgement = await sender.sendMessage('Hello', { timeZone: 'Europe/Atlantis' });
+
+    expect(acknowledgement).toMatchObject({ error: { code: 'invalid_request' } });
+  });
+
   it.each([
     ['message:send', { clientId: 'client-1', body: 'Hello' }],
     ['chat:read', { sequence: 1 }],
