@@ -1,6 +1,7 @@
 import { selectSessionToken } from '../auth/authSlice';
 import { networkAvailabilityChanged, selectIsOffline } from '../state/connectivitySlice';
 import { createService, type Service, type ServiceContext } from '../state/service';
+import { createThrottle } from '../state/throttle';
 import { watchState } from '../state/watchState';
 import { addTagTypes as allTags, api } from './api.generated';
 
@@ -11,7 +12,7 @@ export function startRealtimeService({ store, dependencies }: ServiceContext): S
   const { socket, networkMonitor, appLifecycle } = dependencies;
   const getSessionToken = (): string | null => selectSessionToken(store.getState());
 
-  function refetchAll(): void {
+  function refetchAllQueries(): void {
     store.dispatch(api.util.invalidateTags([...allTags]));
   }
 
@@ -29,15 +30,18 @@ export function startRealtimeService({ store, dependencies }: ServiceContext): S
   }
 
   const timer = setInterval(restoreConnection, RECONNECT_INTERVAL_MS);
+  // While only some requests fail, each refetch toggles `isOffline` and so requests another.
+  const recovery = createThrottle(refetchAllQueries, RECONNECT_INTERVAL_MS);
 
   return createService([
     () => clearInterval(timer),
+    recovery.dispose,
     watchState(store, selectSessionToken, sessionToken => {
       socket.disconnect();
       if (sessionToken !== null) socket.connect(getSessionToken);
     }),
     watchState(store, selectIsOffline, isOffline => {
-      if (!isOffline) refetchAll();
+      if (!isOffline) recovery.requestRun();
     }),
     networkMonitor.subscribe(isOnline => {
       store.dispatch(networkAvailabilityChanged(isOnline));
@@ -49,7 +53,7 @@ export function startRealtimeService({ store, dependencies }: ServiceContext): S
       if (isForeground) restoreConnection();
     }),
     socket.onConnectionChange(isConnected => {
-      if (isConnected) refetchAll();
+      if (isConnected) refetchAllQueries();
     }),
     socket.onEvent('cache:invalidate', ({ tags }) =>
       store.dispatch(api.util.invalidateTags(allTags.filter(tag => tags.includes(tag))))

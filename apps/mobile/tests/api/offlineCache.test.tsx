@@ -113,7 +113,7 @@ describe('with a cached transcript that is no longer readable', () => {
 it('clears the cache on sign-out', async () => {
   const { fakes, store } = await renderWithCachedList();
 
-  await act(() => store.dispatch(signOut()));
+  await store.dispatch(signOut());
 
   await waitFor(() => expect(fakes.keyValueStore.getStoredText()).not.toContain(TITLE));
 });

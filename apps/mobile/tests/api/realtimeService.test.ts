@@ -50,3 +50,19 @@ it('replaces a socket that did not report the loss of its network', async () => 
 
   expect(fakes.socket.handshakeTokens).toHaveLength(2);
 });
+
+it('limits refetches while one route fails and another succeeds', async () => {
+  const fakes = createFakes();
+  const { store } = await startAppRuntime(fakes);
+  fakes.server.setResponse('GET /workspaces', new Response('Bad gateway', { status: 502 }));
+  fakes.server.setResponse(
+    'GET /me',
+    () => new Promise(resolve => setTimeout(() => resolve({}), 100))
+  );
+
+  void store.dispatch(api.endpoints.listWorkspaces.initiate());
+  void store.dispatch(api.endpoints.getCurrentUser.initiate());
+  await jest.advanceTimersByTimeAsync(1.5 * RECONNECT_INTERVAL_MS);
+
+  expect(fakes.server.getRequests('GET /workspaces')).toHaveLength(3);
+});
