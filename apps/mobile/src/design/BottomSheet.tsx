@@ -74,7 +74,7 @@ export function BottomSheet({
   }
 
   return (
-    <Overlay isVisible={isVisible} onClose={onClose}>
+    <Overlay isVisible={isVisible} onClose={onClose} title={title}>
       {renderSheet}
     </Overlay>
   );

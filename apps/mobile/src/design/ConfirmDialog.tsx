@@ -39,7 +39,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   }
 
   return (
-    <Overlay isVisible={props.isVisible} onClose={props.onClose}>
+    <Overlay isVisible={props.isVisible} onClose={props.onClose} title={props.title}>
       {renderDialog}
     </Overlay>
   );

@@ -1,13 +1,5 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,11 +8,14 @@ import { useToggleAnimation } from './motion';
 import { useOverlayRegistration } from './OverlayHost';
 import { createThemedStyles } from './theme';
 import { durationsMs, spacing } from './tokens';
+import { useAndroidBack } from './useAndroidBack';
 import { useIsScreenCovered } from './useIsScreenCovered';
 
 interface OverlayProps {
   isVisible: boolean;
   onClose: () => void;
+  /** Announced to screen readers on opening. */
+  title: string;
   /** `progress` runs from 0, hidden, to 1, shown. */
   children: (progress: Animated.Value) => ReactNode;
 }
@@ -29,14 +24,25 @@ interface OverlayProps {
  * The scrim and lifecycle of sheets and dialogs. It uses a portal because iOS cannot present a
  * native modal while another is open or closing.
  */
-export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactElement | null {
+export function Overlay(props: OverlayProps): ReactElement | null {
+  const { progress, isPresent } = useToggleAnimation(props.isVisible, durationsMs.medium);
+  return isPresent ? <OverlayLayer {...props} progress={progress} /> : null;
+}
+
+function OverlayLayer({
+  isVisible,
+  onClose,
+  title,
+  progress,
+  children,
+}: OverlayProps & { progress: Animated.Value }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { progress, isPresent } = useToggleAnimation(isVisible, durationsMs.medium);
   // A shortcut or a notification can open another screen. The overlay stays mounted, hidden.
   const isScreenCovered = useIsScreenCovered();
   const isActive = isVisible && !isScreenCovered;
-  useOverlayRegistration(isActive);
+  const { isBelowOverlay } = useOverlayRegistration(isActive);
+  useAndroidBack(isActive, onClose);
 
   // The exit animation shows the last visible content, so callers can clear their state on close.
   const lastContent = useRef<ReactNode>(null);
@@ -49,22 +55,14 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
 
-  // The latest listener runs first, so subscribing once lets Back close the topmost overlay.
-  const requestClose = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+    if (isActive) AccessibilityInfo.announceForAccessibility(title);
+  }, [isActive, title]);
 
-  if (!isPresent) return null;
   return (
     <Portal>
       <View
-        aria-hidden={!isActive}
+        aria-hidden={!isActive || isBelowOverlay}
         onAccessibilityEscape={onClose}
         style={[
           StyleSheet.absoluteFill,

@@ -2,6 +2,8 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
+  useMemo,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -11,29 +13,41 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+interface OverlayStack {
+  /** In the order of opening. */
+  openIds: string[];
+  setOpenIds?: Dispatch<SetStateAction<string[]>>;
+}
+
+const OverlayStackContext = createContext<OverlayStack>({ openIds: [] });
 
 /** Renders sheets and dialogs above its children, and hides those from screen readers meanwhile. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
-  const [openCount, setOpenCount] = useState(0);
+  const [openIds, setOpenIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ openIds, setOpenIds }), [openIds]);
   return (
-    <SetOpenCountContext value={setOpenCount}>
+    <OverlayStackContext value={stack}>
       <Portal.Host>
-        <View aria-hidden={openCount > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.content}>
           {children}
         </View>
       </Portal.Host>
-    </SetOpenCountContext>
+    </OverlayStackContext>
   );
 }
 
-export function useOverlayRegistration(isOpen: boolean): void {
-  const setOpenCount = useContext(SetOpenCountContext);
+/** Adds an overlay to the host's stack while `isOpen`. */
+export function useOverlayRegistration(isOpen: boolean): { isBelowOverlay: boolean } {
+  const id = useId();
+  const { openIds, setOpenIds } = useContext(OverlayStackContext);
+
   useEffect(() => {
     if (!isOpen) return undefined;
-    setOpenCount?.(count => count + 1);
-    return () => setOpenCount?.(count => count - 1);
-  }, [isOpen, setOpenCount]);
+    setOpenIds?.(ids => [...ids, id]);
+    return () => setOpenIds?.(ids => ids.filter(openId => openId !== id));
+  }, [id, isOpen, setOpenIds]);
+
+  return { isBelowOverlay: openIds.slice(0, -1).includes(id) };
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -37,8 +38,12 @@ export function useToggleAnimation(isActive: boolean, durationMs: number): Toggl
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(isActive ? 1 : 0));
   const [hasExited, setHasExited] = useState(!isActive);
+  const hasBeenActive = useRef(false);
 
   useEffect(() => {
+    hasBeenActive.current ||= isActive;
+    if (!hasBeenActive.current) return undefined;
+
     const toValue = isActive ? 1 : 0;
     if (isMotionReduced) {
       progress.setValue(toValue);

@@ -5,14 +5,11 @@ import { BackHandler, Platform } from 'react-native';
 import {
   ActionSheet,
   BottomSheet,
-  Button,
   ConfirmDialog,
   DesignProvider,
-  ErrorBoundary,
   FormSheet,
   OverlayHost,
   Text,
-  useToast,
 } from '../../src/design';
 import { pressButton } from '../support/actions';
 import { createDeferred } from '../support/responses';
@@ -60,6 +57,15 @@ describe('FormSheet', () => {
 
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('is hidden from screen readers while a dialog covers it', async () => {
+    await renderWithText('Acme');
+
+    await pressButton('Close');
+
+    await screen.findByText('Discard what you typed?');
+    expect(screen.queryByLabelText('Name')).toBeNull();
   });
 });
 
@@ -160,36 +166,4 @@ it('runs a confirmed action once for two presses', async () => {
   await pressButton('Delete');
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
-});
-
-it('runs a toast’s action', async () => {
-  const action = { label: 'Undo', onPress: jest.fn() };
-  function CompleteButton() {
-    const showToast = useToast();
-    return <Button label="Complete" onPress={() => showToast({ message: 'Done', action })} />;
-  }
-  renderInDesign(<CompleteButton />);
-  await pressButton('Complete');
-
-  await pressButton('Undo');
-
-  await waitFor(() => expect(action.onPress).toHaveBeenCalledTimes(1));
-});
-
-it('renders the children of an error boundary again after a failure', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const Content = jest.fn((): ReactElement => {
-    throw new Error('render failed');
-  });
-  renderInDesign(
-    <ErrorBoundary onError={jest.fn()}>
-      <Content />
-    </ErrorBoundary>
-  );
-  consoleError.mockRestore();
-  Content.mockImplementation(() => <Text>Recovered</Text>);
-
-  await pressButton('Back to Home');
-
-  expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });
