@@ -10,7 +10,7 @@ type NotificationData = NotificationTarget & { userId: string };
 
 /** Shows push messages as notifications, and opens the screen of a pressed one. */
 export function startNotificationService({ store, dependencies }: ServiceContext): Service {
-  const { pushGateway, notifier, appLifecycle, reportError } = dependencies;
+  const { pushGateway, notifier, socket, appLifecycle, reportError } = dependencies;
   /** The press that launched the app arrives before the session is restored. */
   let pendingPress: NotificationData | null = null;
 
@@ -20,8 +20,16 @@ export function startNotificationService({ store, dependencies }: ServiceContext
     const isInView = appLifecycle.isForeground() && isTargetInView(target, workspaceId);
     if (userId === null || isInView) return;
 
-    const id = `${target.kind}/${target.chatId ?? target.contextId ?? target.workspaceId}`;
+    const id = getNotificationId(
+      target.kind,
+      target.chatId ?? target.contextId ?? target.workspaceId
+    );
     notifier.showNotification({ id, title, body, data: { ...target, userId } }).catch(reportError);
+  }
+
+  function cancelChatNotifications(chatId: string): void {
+    notifier.cancelNotification(getNotificationId('message', chatId)).catch(reportError);
+    notifier.cancelNotification(getNotificationId('agent_replied', chatId)).catch(reportError);
   }
 
   function openPendingPress(): void {
@@ -34,6 +42,7 @@ export function startNotificationService({ store, dependencies }: ServiceContext
 
   return createService([
     pushGateway.onMessage(showNotification),
+    socket.onEvent('chat:read', ({ chatId }) => cancelChatNotifications(chatId)),
     notifier.onPress(data => {
       pendingPress = data as NotificationData;
       openPendingPress();
@@ -47,4 +56,8 @@ export function startNotificationService({ store, dependencies }: ServiceContext
       }
     }),
   ]);
+}
+
+function getNotificationId(kind: PushMessage['kind'], subjectId: string): string {
+  return `${kind}/${subjectId}`;
 }

@@ -65,6 +65,17 @@ describe('showing', () => {
     expect(fakes.notifier.showNotification).toHaveBeenCalledTimes(1);
   });
 
+  it('cancels the notification of a chat once it is read', async () => {
+    const fakes = createChatFakes();
+    await startAppRuntime(fakes);
+    fakes.pushGateway.emitMessage(CHAT_MESSAGE);
+    const [{ id }] = fakes.notifier.showNotification.mock.lastCall;
+
+    fakes.socket.receiveEvent('chat:read', { chatId: CHAT_ID, sequence: 1 });
+
+    expect(fakes.notifier.cancelNotification).toHaveBeenCalledWith(id);
+  });
+
   it('clears notifications on sign-out', async () => {
     const fakes = createChatFakes();
     const { store } = await startAppRuntime(fakes);
