@@ -7,6 +7,7 @@ import {
   useDeclineShareRequestMutation,
   type Approval,
 } from '../api/api.generated';
+import { DatedContextRow } from '../contexts/list/DatedContextRow';
 import {
   Avatar,
   Button,
@@ -19,7 +20,6 @@ import {
   useSubmission,
   useToast,
 } from '../design';
-import { DatedContextRow } from './DatedContextRow';
 
 interface ApprovalCardProps {
   approval: Approval;

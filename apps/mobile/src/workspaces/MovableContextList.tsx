@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { ContextListItem } from '../api/api.generated';
 import type { PagedList } from '../api/paging';
-import { Button, CheckboxMark, EmptyState, ListSkeleton, PanelList, QueryView } from '../design';
-import { DatedContextRow } from '../sharing/DatedContextRow';
+import { ContextCheckboxRow } from '../contexts/list/ContextCheckboxRow';
+import { Button, EmptyState, ListSkeleton, PanelList, QueryView } from '../design';
 
 interface MovableContextListProps {
   list: PagedList<ContextListItem>;
@@ -20,15 +20,7 @@ export function MovableContextList({
 }: MovableContextListProps): ReactElement {
   function renderRow(context: ContextListItem): ReactElement {
     const isChecked = selectedIds.includes(context.id);
-    return (
-      <DatedContextRow
-        context={context}
-        role="checkbox"
-        aria-checked={isChecked}
-        trailing={<CheckboxMark isChecked={isChecked} />}
-        onPress={() => onToggle(context.id)}
-      />
-    );
+    return <ContextCheckboxRow context={context} isChecked={isChecked} onToggle={onToggle} />;
   }
 
   const emptyState = (

@@ -9,8 +9,9 @@ import {
   getCurrentRoute,
   pressButton,
   renderApp,
+  submitField,
 } from '../support';
-import { createTeamFakes, submitField } from '../support/teams';
+import { createTeamFakes } from '../support/teams';
 
 const AUTO_REPLY_SWITCH = { name: 'Let my agent reply when I’m busy', disabled: false };
 

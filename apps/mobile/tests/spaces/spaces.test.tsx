@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import type { Space } from '../../src/api/api.generated';
@@ -10,10 +10,12 @@ import {
   NOW,
   otherUser,
   pressButton,
+  pressButtons,
   renderApp,
+  submitField,
   teamWorkspace,
 } from '../support';
-import { createTeamFakes, submitField } from '../support/teams';
+import { createTeamFakes } from '../support/teams';
 
 const SPACE: Space = {
   id: 'space-1',
@@ -94,4 +96,21 @@ it('opens Ask with the Space as its scope', async () => {
     name: 'Ask',
     params: { scope: 'space', scopeId: SPACE.id },
   });
+});
+
+it('adds a chosen context to the Space', async () => {
+  const server = await openSpaces();
+  const contexts = [createContextListItem({ title: 'Pricing call' })];
+  server.setResponse('GET /contexts', ({ query }) => createPage(query.isOwned ? contexts : []));
+  server.setResponse('PATCH /contexts/:id', {});
+  await pressButtons(/^Acme, 12 contexts/, 'Add conversations');
+  fireEvent.press(await screen.findByText('Pricing call'));
+
+  await pressButton('Add 1 context');
+
+  await waitFor(() =>
+    expect(server.getRequests('PATCH /contexts/context-1')).toMatchObject([
+      { body: { spaceId: SPACE.id } },
+    ])
+  );
 });

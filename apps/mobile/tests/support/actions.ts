@@ -7,3 +7,8 @@ export async function pressButton(name: string | RegExp) {
 export async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) await pressButton(name);
 }
+
+export async function submitField(fieldLabel: string, text: string, buttonName: string) {
+  fireEvent.changeText(await screen.findByLabelText(fieldLabel), text);
+  await pressButton(buttonName);
+}

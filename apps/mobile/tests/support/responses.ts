@@ -13,7 +13,7 @@ export function createPagedHandler<Item>(items: Item[]) {
   };
 }
 
-/** A promise that the test settles, to hold back a response. */
+/** A promise that the test settles, to delay a response. */
 export function createDeferred<Value = unknown>() {
   let resolve: (value: Value) => void = () => undefined;
   let reject: (reason: unknown) => void = () => undefined;

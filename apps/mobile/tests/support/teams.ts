@@ -1,7 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Member } from '../../src/api/api.generated';
-import { pressButton } from './actions';
 import { createFakes } from './fakes';
 import { createPage, currentUser, otherUser, personalWorkspace, teamWorkspace } from './fixtures';
 
@@ -17,9 +14,4 @@ export function createTeamFakes({ ownerId = currentUser.id } = {}) {
   fakes.server.setResponse('GET /workspaces', createPage([personalWorkspace, workspace]));
   fakes.server.setResponse('GET /workspaces/:id/members', createPage(members));
   return fakes;
-}
-
-export async function submitField(fieldLabel: string, text: string, buttonName: string) {
-  fireEvent.changeText(await screen.findByLabelText(fieldLabel), text);
-  await pressButton(buttonName);
 }

@@ -12,10 +12,11 @@ import {
   pressButton,
   pressButtons,
   renderApp,
+  submitField,
   teamWorkspace,
   type Fakes,
 } from '../support';
-import { createTeamFakes, submitField } from '../support/teams';
+import { createTeamFakes } from '../support/teams';
 
 const NEW_WORKSPACE = { ...teamWorkspace, id: 'workspace-contoso', name: 'Contoso' };
 

@@ -10,10 +10,16 @@ import type { ContextSections } from './useContextSections';
 interface ContextListProps {
   list: ContextSections;
   emptyState: ReactNode;
+  footer?: ReactElement;
   bottomPadding?: number;
 }
 
-export function ContextList({ list, emptyState, bottomPadding }: ContextListProps): ReactElement {
+export function ContextList({
+  list,
+  emptyState,
+  footer,
+  bottomPadding,
+}: ContextListProps): ReactElement {
   // Rows scroll under a floating control, but the error state stays above it.
   const hasFailed = list.currentData === undefined && list.error !== undefined;
   const paddingBottom = hasFailed ? bottomPadding : 0;
@@ -28,6 +34,7 @@ export function ContextList({ list, emptyState, bottomPadding }: ContextListProp
             onRefresh={list.refetch}
             onEndReached={list.loadMore}
             isLoadingMore={list.isLoadingMore}
+            footer={footer}
             bottomPadding={bottomPadding}
           />
         )}

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import type { ContextListItem } from '../api/api.generated';
-import { conversationTypeStyles, formatDay, formatDuration, IconTile, ListRow } from '../design';
-import { useTodayMs } from '../state/useTodayMs';
+import type { ContextListItem } from '../../api/api.generated';
+import { conversationTypeStyles, formatDay, formatDuration, IconTile, ListRow } from '../../design';
+import { useTodayMs } from '../../state/useTodayMs';
 
 interface DatedContextRowProps extends Partial<ComponentProps<typeof ListRow>> {
   context: ContextListItem;
