@@ -26,7 +26,7 @@ interface ScopeOption extends Omit<AskTarget, 'workspaceId'> {
 const ALL_OPTION: ScopeOption = {
   scope: 'all',
   label: 'All',
-  detail: 'Everything in this workspace',
+  detail: 'The whole workspace',
   icon: 'layers-outline',
   color: 'green',
 };

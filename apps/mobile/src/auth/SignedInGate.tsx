@@ -1,6 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useGetCurrentUserQuery, useListWorkspacesQuery, type User } from '../api/api.generated';
+import { CaptureBar } from '../capture/CaptureBar';
 import { Button, OverlayHost, QueryView, Screen, TabHeader } from '../design';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectCurrentWorkspace } from '../state/workspaceSlice';
@@ -28,6 +29,7 @@ export function SignedInGate({ sessionUser, children }: SignedInGateProps): Reac
       <Screen>
         <TabHeader title="Saidso" trailing={workspacesQuery.error && signOutButton} />
         <QueryView query={workspacesQuery}>{() => null}</QueryView>
+        <CaptureBar />
       </Screen>
     );
   }

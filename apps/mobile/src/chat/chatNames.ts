@@ -37,6 +37,15 @@ export function getAgentName(member: Person | null, people: readonly Person[]): 
   return `Agent for ${member ? getShortName(member, people) : 'a deleted account'}`;
 }
 
+export function describeParticipant({ isActive, agentAutoReply, handle }: ChatParticipant): string {
+  if (!isActive) return 'Left this workspace';
+  return agentAutoReply ? 'Agent replies when busy' : `@${handle}`;
+}
+
+export function getRenameLabel({ title }: Chat): string {
+  return title === null ? 'Name this chat' : 'Rename chat';
+}
+
 /** Gives participants distinct colours. Green is the user's, whose bubbles have the accent colour. */
 export function assignParticipantColors(
   participants: readonly Person[],

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { FloatingBar } from './FloatingBar';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createThemedStyles, useTheme } from './theme';
-import { MIN_TOUCH_SIZE, spacing } from './tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from './tokens';
 import { inputTypography } from './typography';
+
+const LINE_HEIGHT = 20;
 
 interface ComposerProps extends Omit<TextInputProps, 'style'> {
   value: string;
@@ -31,6 +33,10 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // The controls are centred on the input's last line.
+  const controlHeight = 2 * spacing.md + LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const controlStyle = [styles.control, { minHeight: controlHeight }];
   const text = inputProps.value.trim();
 
   function sendText(): void {
@@ -45,17 +51,17 @@ export function Composer({
 
   return (
     <FloatingBar>
-      <View style={styles.control}>{leading}</View>
+      <View style={controlStyle}>{leading}</View>
       <TextInput
         aria-label={inputProps.placeholder}
         cursorColor={colors.primary}
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...(!inputProps.multiline && submitProps)}
         {...inputProps}
         style={styles.input}
       />
-      <View style={styles.control}>
+      <View style={controlStyle}>
         <IconButton
           variant="filled"
           icon="arrow-up"
@@ -73,7 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   control: {
     alignItems: 'center',
     alignSelf: 'flex-end',
-    height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     width: MIN_TOUCH_SIZE,
   },

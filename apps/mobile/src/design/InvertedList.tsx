@@ -61,6 +61,7 @@ export function InvertedList<Item>({
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const [isFarFromNewest, setIsFarFromNewest] = useState(false);
   const { visibleItems, deferredCount, flushItems } = useDeferredItems({
     ...props,
     shouldDefer: isScrolledUp || !isFocused,
@@ -85,8 +86,10 @@ export function InvertedList<Item>({
   useImperativeHandle(ref, () => ({ scrollToNewest, scrollToNewestTop }));
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (!isFocused) return;
+    setIsFarFromNewest(nativeEvent.contentOffset.y > listHeight.current);
     const isAboveThreshold = nativeEvent.contentOffset.y > AT_NEWEST_MAX_OFFSET;
-    if (!isFocused || isAboveThreshold === isScrolledUp) return;
+    if (isAboveThreshold === isScrolledUp) return;
     setIsScrolledUp(isAboveThreshold);
     if (!isAboveThreshold) flushItems();
   }
@@ -118,12 +121,12 @@ export function InvertedList<Item>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {deferredCount > 0 && (
+      {(deferredCount > 0 || isFarFromNewest) && (
         <Button
           isFloating
           size="small"
           icon="arrow-down"
-          label={`${deferredCount} new`}
+          label={deferredCount > 0 ? `${deferredCount} new` : 'Latest'}
           onPress={scrollToNewest}
           style={styles.pill}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme';
-import type { ColorName } from './tokens';
+import { MAX_FONT_SCALE, type ColorName } from './tokens';
 import { fontFamilies, typography, type FontWeightName, type TextVariant } from './typography';
 
 interface TextProps extends NativeTextProps {
@@ -24,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

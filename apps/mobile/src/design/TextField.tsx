@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme';
-import { radii, spacing } from './tokens';
+import { MAX_FONT_SCALE, radii, spacing } from './tokens';
 import { inputTypography } from './typography';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -43,7 +43,7 @@ export function TextField({
           aria-label={label}
           cursorColor={colors.primary}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

@@ -123,5 +123,6 @@ export const durationsMs = { fast: 120, medium: 200, slow: 320 } as const;
 
 export const AVATAR_RADIUS_RATIO = 0.31;
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 /** Caps text scaling in bars and controls whose height cannot grow. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;

@@ -63,6 +63,7 @@ export function AskScreen({ navigation, route }: RootScreenProps<'Ask'>): ReactE
               <AskHistory
                 key={scopeId}
                 turns={turns}
+                target={target}
                 session={session}
                 onWidenScope={askWorkspace}
               />

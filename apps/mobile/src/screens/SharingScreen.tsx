@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePagedList } from '../api/paging';
 import { useCurrentWorkspace } from '../auth/signedInScope';
-import { IconButton, Screen, SegmentedControl, spacing, StackHeader } from '../design';
+import { Button, Screen, SegmentedControl, spacing, StackHeader } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { ApprovalList } from '../sharing/ApprovalList';
 import { InboxList } from '../sharing/InboxList';
@@ -24,10 +24,10 @@ export function SharingScreen({ navigation, route }: RootScreenProps<'Sharing'>)
     <Screen isEdgeToEdge>
       <StackHeader
         title="Sharing"
-        actions={
-          <IconButton
-            icon="pound"
-            label="Manage topic shares"
+        trailing={
+          <Button
+            label="Topics"
+            variant="text"
             onPress={() => navigation.navigate('TopicShares')}
           />
         }

@@ -56,7 +56,7 @@ export function SignInScreen(): ReactElement {
       <View style={styles.footer}>
         {hasExpired && !errorMessage && (
           <Text role="alert" variant="detail" weight="medium" color="warning" align="center">
-            You were signed out. Sign in again to carry on.
+            You were signed out. Please sign in again.
           </Text>
         )}
         <InlineError message={errorMessage} />

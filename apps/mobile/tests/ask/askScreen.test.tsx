@@ -52,6 +52,14 @@ it('asks in the scope chosen from the chip', async () => {
   ]);
 });
 
+it('names the context of a narrower turn in the history of the workspace', async () => {
+  const fakes = createAskFakes([createTurn({ scope: 'context', scopeId: 'context-1' })]);
+
+  await renderApp(fakes, 'Ask');
+
+  expect(await screen.findByText('In Acme renewal')).toBeOnTheScreen();
+});
+
 describe('after a question without an answer', () => {
   const scope = { scope: 'space', scopeId: 'space-1' } as const;
   const turn = createTurn({ ...scope, answerStatus: 'not_found', citations: [] });

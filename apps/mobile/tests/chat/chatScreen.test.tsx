@@ -175,6 +175,20 @@ describe('receiving', () => {
     expect(texts[2]).toHaveTextContent('Message 2');
   });
 
+  it('offers a button to the newest message after scrolling up', async () => {
+    await openChat(createChatFakes({ messageCount: 1 }));
+
+    fireEvent.scroll(screen.getByLabelText('Messages'), {
+      nativeEvent: {
+        contentOffset: { y: 900 },
+        contentSize: { height: 3000, width: 390 },
+        layoutMeasurement: { height: 600, width: 390 },
+      },
+    });
+
+    expect(screen.getByText('Latest')).toBeOnTheScreen();
+  });
+
   it('shows who is typing until their message arrives', async () => {
     const fakes = createChatFakes({ messageCount: 1 });
     await openChat(fakes);

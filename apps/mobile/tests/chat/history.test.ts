@@ -20,7 +20,7 @@ function createDescendingRange(first: number, last: number) {
   return Array.from({ length: first - last + 1 }, (_, index) => first - index);
 }
 
-it('holds 45 missed messages and a live one, in order and once each', async () => {
+it('contains 45 missed messages and a live one, in order and once each', async () => {
   const { fakes, getSequences } = await openHistory(1);
   fakes.setOnline(false);
   fakes.storeMessages(45);

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View, type ListRenderItemInfo } from 'react-native';
 import type { AskTurn } from '../../api/api.generated';
 import { formatDay, InvertedList, type InvertedListHandle } from '../../design';
 import { useTodayMs } from '../../state/useTodayMs';
+import type { AskTarget } from '../askTarget';
 import type { AskSession } from '../useAskSession';
 import { FollowUps } from './FollowUps';
 import { PendingTurn } from './PendingTurn';
@@ -12,11 +13,17 @@ import { TurnView } from './TurnView';
 interface AskHistoryProps {
   /** Newest first. */
   turns: AskTurn[];
+  target: AskTarget;
   session: AskSession;
   onWidenScope: (question: string) => void;
 }
 
-export function AskHistory({ turns, session, onWidenScope }: AskHistoryProps): ReactElement {
+export function AskHistory({
+  turns,
+  target,
+  session,
+  onWidenScope,
+}: AskHistoryProps): ReactElement {
   const { history, pending, answeredTurnId, askQuestion, discardPending } = session;
   const listRef = useRef<InvertedListHandle>(null);
   const revealedTurnId = useRef<string>(undefined);
@@ -40,9 +47,13 @@ export function AskHistory({ turns, session, onWidenScope }: AskHistoryProps): R
       .map(({ createdAt }) => formatDay(createdAt, todayMs));
     return (
       <View onLayout={({ nativeEvent }) => revealNewAnswer(turn, nativeEvent.layout.height)}>
-        <TurnView turn={turn} dayLabel={day === olderDay ? null : day} />
+        <TurnView
+          turn={turn}
+          dayLabel={day === olderDay ? null : day}
+          hasScopeLabel={turn.scope !== target.scope}
+        />
         {index === 0 && !pending && (
-          <FollowUps turn={turn} onAsk={askQuestion} onWidenScope={onWidenScope} />
+          <FollowUps turn={turn} target={target} onAsk={askQuestion} onWidenScope={onWidenScope} />
         )}
       </View>
     );

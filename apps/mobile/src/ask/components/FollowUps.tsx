@@ -4,21 +4,21 @@ import { StyleSheet } from 'react-native';
 
 import { useListAskSuggestionsQuery, type AskTurn } from '../../api/api.generated';
 import { Button, spacing } from '../../design';
+import type { AskTarget } from '../askTarget';
 import { SuggestionList } from './SuggestionList';
 
 interface FollowUpsProps {
   turn: AskTurn;
+  target: AskTarget;
   onAsk: (question: string) => void;
   /** Asks `question` of the whole workspace. */
   onWidenScope: (question: string) => void;
 }
 
-/** The turn's own suggestions or, when it has none, those of its scope. */
-export function FollowUps({ turn, onAsk, onWidenScope }: FollowUpsProps): ReactElement {
-  const { workspaceId, scope, scopeId, suggestions } = turn;
-  const { currentData } = useListAskSuggestionsQuery(
-    suggestions.length === 0 ? { workspaceId, scope, scopeId: scopeId ?? undefined } : skipToken
-  );
+/** The turn's own suggestions or, when it has none, those of `target`. */
+export function FollowUps({ turn, target, onAsk, onWidenScope }: FollowUpsProps): ReactElement {
+  const { scope, suggestions } = turn;
+  const { currentData } = useListAskSuggestionsQuery(suggestions.length === 0 ? target : skipToken);
   const questions = currentData?.suggestions ?? suggestions;
 
   return (

@@ -5,14 +5,20 @@ import { useRateAskTurnMutation, type AskTurn } from '../../api/api.generated';
 import { spacing, Text } from '../../design';
 import { AnswerView } from './AnswerView';
 import { QuestionBubble } from './QuestionBubble';
+import { ScopeLabel } from './ScopeLabel';
 
 interface TurnViewProps {
   turn: AskTurn;
   /** Set on the first turn of a day. Answers say "today", so they need their date. */
   dayLabel: string | null;
+  hasScopeLabel: boolean;
 }
 
-export const TurnView = memo(function TurnView({ turn, dayLabel }: TurnViewProps): ReactElement {
+export const TurnView = memo(function TurnView({
+  turn,
+  dayLabel,
+  hasScopeLabel,
+}: TurnViewProps): ReactElement {
   const [rateTurn] = useRateAskTurnMutation();
   return (
     <>
@@ -22,6 +28,7 @@ export const TurnView = memo(function TurnView({ turn, dayLabel }: TurnViewProps
         </Text>
       )}
       <QuestionBubble question={turn.question} />
+      {hasScopeLabel && <ScopeLabel turn={turn} />}
       <AnswerView
         text={turn.answer}
         details={turn}

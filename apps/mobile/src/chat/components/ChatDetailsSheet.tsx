@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Chat, ChatParticipant } from '../../api/api.generated';
 import { useCurrentUser } from '../../auth/signedInScope';
 import { Avatar, Badge, BottomSheet, Button, ListRow, Panel } from '../../design';
-import { assignParticipantColors } from '../chatNames';
+import { assignParticipantColors, describeParticipant, getRenameLabel } from '../chatNames';
 
 interface ChatDetailsSheetProps {
   chat: Chat;
@@ -19,7 +19,6 @@ export function ChatDetailsSheet({
 }: ChatDetailsSheetProps): ReactElement {
   const { id: userId } = useCurrentUser();
   const colorsById = assignParticipantColors(chat.participants, userId);
-  const renameLabel = chat.title === null ? 'Name this chat' : 'Rename chat';
 
   function renderRow(person: ChatParticipant): ReactElement {
     const { id, displayName } = person;
@@ -39,14 +38,11 @@ export function ChatDetailsSheet({
       {...sheetProps}
       title="In this chat"
       description="Type @ in a message to bring in a teammate or ask an agent."
-      footer={chat.isGroup && <Button label={renameLabel} variant="tonal" onPress={onRename} />}
+      footer={
+        chat.isGroup && <Button label={getRenameLabel(chat)} variant="tonal" onPress={onRename} />
+      }
     >
       <Panel>{chat.participants.map(renderRow)}</Panel>
     </BottomSheet>
   );
-}
-
-export function describeParticipant({ isActive, agentAutoReply, handle }: ChatParticipant): string {
-  if (!isActive) return 'Left this workspace';
-  return agentAutoReply ? 'Agent replies when busy' : `@${handle}`;
 }

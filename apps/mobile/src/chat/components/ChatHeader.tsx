@@ -4,10 +4,16 @@ import { useRenameChatMutation, type Chat } from '../../api/api.generated';
 import { useCurrentUser } from '../../auth/signedInScope';
 import { formatCount, FormSheet, IconButton, StackHeader } from '../../design';
 import { useOverlays } from '../../state/useOverlays';
-import { getChatTitle, getOtherParticipants, getShortName } from '../chatNames';
+import {
+  describeParticipant,
+  getChatTitle,
+  getOtherParticipants,
+  getRenameLabel,
+  getShortName,
+} from '../chatNames';
 import { useTypingUserIds } from '../useTyping';
 import { ChatAvatar } from './ChatAvatar';
-import { ChatDetailsSheet, describeParticipant } from './ChatDetailsSheet';
+import { ChatDetailsSheet } from './ChatDetailsSheet';
 
 const MAX_TITLE_LENGTH = 60;
 
@@ -43,7 +49,7 @@ export function ChatHeader({ chat }: ChatHeaderProps): ReactElement {
       />
       <FormSheet
         {...getOverlayProps('rename')}
-        title="Name this chat"
+        title={getRenameLabel(chat)}
         label="Chat name"
         initialValue={chat.title ?? ''}
         maxLength={MAX_TITLE_LENGTH}

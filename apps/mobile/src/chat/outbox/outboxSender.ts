@@ -21,7 +21,7 @@ interface OutboxSender extends Service {
   sendQueuedEntries: () => void;
 }
 
-/** Sends one entry at a time. A failure holds back the later entries, which keeps their order. */
+/** Sends one entry at a time. A failure blocks the later entries, which keeps their order. */
 export function startOutboxSender(options: OutboxSenderOptions): OutboxSender {
   const { socket, reportError } = options;
   const enqueue = createSerialQueue();
