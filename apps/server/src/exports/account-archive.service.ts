@@ -8,7 +8,7 @@ import { NotFoundError } from '../http/errors.js';
 import { createWavFile } from '../playback/wav-file.js';
 import { listAudioChunks } from '../storage/recorded-audio.js';
 import { streamAccountJson } from './account-json.service.js';
-import { ACCOUNT_JSON_FILE_NAME, getRecordingFileName } from './file-name.js';
+import { ACCOUNT_JSON_FILE_NAME } from './file-name.js';
 
 export const ARCHIVE_PATH = '/me/export.zip';
 /** Short, because the URL enters a browser's history. A download that has started outlasts it. */
@@ -49,7 +49,7 @@ async function* iterateEntries(
     if (chunks.length > 0) {
       const file = createWavFile(storage, context, chunks);
       const input = file.readRange({ startByte: 0, endByte: file.byteCount });
-      yield { name: `recordings/${getRecordingFileName(context)}`, input };
+      yield { name: `recordings/${file.fileName}`, input };
     }
   }
 }

@@ -26,7 +26,8 @@ export async function sendWavFile(
   }
   const startByte = range?.start ?? 0;
   const endByte = range ? range.end + 1 : file.byteCount;
-  response.set({
+  // A browser saves an attachment; a player ignores the header.
+  response.attachment(file.fileName).set({
     'Accept-Ranges': 'bytes',
     'Content-Length': endByte - startByte,
     'Content-Type': 'audio/wav',

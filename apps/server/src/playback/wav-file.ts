@@ -1,6 +1,7 @@
 import type { Disk } from 'flydrive';
 
 import type { AudioChunk, Context } from '../database/entities/index.js';
+import { getRecordingFileName } from '../exports/file-name.js';
 import { countAudioBytes, readAudioRange, type ByteRange } from '../storage/recorded-audio.js';
 import { BYTES_PER_SAMPLE, SAMPLE_RATE_HZ } from '../transcription/audio-format.js';
 
@@ -8,6 +9,7 @@ const HEADER_BYTES = 44;
 
 /** A WAV view of a context's chunks; nothing is read until `readRange` is iterated. */
 export interface WavFile {
+  fileName: string;
   byteCount: number;
   readRange: (range: ByteRange) => AsyncGenerator<Uint8Array>;
 }
@@ -15,6 +17,7 @@ export interface WavFile {
 export function createWavFile(storage: Disk, context: Context, chunks: AudioChunk[]): WavFile {
   const pcmByteCount = countAudioBytes(chunks);
   return {
+    fileName: getRecordingFileName(context),
     byteCount: HEADER_BYTES + pcmByteCount,
     async *readRange({ startByte, endByte }) {
       if (startByte < HEADER_BYTES) {

@@ -22,6 +22,17 @@ function requestAudio(path: string) {
 }
 
 describe('a signed audio URL', () => {
+  it('serves an attachment that is named after the context', async () => {
+    const { owner, contextId, path } = await createAudioUrl();
+    await owner.api.patch(`/contexts/${contextId}`).send({ title: 'Plan "B"' }).expect(200);
+
+    const response = await requestAudio(path);
+
+    expect(response.get('Content-Disposition')).toMatch(
+      new RegExp(`^attachment; filename="?[\\d-]+_Plan-B_${contextId}\\.wav"?$`)
+    );
+  });
+
   it('serves the chunks as one WAV file', async () => {
     const { path } = await createAudioUrl();
 
