@@ -3,7 +3,8 @@ import { IsNull, type EntityManager } from 'typeorm';
 import { MAX_TITLE_LENGTH } from '../contexts/context.constants.js';
 import { Point, Segment, Speaker, type Context, type User } from '../database/entities/index.js';
 import { reindexSegment } from '../retrieval/search-index.js';
-import { containsWords, createWordReplacer, getFirstName } from './name-replacement.js';
+import { containsWholeWords } from '../summarization/text/whole-words.js';
+import { createWordReplacer, getFirstName } from './name-replacement.js';
 import { getDisplayName } from './speaker-view.js';
 
 /** Sets the speaker's name, and updates it in the generated title and points. */
@@ -76,7 +77,7 @@ export async function replaceSpeakerMentions(
   const points = await manager.findBy(Point, { contextId: context.id, editedAt: IsNull() });
   for (const point of points.filter(({ text }) => replaceMentions(text) !== text)) {
     const source = await manager.findOneByOrFail(Segment, { id: point.sourceSegmentId });
-    if (!containsWords(source.text, getShortName(previous))) {
+    if (!containsWholeWords(source.text, getShortName(previous))) {
       await manager.update(Point, point.id, { text: replaceMentions(point.text) });
       await reindexSegment(manager, source.id);
     }
