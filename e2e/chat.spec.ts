@@ -49,7 +49,7 @@ test('acceptance 9: the agent of a silent member replies, labelled, with a sourc
   await expect(theoPage.getByText(/^Your agent: .*price/i)).toBeVisible();
 });
 
-test('shows the quoted line of a source that was not shared with the reader', async ({ page }) => {
+test('shows only the quote of a source that was not shared with the reader', async ({ page }) => {
   const { maya, theo, workspaceId } = await createDirectChat();
   await createQuotableContext(theo, workspaceId);
   await theo.api.patch(`/workspaces/${workspaceId}/membership`, { agentAutoReply: true });
@@ -62,6 +62,8 @@ test('shows the quoted line of a source that was not shared with the reader', as
   await expect(page.getByRole('dialog', { name: 'Not shared with you' })).toContainText(
     /price is/i
   );
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(page.getByText('Transcript', { exact: true })).toHaveCount(0);
 });
 
 test('shows typing and a new message on the other device', async ({ page, openSecondDevice }) => {
@@ -116,7 +118,6 @@ test('acceptance 11: older messages load in pages of 30 without moving the view'
   page,
 }) => {
   const { maya, theo, chatId } = await createDirectChat();
-  await postMessages(theo, chatId, createBodies(100));
   const pageSizes: number[] = [];
   const heldResponses: (() => Promise<void>)[] = [];
   await page.route('**/messages?*', async route => {
@@ -126,6 +127,9 @@ test('acceptance 11: older messages load in pages of 30 without moving the view'
     else heldResponses.push(() => route.fulfill({ response }));
   });
   await signIn(page, maya);
+  await postMessages(theo, chatId, createBodies(100));
+  // The badge shows that the socket has connected. A later connection would refetch the history.
+  await page.getByRole('tab', { name: 'Conversations, 100 unread' }).waitFor();
   await openChat(page, 'Theo Lind');
 
   for (const oldestLoadedNumber of [71, 41, 11]) {

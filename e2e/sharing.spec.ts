@@ -1,5 +1,5 @@
-import { createReadyContext, expect, signIn, test } from './support';
-import { createTeam, pressButtons } from './support/teams';
+import { createReadyContext, expect, pressButtons, signIn, test } from './support';
+import { createTeam } from './support/teams';
 
 test('acceptance 10: a context on a shared topic is sent only after approval', async ({
   page,

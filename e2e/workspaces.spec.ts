@@ -1,6 +1,14 @@
-import { createReadyContext, createUser, expect, openTab, signIn, test } from './support';
+import {
+  createReadyContext,
+  createUser,
+  expect,
+  openTab,
+  pressButtons,
+  signIn,
+  test,
+} from './support';
 import { createDirectChat, postMessages } from './support/chats';
-import { createTeam, getSwitcher, pressButtons } from './support/teams';
+import { createTeam, getSwitcher } from './support/teams';
 
 const TABS = [
   { tab: 'Home', role: 'button', name: /^Northwind standup/, emptyTitle: 'No conversations yet' },

@@ -28,14 +28,17 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-/** Opens the app and signs in through the account picker, which is made to list `user`. */
-export async function signIn(
-  page: Page,
-  { handle, displayName }: Pick<TestUser, 'handle' | 'displayName'>
-) {
+type Account = Pick<TestUser, 'handle' | 'displayName'>;
+
+export async function signIn(page: Page, account: Account) {
+  await page.goto('/');
+  await pickAccount(page, account);
+}
+
+/** Signs in from the Sign-in screen. The account picker is made to list only this account. */
+export async function pickAccount(page: Page, { handle, displayName }: Account) {
   const items = [{ handle, displayName, description: handle }];
   await page.route('**/dev/accounts', route => route.fulfill({ json: { items } }), { times: 1 });
-  await page.goto('/');
   await page.getByRole('button', { name: 'Continue with your work account' }).click();
   await page.getByRole('button', { name: displayName }).click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();

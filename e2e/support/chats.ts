@@ -24,7 +24,8 @@ export async function postMessages(author: TestUser, chatId: string, bodies: str
   socket.connect(() => author.sessionToken);
   await expect.poll(() => socket.isConnected()).toBe(true);
   for (const body of bodies) {
-    await socket.emitWithAck('message:send', { chatId, clientId: randomUUID(), body });
+    const message = { chatId, clientId: randomUUID(), body };
+    expect(await socket.emitWithAck('message:send', message)).toMatchObject({ status: 'ok' });
   }
   socket.disconnect();
 }

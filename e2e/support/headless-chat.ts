@@ -21,7 +21,7 @@ interface HeadlessChatOptions {
 
 const DISCONNECTION_PROBABILITY = 0.02;
 
-/** Runs the app's store, outbox and chat services in Node.js, on a socket that keeps dropping. */
+/** Runs the app's store, outbox and chat services in Node.js, with random socket disconnections. */
 export async function startHeadlessChat({ user, chatId, serverUrl, seed }: HeadlessChatOptions) {
   const { socket, getDisconnectionCount } = createUnreliableSocket(serverUrl, user, seed);
   const dependencies = createDependencies(serverUrl, socket);

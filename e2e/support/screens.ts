@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { openTab, pressButton, pressButtons } from './app';
 
@@ -73,14 +73,18 @@ export const DATA_SCREENS: DataScreen[] = [
     requestPattern: /\/messages/,
     async open(page) {
       await openTab(page, 'Conversations');
-      await pressButton(page, /, (\d+:\d+|Yesterday)$/);
+      await pressButton(page, /, (\d+:\d+|\w+day)$/);
     },
   },
 ];
 
 export async function returnHome(page: Page) {
   const homeTab = page.getByRole('tab', { name: 'Home' });
-  while (!(await homeTab.isVisible())) await pressButton(page, 'Back');
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  await expect(async () => {
+    if (await backButton.isVisible()) await backButton.click();
+    expect(await homeTab.isVisible()).toBe(true);
+  }).toPass({ intervals: [0] });
   await homeTab.click();
 }
 

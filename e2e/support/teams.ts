@@ -14,10 +14,3 @@ export async function createTeam() {
 export function getSwitcher(page: Page) {
   return page.getByRole('button', { name: 'switch workspace' });
 }
-
-/** Presses the buttons in order. A string must be a button's whole name. */
-export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
