@@ -10,6 +10,8 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** Time for lists to measure their rows after a resize. */
 const LAYOUT_DELAY_MS = 150;
 
+const KEYBOARD_HEIGHT = 280;
+
 /** Each differs from the previous one in one setting, and the last restores the defaults. */
 const VARIANTS = [
   { width: 390, height: 844, colorScheme: 'dark' },
@@ -31,10 +33,10 @@ export async function waitUntilLoaded(page: Page) {
 }
 
 /** Saves the page as it is now, in both themes and at both widths. */
-export async function saveVariants(page: Page, name: string) {
+export async function saveVariants(page: Page, name: string, coveredHeight = 0) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const { width, height, colorScheme } of VARIANTS) {
-    await page.setViewportSize({ width, height });
+    await page.setViewportSize({ width, height: height - coveredHeight });
     await page.emulateMedia({ colorScheme });
     const filePath = path.join(OUTPUT_DIRECTORY, `${name}.${width}-${colorScheme}.png`);
     await writeFile(filePath, await takeScreenshot(page));
@@ -53,4 +55,12 @@ export async function saveOverlay(page: Page, name: string, ...buttonNames: (str
   await saveScreen(page, name, ...buttonNames);
   const scrim = page.getByRole('button', { name: 'Close', exact: true }).last();
   await scrim.click({ position: { x: 4, y: 4 } });
+}
+
+/** The preview has no keyboard, so this saves the page at the height that remains above one. */
+export async function saveAboveKeyboard(page: Page, name: string) {
+  const viewportSize = page.viewportSize();
+  await waitUntilLoaded(page);
+  await saveVariants(page, `keyboard-${name}`, KEYBOARD_HEIGHT);
+  if (viewportSize) await page.setViewportSize(viewportSize);
 }
