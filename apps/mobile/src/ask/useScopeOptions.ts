@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { useGetContextQuery, useListSpacesQuery, type ContextListItem } from '../api/api.generated';
+import { useRecentContexts } from '../contexts/list/useRecentContexts';
 import {
   conversationTypeStyles,
   formatCount,
@@ -11,7 +12,6 @@ import {
 import { assignSpaceColors } from '../spaces/spaceColors';
 import { useTodayMs } from '../state/useTodayMs';
 import type { AskTarget } from './askTarget';
-import { useRecentContexts } from './useRecentContexts';
 
 const RECENT_CONTEXT_COUNT = 5;
 

@@ -5,6 +5,7 @@ export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Checkbox, CheckboxMark } from './Checkbox';
 export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export { Composer } from './Composer';
 export { ConfirmDialog } from './ConfirmDialog';
 export { conversationTypeStyles } from './conversationTypes';

@@ -19,6 +19,7 @@ import {
 import { useSelection } from '../state/useSelection';
 import { RecipientPicker } from './RecipientPicker';
 import { TopicField } from './TopicField';
+import { useRecentTopics } from './useRecentTopics';
 
 type ShareMode = 'topic' | 'context';
 
@@ -51,9 +52,10 @@ export function ShareForm({
   const [shareContext] = useShareContextMutation();
   const { isSubmitting, errorMessage, submit } = useSubmission();
   const { selectedIds, toggleId } = useSelection();
-  const suggestions = context?.topicTags ?? [];
+  const recentTopics = useRecentTopics(workspaceId);
+  const suggestions = context?.topicTags ?? recentTopics;
   const [mode, setMode] = useState<ShareMode>('topic');
-  const [topic, setTopic] = useState(suggestions[0] ?? '');
+  const [topic, setTopic] = useState(context?.topicTags[0] ?? '');
   const [includesContext, setIncludesContext] = useState(false);
 
   const recipients = teammates.filter(teammate => selectedIds.has(teammate.id));

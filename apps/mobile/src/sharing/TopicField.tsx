@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, spacing, TextField } from '../design';
+import { Chip, ChipRow, spacing, TextField } from '../design';
 
 const MAX_TOPIC_LENGTH = 60;
 
@@ -23,13 +23,7 @@ export function TopicField({ topic, suggestions, onChange }: TopicFieldProps): R
         value={topic}
         onChangeText={onChange}
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.suggestions}
-        contentContainerStyle={styles.suggestionsContent}
-      >
+      <ChipRow style={styles.suggestions}>
         {suggestions.map(suggestion => (
           <Chip
             key={suggestion}
@@ -39,7 +33,7 @@ export function TopicField({ topic, suggestions, onChange }: TopicFieldProps): R
             onPress={() => onChange(suggestion)}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
     </View>
   );
 }
@@ -47,5 +41,4 @@ export function TopicField({ topic, suggestions, onChange }: TopicFieldProps): R
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   suggestions: { marginHorizontal: -spacing.gutter },
-  suggestionsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createContext } from '../contexts/contextFixtures';
-import { createPage, otherUser, pressButton, renderApp } from '../support';
+import { createPage, otherUser, pressButton, pressButtons, renderApp } from '../support';
 import { createTeamFakes } from '../support/teams';
 
 const SHARE_TOPIC = 'POST /topic-shares';
@@ -52,4 +52,14 @@ it('sends the context alone', async () => {
 
   expect(server.getRequests(SEND_CONTEXT)).toHaveLength(1);
   expect(server.getRequests(SHARE_TOPIC)).toEqual([]);
+});
+
+it("suggests the tags of the user's recent contexts in Topic shares", async () => {
+  const fakes = createTeamFakes();
+  fakes.server.setResponse('GET /contexts', createPage([createContext({ topicTags: ['Acme'] })]));
+  await renderApp(fakes, 'TopicShares');
+
+  await pressButtons('Share a topic', 'Use topic Acme');
+
+  expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Acme');
 });

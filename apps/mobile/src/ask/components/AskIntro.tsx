@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useListAskSuggestionsQuery, type AskScope } from '../../api/api.generated';
+import { useRecentContexts } from '../../contexts/list/useRecentContexts';
 import { EmptyState } from '../../design';
 import { CaptureButton } from '../../home/CaptureButton';
 import type { AskTarget } from '../askTarget';
-import { useRecentContexts } from '../useRecentContexts';
 import { SuggestionList } from './SuggestionList';
 
 const TITLES: Record<AskScope, string> = {

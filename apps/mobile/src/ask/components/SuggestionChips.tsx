@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useListAskSuggestionsQuery } from '../../api/api.generated';
-import { Chip, spacing } from '../../design';
+import { Chip, ChipRow, spacing } from '../../design';
 import type { AskTarget } from '../askTarget';
 
 interface SuggestionChipsProps {
@@ -18,13 +18,7 @@ export function SuggestionChips({ target }: SuggestionChipsProps): ReactElement 
 
   if (questions.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow style={styles.row}>
       {questions.map(question => (
         <Chip
           key={question}
@@ -32,11 +26,10 @@ export function SuggestionChips({ target }: SuggestionChipsProps): ReactElement 
           onPress={() => navigation.navigate('Ask', { scope, scopeId, question })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
+  row: { marginBottom: spacing.sm },
 });
