@@ -11,7 +11,7 @@ export const FAILURE_TEXTS: Record<FailureReason, { title: string; message: stri
   },
   transcription_failed: {
     title: 'Couldn’t transcribe',
-    message: 'It stopped partway. The recording is safe, so you can retry.',
+    message: 'It stopped partway, but your recording is safe.',
   },
   summarization_failed: {
     title: 'Couldn’t write it up',

@@ -56,10 +56,10 @@ function OpenTodos({ workspaceId, member }: MemberTodosProps): ReactElement {
   const list = usePagedList(
     useListTeamTodoPagesInfiniteQuery({ workspaceId, memberId: member.id })
   );
-  if (!list.currentData && list.isFetching) return <Spinner style={styles.status} />;
+  if (!list.currentData && list.isFetching) return <Spinner style={[styles.row, styles.spinner]} />;
   if (!list.currentData) {
     return (
-      <View style={styles.status}>
+      <View style={[styles.row, styles.failure]}>
         <InlineError message={describeError(list.error)} />
         <Button label="Retry" variant="text" size="small" onPress={list.refetch} />
       </View>
@@ -87,11 +87,11 @@ function TeamTodoRow({ todo: { text, dueDate, source } }: { todo: TeamTodo }): R
   const styles = useStyles();
   const navigation = useNavigation();
   const content = <TodoContent text={text} dueDate={dueDate} source={source} />;
-  if (!source) return <View style={styles.todo}>{content}</View>;
+  if (!source) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
       onPress={() => navigation.navigate('Context', { contextId: source.contextId })}
-      style={styles.todo}
+      style={styles.row}
     >
       {content}
     </Touchable>
@@ -99,10 +99,11 @@ function TeamTodoRow({ todo: { text, dueDate, source } }: { todo: TeamTodo }): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  todo: {
+  row: {
     borderTopColor: colors.border,
     borderTopWidth: 1,
     paddingHorizontal: ROW_PADDING,
   },
-  status: { padding: spacing.md },
+  spinner: { paddingVertical: spacing.md },
+  failure: { paddingTop: spacing.md },
 }));

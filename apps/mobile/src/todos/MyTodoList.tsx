@@ -9,7 +9,7 @@ import { TodoCandidates } from './TodoCandidates';
 import { TodoRow } from './TodoRow';
 import { useMyTodos } from './useMyTodos';
 
-/** Each confirmation makes room for the next context, so candidates never bury the to-dos. */
+/** Keeps the to-dos in view. Each confirmation loads the next context's candidates. */
 const CANDIDATE_CONTEXT_COUNT = 2;
 
 interface MyTodoListProps {
@@ -25,6 +25,11 @@ export function MyTodoList({ workspaceId, showsDone }: MyTodoListProps): ReactEl
     limit: CANDIDATE_CONTEXT_COUNT,
   });
   const candidates = candidatesQuery.currentData?.items ?? [];
+
+  function refetchLists(): unknown {
+    void candidatesQuery.refetch();
+    return list.refetch();
+  }
 
   return (
     <QueryView
@@ -45,7 +50,7 @@ export function MyTodoList({ workspaceId, showsDone }: MyTodoListProps): ReactEl
           sections={groupByDueDate(todos, todayMs)}
           getKey={todo => todo.id}
           renderRow={todo => <TodoRow todo={todo} />}
-          onRefresh={() => Promise.all([list.refetch(), candidatesQuery.refetch()])}
+          onRefresh={refetchLists}
           onEndReached={list.loadMore}
           isLoadingMore={list.isLoadingMore}
         />

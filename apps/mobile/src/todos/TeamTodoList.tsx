@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { usePagedList } from '../api/paging';
-import { EmptyState, PanelList, PanelNote, QueryView } from '../design';
+import { EmptyState, ListSkeleton, PanelList, PanelNote, QueryView } from '../design';
 import { CaptureButton } from '../home/CaptureButton';
 import { MemberTodos } from './MemberTodos';
 import { useListTeamTodoMemberPagesInfiniteQuery } from './todoPagesApi';
@@ -15,6 +15,7 @@ export function TeamTodoList({ workspaceId }: TeamTodoListProps): ReactElement {
   return (
     <QueryView
       query={list}
+      skeleton={<ListSkeleton hasLabel={false} />}
       isEmpty={members => members.every(member => member.openTodoCount === 0)}
       emptyState={
         <EmptyState

@@ -19,6 +19,9 @@ export function useMyTodos(workspaceId: string, showsDone: boolean): PagedList<T
     ...doneList,
     currentData: [...openTodos, ...doneTodos],
     isLoadingMore: doneList.currentData ? doneList.isLoadingMore : doneList.isFetching,
-    refetch: () => Promise.all([openList.refetch(), doneList.refetch()]),
+    refetch() {
+      doneList.refetch();
+      return openList.refetch();
+    },
   };
 }

@@ -108,6 +108,15 @@ describe('recording', () => {
     expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
   });
 
+  it('shows a pause in its row on Home', async () => {
+    await renderRecording(fakes);
+    await pressButton('Pause');
+
+    await pressButton('Minimize');
+
+    expect(await screen.findByLabelText('New conversation, Paused')).toBeOnTheScreen();
+  });
+
   it('returns to Capture from its row on Home', async () => {
     await renderRecording(fakes);
     await pressButton('Minimize');
@@ -146,7 +155,7 @@ describe('recording', () => {
 
     await pressButton('Minimize');
     fireEvent.press(await screen.findByRole('tab', { name: 'To-dos' }));
-    await act(() => Promise.resolve(store.dispatch(workspaceSelected(personalWorkspace.id))));
+    store.dispatch(workspaceSelected(personalWorkspace.id));
     await pressButton('Recording. Back to Capture');
     await screen.findByText(`In ${teamWorkspace.name}`);
     await pressButton('Stop');

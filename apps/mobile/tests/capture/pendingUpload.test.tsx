@@ -39,7 +39,7 @@ describe('on Context', () => {
     fakes.fileUploader.uploadFile.mockResolvedValueOnce({ status: 413, body: '' });
     await renderRecording(fakes);
     await pressButton('Stop');
-    await screen.findByRole('heading', { name: 'Too large for the server' });
+    await screen.findByRole('heading', { name: 'Too large to send' });
 
     await pressButton('Retry');
 
@@ -51,7 +51,7 @@ describe('on Context', () => {
     await renderRecording(fakes);
     await pressButton('Stop');
 
-    await pressButton('Move to personal workspace');
+    await pressButton('Move to Personal');
 
     await waitForFinishedContext(fakes, { workspaceId: personalWorkspace.id });
   });
@@ -78,7 +78,7 @@ describe('on Home', () => {
     await screen.findByText(personalWorkspace.name);
 
     await pressButton(/no longer in its workspace/);
-    await pressButton('Move to personal workspace');
+    await pressButton('Move to Personal');
 
     await waitForFinishedContext(fakes, { workspaceId: personalWorkspace.id });
   });

@@ -190,8 +190,9 @@ describe('an unfinished context', () => {
 
   it('offers a partial finish when the server allows it', async () => {
     const { getBodies } = await openContext({ status: 'recording', canFinishPartially: true });
-
     await pressButton('Finish with what arrived');
+
+    await pressButton('Finish');
 
     await waitFor(() => expect(getBodies('POST /contexts/:id/finish-partially')).toHaveLength(1));
   });

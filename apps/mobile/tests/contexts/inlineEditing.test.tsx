@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { createDeferred, createErrorResponse, pressButton } from '../support';
 import { openContext } from './contextFixtures';
@@ -11,6 +12,10 @@ async function typeTitle(title: string) {
   fireEvent.changeText(screen.getByLabelText('Title'), title);
   return view;
 }
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
 
 describe('editing in place', () => {
   it('saves the title on blur', async () => {
@@ -63,6 +68,18 @@ describe('editing in place', () => {
     fireEvent(screen.getByLabelText('Title'), 'blur');
 
     expect(await screen.findByLabelText('Ask about this')).toBeOnTheScreen();
+  });
+
+  it("blurs the input when Android's Back button hides the keyboard", async () => {
+    await openContext();
+    await screen.findByText('Objections');
+    Platform.OS = 'android';
+    await pressButton('Acme renewal pricing');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('reverts an empty title', async () => {

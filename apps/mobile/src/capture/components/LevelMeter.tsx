@@ -25,7 +25,7 @@ export function LevelMeter({ height, color, style }: LevelMeterProps): ReactElem
   function renderBar(level: number, index: number): ReactElement {
     const barStyle = {
       backgroundColor: colors[color],
-      // Squaring keeps room noise low and lets syllables stand out.
+      // Squaring attenuates background noise relative to speech.
       height: BAR_WIDTH + level ** 2 * (height - BAR_WIDTH),
       opacity: OLDEST_BAR_OPACITY + ((1 - OLDEST_BAR_OPACITY) * (index + 1)) / levels.length,
     };

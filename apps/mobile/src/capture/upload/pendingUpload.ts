@@ -5,8 +5,8 @@ export const PENDING_UPLOAD_TITLE = 'New conversation';
 
 const REJECTION_TEXTS: Record<UploadRejection, string> = {
   workspace_unavailable: 'You’re no longer in its workspace',
-  too_large: 'Too large for the server',
-  refused: 'The server didn’t accept it',
+  too_large: 'Too large to send',
+  refused: 'Upload refused',
 };
 
 interface UploadStatus {

@@ -5,7 +5,7 @@ import type { ManifestStore } from '../manifestStore';
 /** `retry` waits for the backoff timer; `wait` for an event, such as sign-in or Retry. */
 export type StepResult = 'continue' | 'retry' | 'wait';
 
-/** Decides what a failed request means. Only a deletion by the owner removes local audio. */
+/** Maps a failed request to a `StepResult`. Only a deletion by the owner removes local audio. */
 export async function handleUploadError(
   manifestStore: ManifestStore,
   contextId: string,

@@ -93,7 +93,7 @@ function MoveButton({ upload }: PendingUploadViewProps): ReactElement | null {
   if (!personalWorkspace) return null;
   return (
     <Button
-      label="Move to personal workspace"
+      label={`Move to ${personalWorkspace.name}`}
       onPress={() => void moveUpload(upload.contextId, personalWorkspace.id)}
     />
   );

@@ -5,7 +5,7 @@ import { api, type Context } from '../../api/api.generated';
 import { AskComposer } from '../../ask/components/AskComposer';
 import { createThemedStyles, SegmentedControl, spacing, StackHeader } from '../../design';
 import { useMarkContextRead } from '../../sharing/useMarkContextRead';
-import { SetEditCountContext } from '../editing/useInlineEdit';
+import { SetEditCountContext } from '../editing/useEditingState';
 import { PlayerBar } from '../playback/PlayerBar';
 import { usePlayback } from '../playback/usePlayback';
 import { SummaryTab } from '../summary/SummaryTab';
@@ -63,7 +63,7 @@ export function ReadyContextView({ context, segmentId }: ReadyContextViewProps):
         }
       />
       <View style={styles.body}>
-        <View aria-hidden={isTranscriptOpen} style={styles.body}>
+        <View aria-hidden={isTranscriptOpen} collapsable={false} style={styles.body}>
           <SetEditCountContext value={setEditCount}>
             <SummaryTab
               context={context}

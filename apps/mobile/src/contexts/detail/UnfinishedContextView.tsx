@@ -9,6 +9,7 @@ import {
 } from '../../api/api.generated';
 import {
   Button,
+  ConfirmDialog,
   EmptyState,
   InlineError,
   ScreenScrollView,
@@ -78,7 +79,7 @@ function RecoveryActions({ context }: UnfinishedContextViewProps): ReactElement 
   const [retryContext] = useRetryContextMutation();
   const [finishPartially] = useFinishContextPartiallyMutation();
   const { isSubmitting, errorMessage, submit } = useSubmission();
-  const { openOverlay, getOverlayProps } = useOverlays<'delete'>();
+  const { openOverlay, getOverlayProps } = useOverlays<'finish' | 'delete'>();
 
   return (
     <View style={styles.actions}>
@@ -91,14 +92,17 @@ function RecoveryActions({ context }: UnfinishedContextViewProps): ReactElement 
         />
       )}
       {context.canFinishPartially && (
-        <Button
-          label="Finish with what arrived"
-          isLoading={isSubmitting}
-          onPress={() => submit(() => finishPartially({ id }).unwrap())}
-        />
+        <Button label="Finish with what arrived" onPress={() => openOverlay('finish')} />
       )}
       <InlineError message={errorMessage} />
       <Button label="Delete" variant="mutedText" onPress={() => openOverlay('delete')} />
+      <ConfirmDialog
+        {...getOverlayProps('finish')}
+        title="Finish without the rest?"
+        message="Audio that’s still on the other phone can’t be added later."
+        confirmLabel="Finish"
+        onConfirm={() => finishPartially({ id }).unwrap()}
+      />
       <DeleteContextDialog {...getOverlayProps('delete')} contextId={id} />
     </View>
   );

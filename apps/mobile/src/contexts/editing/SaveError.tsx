@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, InlineError } from '../../design';
+import { Button, InlineError, spacing } from '../../design';
 
 interface SaveErrorProps {
   message: string | null;
@@ -11,16 +11,21 @@ interface SaveErrorProps {
 export function SaveError({ message, onRetry }: SaveErrorProps): ReactElement | null {
   if (message === null) return null;
   return (
-    <View style={styles.row}>
-      <View style={styles.message}>
-        <InlineError message={`Not saved. ${message}`} />
-      </View>
-      <Button label="Retry" variant="text" size="small" onPress={onRetry} />
+    <View style={styles.container}>
+      <InlineError message={`Not saved. ${message}`} />
+      <Button
+        label="Retry"
+        icon="refresh"
+        variant="secondary"
+        size="small"
+        onPress={onRetry}
+        style={styles.retry}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row' },
-  message: { flexShrink: 1 },
+  container: { marginTop: spacing.sm },
+  retry: { alignSelf: 'flex-start' },
 });

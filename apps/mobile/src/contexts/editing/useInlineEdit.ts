@@ -1,19 +1,9 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type Dispatch,
-  type SetStateAction,
-} from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { describeError } from '../../api/errorMessages';
 import { useIsMountedRef, useToast } from '../../design';
 import { useDependencies } from '../../state/hooks';
-
-/** Lets a screen count the inline inputs that are being edited. */
-export const SetEditCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+import { useEditingState } from './useEditingState';
 
 interface InlineEditOptions {
   value: string;
@@ -39,8 +29,7 @@ interface InlineEdit {
 export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions): InlineEdit {
   const { appLifecycle } = useDependencies();
   const showToast = useToast();
-  const setEditCount = useContext(SetEditCountContext);
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useEditingState();
   const [draft, setDraft] = useState<string | null>(null);
   const [submittedDraft, setSubmittedDraft] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -81,12 +70,6 @@ export function useInlineEdit({ value, onSave, allowsEmpty }: InlineEditOptions)
       saveLatestDraft();
     };
   }, [appLifecycle]);
-
-  useEffect(() => {
-    if (!isEditing) return undefined;
-    setEditCount?.(count => count + 1);
-    return () => setEditCount?.(count => count - 1);
-  }, [isEditing, setEditCount]);
 
   return {
     text: draft ?? value,

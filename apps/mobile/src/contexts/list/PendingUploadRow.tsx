@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { STATUS_LABELS } from '../../capture/captureTexts';
 import { useCaptureService } from '../../capture/hooks';
+import { selectCaptureStatus } from '../../capture/selectors';
 import { PENDING_UPLOAD_TITLE, type PendingUpload } from '../../capture/upload/pendingUpload';
 import type { ColorName } from '../../design';
+import { useAppSelector } from '../../state/hooks';
 import { StatusRow } from './StatusRow';
 
 const STATUS_COLORS: Record<PendingUpload['status'], ColorName> = {
@@ -19,20 +22,23 @@ interface PendingUploadRowProps {
 }
 
 export function PendingUploadRow({ upload }: PendingUploadRowProps): ReactElement {
-  const navigation = useNavigation();
-  const captureService = useCaptureService();
   const { contextId, status } = upload;
-  const retryUpload = (): void => void captureService.retryUpload(contextId);
+  const navigation = useNavigation();
+  const { retryUpload } = useCaptureService();
+  const captureStatus = useAppSelector(selectCaptureStatus);
+  const isActiveCapture = status === 'recording';
+  const isSuspended =
+    isActiveCapture && (captureStatus === 'paused' || captureStatus === 'interrupted');
 
   return (
     <StatusRow
       contextId={contextId}
       title={PENDING_UPLOAD_TITLE}
-      statusText={upload.statusText}
-      statusColor={STATUS_COLORS[status]}
+      statusText={isSuspended ? STATUS_LABELS[captureStatus] : upload.statusText}
+      statusColor={isSuspended ? 'warning' : STATUS_COLORS[status]}
       progress={upload.progress}
-      onPress={status === 'recording' ? () => navigation.navigate('Capture') : undefined}
-      onRetry={status === 'rejected' ? retryUpload : undefined}
+      onPress={isActiveCapture ? () => navigation.navigate('Capture') : undefined}
+      onRetry={status === 'rejected' ? () => void retryUpload(contextId) : undefined}
     />
   );
 }

@@ -100,7 +100,7 @@ export function SpeakerSheets({
       />
       <FormSheet
         {...getOverlayProps('name')}
-        title={`Name ${speaker.label}`}
+        title={speaker.name ? `Rename ${speaker.name}` : `Name ${speaker.label}`}
         label="Name"
         initialValue={speaker.name ?? ''}
         autoCapitalize="words"

@@ -87,6 +87,7 @@ export function TopicTags({ context }: TopicTagsProps): ReactElement {
         {...getOverlayProps('add')}
         title="Add a topic"
         label="Topic"
+        placeholder="A client, project or theme"
         submitLabel="Add"
         maxLength={MAX_TAG_LENGTH}
         onSubmit={addTag}
