@@ -10,7 +10,13 @@ import {
   test,
   type TestUser,
 } from './support';
-import { AUDIO_SPEED, readElapsedSec, startCapture, waitForElapsedSec } from './support/capture';
+import {
+  AUDIO_SPEED,
+  readElapsedSec,
+  startCapture,
+  waitForElapsedSec,
+  waitForWrittenSec,
+} from './support/capture';
 
 const LONGEST_SAMPLE_SEC = 32;
 
@@ -97,7 +103,7 @@ test('uploads a capture made offline after reconnecting', async ({ page, context
 
 test('recovers a capture after the app is killed', async ({ page }) => {
   await startCapture(page, 'standup-one-voice');
-  await waitForElapsedSec(page, LONGEST_SAMPLE_SEC);
+  await waitForWrittenSec(page, LONGEST_SAMPLE_SEC);
 
   await page.reload();
 

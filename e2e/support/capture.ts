@@ -4,6 +4,7 @@ import { pressButton } from './app';
 
 /** The preview's recorder delivers this many seconds of audio per second. */
 export const AUDIO_SPEED = 10;
+const BYTES_PER_SECOND = 32_000;
 
 export async function startCapture(page: Page, sampleName: string, audioSpeed = AUDIO_SPEED) {
   await page.getByRole('combobox', { name: 'Preview audio source' }).selectOption(sampleName);
@@ -21,4 +22,16 @@ export function waitForElapsedSec(page: Page, minimumSec: number) {
   return expect
     .poll(() => readElapsedSec(page), { intervals: [100] })
     .toBeGreaterThanOrEqual(minimumSec);
+}
+
+/** At `AUDIO_SPEED`, the writes to the first chunk file can lag behind the timer. */
+export function waitForWrittenSec(page: Page, minimumSec: number) {
+  return expect(async () => {
+    const byteCount = await page.evaluate(`(async () => {
+      const root = await navigator.storage.getDirectory();
+      const [capture] = await Array.fromAsync((await root.getDirectoryHandle('captures')).values());
+      return (await (await capture.getFileHandle('0.pcm')).getFile()).size;
+    })()`);
+    expect(byteCount).toBeGreaterThanOrEqual(minimumSec * BYTES_PER_SECOND);
+  }).toPass({ intervals: [100] });
 }
