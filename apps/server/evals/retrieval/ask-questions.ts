@@ -1,18 +1,21 @@
 import { signUpUser, type ApiUser } from '../../dev/api-user.js';
 import { createScriptedContext } from '../../dev/scripted-context.js';
+import { getStartTime, readSeedConversations } from '../../dev/seed/seed-conversations.js';
 import type { AskTurnView } from '../../src/ask/ask.schemas.js';
+import { APPROXIMATE_PREFIX } from '../../src/ask/formatting/format-statements.js';
 import type { RunningApi } from '../../src/http/api.js';
 import type { Page } from '../../src/http/pagination.js';
 import type { SegmentView } from '../../src/segments/segment.schemas.js';
 import { createBuiltInSummarizer } from '../../src/summarization/built-in-summarizer.js';
 import type { TranscriptSegment } from '../../src/summarization/summarization.types.js';
-import { getStartTime, readSeedConversations } from '../../dev/seed/seed-conversations.js';
 import type { LabelledConversation } from '../summarization/labelled-conversations.js';
 import workspaceQuestions from './workspace-questions.json' with { type: 'json' };
 
 export interface Outcome {
   isAnswerable: boolean;
   isAnswered: boolean;
+  /** True for an answer that is not marked as approximate. The agent gives only these. */
+  isDefinite: boolean;
   hasEvidence: boolean;
   /** For each citation: whether the asker's own transcript request returns the same text. */
   verbatimChecks: boolean[];
@@ -79,7 +82,7 @@ async function scoreQuestion(
   readable: SegmentView[],
   evidence: SegmentView[]
 ): Promise<Outcome> {
-  const { citations } = await sendRequest<AskTurnView>('/ask', {
+  const { answer, citations } = await sendRequest<AskTurnView>('/ask', {
     ...request,
     workspaceId,
     timeZone: 'UTC',
@@ -87,6 +90,7 @@ async function scoreQuestion(
   return {
     isAnswerable: evidence.length > 0,
     isAnswered: citations.length > 0,
+    isDefinite: citations.length > 0 && !answer.startsWith(APPROXIMATE_PREFIX),
     hasEvidence: citations
       .slice(0, SCORED_CITATION_COUNT)
       .some(({ segmentId }) => evidence.some(({ id }) => id === segmentId)),

@@ -26,6 +26,7 @@ function printOutcomes(
 ): void {
   const answerable = outcomes.filter(outcome => outcome.isAnswerable);
   const unanswerable = outcomes.filter(outcome => !outcome.isAnswerable);
+  const definite = outcomes.filter(outcome => outcome.isDefinite);
   const measures: [string, boolean[], string][] = [
     [
       'Evidence in the first 3 citations',
@@ -34,6 +35,8 @@ function printOutcomes(
     ],
     ['"Not found", answerable', answerable.map(outcome => !outcome.isAnswered), ''],
     ['"Not found", unanswerable', unanswerable.map(outcome => !outcome.isAnswered), notFoundTarget],
+    ['Definite answer, unanswerable', unanswerable.map(outcome => outcome.isDefinite), ''],
+    ['Definite answers with evidence', definite.map(outcome => outcome.hasEvidence), ''],
     ['Verbatim, readable quotes', outcomes.flatMap(outcome => outcome.verbatimChecks), '100%'],
   ];
   printTable(

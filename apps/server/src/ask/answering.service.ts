@@ -5,24 +5,24 @@ import { NOT_FOUND_TEXT } from '../citations/answer.constants.js';
 import type { Dependencies } from '../dependencies.js';
 import { MAX_QUESTION_LENGTH } from '../retrieval/retrieval.constants.js';
 import { findSources, type FindingRequest } from './finding.service.js';
+import { generateAnswer } from './formatting/generate-answer.js';
+import type { FormattingInput } from './formatting/references.js';
+import type { RichText } from './formatting/rich-text.js';
+import { formatPoints } from './formatting/format-points.js';
+import { formatStatements } from './formatting/format-statements.js';
 import { isQuestion } from './questions/utterances.js';
 import type { Finding } from './selection/selection.types.js';
-import { wordWithLanguageModel } from './wording/language-model-wording.js';
-import type { WordingInput } from './wording/references.js';
-import type { RichText } from './wording/rich-text.js';
-import { suggestQuestions } from './wording/suggestions.js';
-import { wordPoints } from './wording/word-points.js';
-import { wordStatements } from './wording/word-statements.js';
+import { suggestQuestions } from './selection/suggestions.js';
 
 export interface AnswerRequest extends FindingRequest {
   /** The asker's IANA time zone. */
   timeZone: string;
 }
 
-type WordedAnswer = RichText & { findings: Finding[] };
+type FormattedAnswer = RichText & { findings: Finding[] };
 
 const FOLLOW_UP_SUGGESTION_COUNT = 2;
-const NOT_FOUND_ANSWER: WordedAnswer = { text: NOT_FOUND_TEXT, emphasis: [], findings: [] };
+const NOT_FOUND_ANSWER: FormattedAnswer = { text: NOT_FOUND_TEXT, emphasis: [], findings: [] };
 
 /** May call the language model, so it must run outside a transaction. */
 export async function answerQuestion(
@@ -35,15 +35,11 @@ export async function answerQuestion(
   const now = DateTime.fromJSDate(dependencies.getNow(), { zone: timeZone });
   const found = await findSources(dependencies.dataSource.manager, { ...request, question }, now);
   const { query } = found;
-  const { text, emphasis, findings } = await wordAnswer(
+  const { text, emphasis, findings } = await formatAnswer(
     dependencies,
     question,
     access.kind === 'agent' ? limitDisclosure(found.findings) : found.findings,
-    {
-      query,
-      access,
-      now,
-    }
+    { query, access, now }
   );
 
   const contextIdBySegmentId = new Map(
@@ -68,8 +64,14 @@ export async function answerQuestion(
       contextId,
       segmentId,
     })),
+    sourceTexts: findings.flatMap(listSourceTexts),
     isQuestion: isQuestion(question),
   };
+}
+
+function listSourceTexts({ excerpt, segment }: Finding): string[] {
+  const points = excerpt.points.filter(point => point.sourceSegmentId === segment.id);
+  return [segment, ...points].map(source => source.text);
 }
 
 /**
@@ -87,23 +89,23 @@ function limitDisclosure(findings: Finding[]): Finding[] {
   );
 }
 
-async function wordAnswer(
+async function formatAnswer(
   { languageModel, logger }: Dependencies,
   question: string,
   findings: Finding[],
-  input: WordingInput
-): Promise<WordedAnswer> {
+  input: FormattingInput
+): Promise<FormattedAnswer> {
   if (findings.length === 0) {
     return NOT_FOUND_ANSWER;
   }
   if (languageModel) {
     try {
-      const answer = await wordWithLanguageModel(languageModel, question, findings, input);
+      const answer = await generateAnswer(languageModel, question, findings, input);
       return answer.findings.length > 0 ? { ...answer, emphasis: [] } : NOT_FOUND_ANSWER;
     } catch (error) {
       logger.warn({ err: error }, 'language model answer rejected; using the built-in wording');
     }
   }
-  const wordFindings = findings.some(finding => finding.point) ? wordPoints : wordStatements;
-  return { ...wordFindings(findings, input), findings };
+  const formatFindings = findings.some(finding => finding.point) ? formatPoints : formatStatements;
+  return { ...formatFindings(findings, input), findings };
 }

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { EntityManager } from 'typeorm';
 
-import { assertWorkspaceMember, buildMemberCondition } from '../authorization/workspace-access.js';
+import { assertMemberWhenEmpty, buildMemberCondition } from '../authorization/workspace-access.js';
 import { rateAnswer, storeAnswer } from '../citations/answer-store.js';
 import { resolveAnswersWithFollowUps, type ResolvedAnswer } from '../citations/answer-view.js';
 import type { Rating } from '../citations/answer.constants.js';
@@ -14,7 +14,7 @@ import { answerQuestion } from './answering.service.js';
 import { authorizeScope } from './ask-scope.js';
 import type { AskHistoryQuery, AskScope, AskTurnView, NewQuestion } from './ask.schemas.js';
 import { POINT_FILTERS } from './selection/intents.js';
-import { suggestQuestions } from './wording/suggestions.js';
+import { suggestQuestions } from './selection/suggestions.js';
 
 const FIRST_SUGGESTION_COUNT = 3;
 
@@ -58,16 +58,18 @@ export async function listAskTurns(
   userId: string,
   { workspaceId, scopeId, before, limit }: AskHistoryQuery
 ): Promise<Page<AskTurnView>> {
-  await assertWorkspaceMember(manager, userId, workspaceId);
   const query = manager
     .createQueryBuilder(AskTurn, 'turn')
     .where({ userId, workspaceId, ...(scopeId && { scopeId }) })
+    .andWhere(buildMemberCondition('turn.workspace_id', 'turn.user_id'))
     .orderBy({ 'turn.createdAt': 'DESC', 'turn.id': 'DESC' })
     .limit(limit + 1);
   if (before) {
     query.andWhere('(turn.createdAt, turn.id) < (:timestamp, :id)', before);
   }
-  const page = createPage(await query.getMany(), limit, ({ createdAt, id }) => ({
+  const turns = await query.getMany();
+  await assertMemberWhenEmpty(manager, userId, workspaceId, turns);
+  const page = createPage(turns, limit, ({ createdAt, id }) => ({
     timestamp: createdAt,
     id,
   }));

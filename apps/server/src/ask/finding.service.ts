@@ -5,7 +5,7 @@ import { resolveAnswersWithFollowUps } from '../citations/answer-view.js';
 import type { RetrievalScope } from '../retrieval/retrieval-scope.js';
 import { retrieveEvidence, retrieveNeighbours } from '../retrieval/retrieval.service.js';
 import { listStems } from '../retrieval/text/stems.js';
-import { readFollowUp } from './questions/follow-ups.js';
+import { parseFollowUp } from './questions/follow-ups.js';
 import { parseQuestion } from './questions/parse-question.js';
 import type { Query } from './questions/query.types.js';
 import { isSmallTalk } from './questions/utterances.js';
@@ -26,29 +26,29 @@ interface FindingResult {
   findings: Finding[];
 }
 
-/** Finds the segments that answer the question, under the first reading that has an answer. */
+/** Finds the segments that answer the question, under the first interpretation that has an answer. */
 export async function findSources(
   manager: EntityManager,
   request: FindingRequest,
   now: DateTime
 ): Promise<FindingResult> {
-  const readings = parseQuestion(request.question, now);
-  const notFound = { query: readings[0], findings: [] };
+  const interpretations = parseQuestion(request.question, now);
+  const notFound = { query: interpretations[0], findings: [] };
   if (request.access.kind === 'agent' && isSmallTalk(request.question)) {
     return notFound;
   }
-  const followUpResult = await findFollowUpSources(manager, request, readings[0]);
+  const followUpResult = await findFollowUpSources(manager, request, interpretations[0]);
   if (followUpResult) {
     return followUpResult;
   }
-  for (const query of readings) {
-    const findings = await findForQuery(manager, request, query);
+  for (const query of interpretations) {
+    const findings = await findQuerySources(manager, request, query);
     if (findings.length > 0) return { query, findings };
   }
   return notFound;
 }
 
-/** Returns null when the question is to be read on its own. */
+/** Returns null when the question is independent of the previous answer. */
 async function findFollowUpSources(
   manager: EntityManager,
   request: FindingRequest,
@@ -60,7 +60,7 @@ async function findFollowUpSources(
   }
   const getAnswer = await resolveAnswersWithFollowUps(manager, access.askerId, [previousAnswerId]);
   const previous = getAnswer(previousAnswerId);
-  const followUp = previous.query && readFollowUp(question, ownQuery, previous.query);
+  const followUp = previous.query && parseFollowUp(question, ownQuery, previous.query);
   if (!followUp) {
     return null;
   }
@@ -68,35 +68,35 @@ async function findFollowUpSources(
   const { kind, query } = followUp;
   const { citations } = previous.view;
   if (kind === 'variation') {
-    return { query, findings: await findForQuery(manager, request, query) };
+    return { query, findings: await findQuerySources(manager, request, query) };
   }
   if (kind === 'detail') {
     const segmentIds = citations.map(citation => citation.segmentId);
     const excerpts = await retrieveNeighbours(manager, request, segmentIds);
-    return { query, findings: selectDetails(excerpts, segmentIds, query.answerType) };
+    return { query, findings: selectDetails(excerpts, segmentIds, query) };
   }
   const contextIds = citations
     .map(citation => citation.contextId)
     .filter(contextId => request.contextIds?.includes(contextId) ?? true);
-  const findings = await findForQuery(
+  const findings = await findQuerySources(
     manager,
     request,
     query,
     contextIds.length > 0 ? contextIds : undefined
   );
-  return findings.length === 0 && followUp.canStandAlone ? null : { query, findings };
+  return findings.length === 0 && followUp.mayBeIndependent ? null : { query, findings };
 }
 
-async function findForQuery(
+async function findQuerySources(
   manager: EntityManager,
   scope: RetrievalScope,
   query: Query,
   contextIds?: string[]
 ): Promise<Finding[]> {
-  return selectFindings(await retrieveForQuery(manager, scope, query, contextIds));
+  return selectFindings(await retrieveSelectionInput(manager, scope, query, contextIds));
 }
 
-export async function retrieveForQuery(
+export async function retrieveSelectionInput(
   manager: EntityManager,
   scope: RetrievalScope,
   query: Query,

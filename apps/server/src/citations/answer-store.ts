@@ -11,13 +11,15 @@ import {
 } from '../database/entities/index.js';
 import { insertRows } from '../database/insert-rows.js';
 import { getSourceUserId, type Access } from '../retrieval/retrieval-scope.js';
-import type { Rating } from './answer.constants.js';
+import { OUTDATED_WORDING, type Rating } from './answer.constants.js';
 
 export interface AnswerDraft extends AnswerContent {
   workspaceId: string;
   access: Access;
   /** Empty when nothing was found. */
   citations: { contextId: string; segmentId: string }[];
+  /** The texts of the cited segments and of their points, as they were retrieved. */
+  sourceTexts: string[];
   /** False for small talk and statements. */
   isQuestion: boolean;
 }
@@ -27,13 +29,16 @@ export async function storeAnswer(manager: EntityManager, draft: AnswerDraft): P
   const { workspaceId, access, citations, text, emphasis, suggestions, query } = draft;
   const answerId = randomUUID();
   const hasAllSources = await lockCitedContexts(manager, draft);
+  const wording = (await isOutdated(manager, draft))
+    ? OUTDATED_WORDING
+    : { text, emphasis, suggestions };
   await manager.insert(Answer, {
     id: answerId,
     workspaceId,
     userId: getSourceUserId(access),
     isAgent: access.kind === 'agent',
     hasConsent: access.kind === 'agent' && access.hasConsent,
-    content: hasAllSources ? { text, emphasis, suggestions, query } : null,
+    content: hasAllSources ? { ...wording, query } : null,
   });
   if (hasAllSources) {
     const rows = citations.map((citation, index) => ({ ...citation, answerId, index }));
@@ -53,8 +58,8 @@ export async function rateAnswer(
 }
 
 /**
- * Returns false when a cited context was deleted after retrieval. A later deletion waits for the
- * lock, and so finds and erases this answer.
+ * Returns false when a cited context was deleted after retrieval. A later deletion or correction
+ * waits for the lock, and so finds and erases this answer.
  */
 async function lockCitedContexts(manager: EntityManager, draft: AnswerDraft): Promise<boolean> {
   const contextIds = [...new Set(draft.citations.map(citation => citation.contextId))];
@@ -65,4 +70,17 @@ async function lockCitedContexts(manager: EntityManager, draft: AnswerDraft): Pr
     lock: { mode: 'for_key_share' },
   });
   return contexts.length === contextIds.length;
+}
+
+/** True when a source was corrected after retrieval. */
+async function isOutdated(
+  manager: EntityManager,
+  { citations, sourceTexts }: AnswerDraft
+): Promise<boolean> {
+  const sources = await manager.query<{ text: string }[]>(
+    `SELECT text FROM segments WHERE id = ANY ($1)
+     UNION ALL SELECT text FROM points WHERE source_segment_id = ANY ($1)`,
+    [citations.map(citation => citation.segmentId)]
+  );
+  return !sourceTexts.every(text => sources.some(source => source.text === text));
 }

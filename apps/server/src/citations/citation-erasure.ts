@@ -1,5 +1,5 @@
 import type { Transaction } from '../database/transaction.js';
-import { SOURCE_CORRECTED_TEXT } from './answer.constants.js';
+import { OUTDATED_WORDING } from './answer.constants.js';
 
 /** Erases the text of every answer that cites one of the contexts. Runs before their deletion. */
 export async function eraseAnswersCiting(
@@ -31,6 +31,6 @@ export async function eraseOutdatedWording(
        JOIN citations citation ON citation.segment_id = cited.id
        WHERE corrected.id = ANY ($1)
      )`,
-    [segmentIds, { text: SOURCE_CORRECTED_TEXT, emphasis: [], suggestions: [] }]
+    [segmentIds, OUTDATED_WORDING]
   );
 }

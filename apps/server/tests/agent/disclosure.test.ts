@@ -67,7 +67,7 @@ describe('retrieval scope', () => {
 
   it('gives the not-found sentence where Ask offers an approximate match', async () => {
     const { maya, theo, workspace, chat } = await createAgentChat();
-    const question = 'Which database does the billing migration lock?';
+    const question = 'Is the billing migration risky for invoices?';
     const turn = await askQuestion(theo, question, { workspaceId: workspace.id });
 
     const reply = await askAgent(maya, chat, theo, question);

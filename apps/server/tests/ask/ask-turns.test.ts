@@ -10,6 +10,7 @@ import { createSpace, createTeam, createUser, type TestUser } from '../support/u
 
 const server = useTestServer();
 const QUESTION = 'What is the code word?';
+const CORRECTED_ANSWER = 'A source was edited after this answer. It now reads:';
 const segments = parseSegments(
   'Dana: The code word is marzipan until Friday.',
   "Dana: Let's rotate it."
@@ -20,6 +21,15 @@ async function createCitedContext() {
   const decisions = [{ text: 'Rotate marzipan', segmentIndex: 1 }];
   const context = await createReadyContext({ owner, segments, decisions, topicTags: ['marzipan'] });
   return { owner, context, turn: await askQuestion(owner, QUESTION) };
+}
+
+function draftAnswer(user: TestUser) {
+  return answerQuestion(server.dependencies, {
+    workspaceId: user.personalWorkspace.id,
+    access: { kind: 'asker', askerId: user.id },
+    question: QUESTION,
+    timeZone: 'UTC',
+  });
 }
 
 async function listHistory(user: TestUser, query = {}) {
@@ -105,10 +115,52 @@ describe('history', () => {
 
     expect((await listHistory(owner)).items).toMatchObject([{ rating: 'down' }]);
   });
+});
 
-  it('shows a corrected segment in an earlier quote', async () => {
+describe('a corrected source', () => {
+  const text = 'The code word is nougat.';
+
+  it('removes the former text of the segment from an earlier answer', async () => {
     const { owner, turn } = await createCitedContext();
-    const text = 'The code word is nougat.';
+
+    await owner.api.patch(`/segments/${turn.citations[0]?.segmentId}`).send({ text }).expect(200);
+
+    expect((await listHistory(owner)).items).toMatchObject([
+      { answer: CORRECTED_ANSWER, emphasis: [], suggestions: [] },
+    ]);
+  });
+
+  it('removes a deleted point from an earlier answer', async () => {
+    const { owner, context } = await createCitedContext();
+    await askQuestion(owner, 'What did we decide?');
+
+    await owner.api.delete(`/points/${context.points[0]?.id}`).expect(204);
+
+    expect((await listHistory(owner)).items[0].answer).toBe(CORRECTED_ANSWER);
+  });
+
+  it('keeps an earlier answer that cites another context', async () => {
+    const { owner, turn } = await createCitedContext();
+    const other = await createReadyContext({ owner, segments });
+
+    await owner.api.patch(`/segments/${other.segments[0]?.id}`).send({ text }).expect(200);
+
+    expect((await listHistory(owner)).items[0].answer).toBe(turn.answer);
+  });
+
+  it('removes the former text from an answer that is stored after the correction', async () => {
+    const { owner, turn } = await createCitedContext();
+    const draft = await draftAnswer(owner);
+    await owner.api.patch(`/segments/${turn.citations[0]?.segmentId}`).send({ text }).expect(200);
+
+    const id = await server.manager.transaction(manager => storeAnswer(manager, draft));
+
+    const { content } = await server.manager.findOneByOrFail(Answer, { id });
+    expect(content?.text).toBe(CORRECTED_ANSWER);
+  });
+
+  it('shows its new text in an earlier quote', async () => {
+    const { owner, turn } = await createCitedContext();
 
     await owner.api.patch(`/segments/${turn.citations[0]?.segmentId}`).send({ text }).expect(200);
 
@@ -127,7 +179,7 @@ describe('a deleted source', () => {
     ]);
   });
 
-  it('gives a follow-up nothing to build on', async () => {
+  it('is not found by a follow-up', async () => {
     const { owner, context, turn } = await createCitedContext();
     await owner.api.delete(`/contexts/${context.id}`).expect(204);
 
@@ -138,12 +190,7 @@ describe('a deleted source', () => {
 
   it('erases an answer that was composed before the deletion and stored after it', async () => {
     const { owner, context } = await createCitedContext();
-    const draft = await answerQuestion(server.dependencies, {
-      workspaceId: owner.personalWorkspace.id,
-      access: { kind: 'asker', askerId: owner.id },
-      question: QUESTION,
-      timeZone: 'UTC',
-    });
+    const draft = await draftAnswer(owner);
     await owner.api.delete(`/contexts/${context.id}`).expect(204);
 
     const id = await server.manager.transaction(manager => storeAnswer(manager, draft));

@@ -44,6 +44,30 @@ it('reads a date after "about" as part of the topic', () => {
   });
 });
 
+it.each([
+  ["What's due tomorrow?", 'commitments'],
+  ["What's on my plate?", 'commitments'],
+  ['Was the delay due to the audit?', 'lookup'],
+  ['What is Theo waiting for?', 'blockers'],
+  ['Why is Theo blocked?', 'blockers'],
+  ['Who was there?', 'participants'],
+  ['When did I last talk to Dana?', 'participants'],
+  ['When did we talk about pricing?', 'lookup'],
+  ['How did the interview with Samir go?', 'summary'],
+  ['Tell me about Brightwell', 'summary'],
+])('parses %j with the intent %s', (question, intent) => {
+  expect(parseQuestion(question, THURSDAY)[0].intent).toBe(intent);
+});
+
+it.each([
+  ['What day rate did she ask for?', 'price'],
+  ['How much are we charging Acme?', 'price'],
+  ['How much did traffic grow?', 'quantity'],
+  ['What is wrong with the budget?', 'any'],
+])('parses %j with the answer type %s', (question, answerType) => {
+  expect(parseQuestion(question, THURSDAY)[0].answerType).toBe(answerType);
+});
+
 it.each(['Thanks!', 'Good morning Theo', 'How are you?', 'Sounds good, see you tomorrow', '👍'])(
   'treats %j as small talk',
   text => {

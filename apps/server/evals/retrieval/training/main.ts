@@ -4,20 +4,12 @@ import path from 'node:path';
 import { runWithTemporaryApi } from '../../../dev/temporary-api.js';
 import { SERVER_DIRECTORY } from '../../../src/config.js';
 import { getDataDirectory } from '../../summarization/labelled-conversations.js';
-import type { LabelledRetrieval } from './retrievals.js';
 import { trainModels } from './train-models.js';
-import { collectTrainingSets } from './training-sets.js';
+import { collectTrainingSet } from './training-set.js';
 
-const OUTPUT_DIRECTORY = path.join(SERVER_DIRECTORY, 'src/ask/selection');
+const OUTPUT_PATH = path.join(SERVER_DIRECTORY, 'src/ask/ranking/linear-models.weights.json');
 
 const dataDirectory = getDataDirectory('train:retrieval');
-const retrievals: LabelledRetrieval[] = [];
-await runWithTemporaryApi(async api => {
-  for await (const set of collectTrainingSets(api, dataDirectory)) retrievals.push(...set);
-});
-
-for (const [modelName, weights] of Object.entries(trainModels(retrievals))) {
-  const fileName = `${modelName}.weights.json`;
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${JSON.stringify(weights, null, 2)}\n`);
-  console.log(`Wrote ${fileName}`);
-}
+const retrievals = await runWithTemporaryApi(api => collectTrainingSet(api, dataDirectory));
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(trainModels(retrievals), null, 2)}\n`);
+console.log(`Wrote ${OUTPUT_PATH} from ${retrievals.length} questions`);

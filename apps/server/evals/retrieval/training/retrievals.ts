@@ -1,25 +1,23 @@
 import { DateTime } from 'luxon';
 
 import { signUpUser } from '../../../dev/api-user.js';
-import { retrieveForQuery } from '../../../src/ask/finding.service.js';
+import { retrieveSelectionInput } from '../../../src/ask/finding.service.js';
 import { parseQuestion } from '../../../src/ask/questions/parse-question.js';
 import type { SelectionInput } from '../../../src/ask/selection/selection.types.js';
 import type { RunningApi } from '../../../src/http/api.js';
 import type { RetrievalScope } from '../../../src/retrieval/retrieval-scope.js';
+import type { SegmentView } from '../../../src/segments/segment.schemas.js';
 import type { LabelledConversation } from '../../summarization/labelled-conversations.js';
 import { storeConversation } from '../ask-questions.js';
 
-interface LabelledQuestion {
-  question: string;
+export interface LabelledRetrieval {
+  input: SelectionInput;
   /** Empty for an unanswerable question. */
   evidenceSegmentIds: string[];
-  /** True for a question that was written for another conversation. */
-  isOffTopic: boolean;
 }
 
-export interface LabelledRetrieval extends LabelledQuestion {
-  input: SelectionInput;
-}
+/** Fixed, so that "on Friday" in a question means the same in every run. */
+const NOW = DateTime.utc(2027, 1, 14, 12);
 
 /**
  * Stores `conversations` in one workspace, and runs the real retrieval for their questions and for
@@ -35,31 +33,25 @@ export async function collectRetrievals(
     workspaceId: user.workspaceId,
     access: { kind: 'asker', askerId: user.userId },
   };
-  const questions = offTopicQuestions.map((question): LabelledQuestion => ({
-    question,
-    evidenceSegmentIds: [],
-    isOffTopic: true,
-  }));
-  for (const { segments, expected } of conversations) {
-    const stored = await storeConversation(api, user, segments, new Date());
-    if (conversations.length === 1)
+  const questions = offTopicQuestions.map((question): [string, SegmentView[]] => [question, []]);
+  for (const [index, { segments, expected }] of conversations.entries()) {
+    const startedAt = NOW.minus({ minutes: index }).toJSDate();
+    const stored = await storeConversation(api, user, segments, startedAt);
+    if (conversations.length === 1) {
       scope.contextIds = stored.slice(0, 1).map(({ contextId }) => contextId);
+    }
     for (const { question, answer, segmentIndexes } of expected.questions ?? []) {
       if (answer !== null && segmentIndexes.length === 0) continue;
-      const evidence = stored.filter(({ index }) => segmentIndexes.includes(index));
-      questions.push({
-        question,
-        evidenceSegmentIds: evidence.map(({ id }) => id),
-        isOffTopic: false,
-      });
+      const evidence = stored.filter(segment => segmentIndexes.includes(segment.index));
+      questions.push([question, evidence]);
     }
   }
 
   const retrievals: LabelledRetrieval[] = [];
-  for (const labelled of questions) {
-    const [query] = parseQuestion(labelled.question, DateTime.utc());
-    const input = await retrieveForQuery(api.dependencies.dataSource.manager, scope, query);
-    retrievals.push({ ...labelled, input });
+  for (const [question, evidence] of questions) {
+    const [query] = parseQuestion(question, NOW);
+    const input = await retrieveSelectionInput(api.dependencies.dataSource.manager, scope, query);
+    retrievals.push({ input, evidenceSegmentIds: evidence.map(({ id }) => id) });
   }
   return retrievals;
 }

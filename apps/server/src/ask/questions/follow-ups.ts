@@ -7,7 +7,7 @@ export type FollowUp =
   /** "What about Theo?": repeats the previous question with one part replaced. */
   | { kind: 'variation'; query: Query }
   /** "When does it start?": a new question about the previous answer's conversations. */
-  | { kind: 'reference'; query: Query; canStandAlone: boolean };
+  | { kind: 'reference'; query: Query; mayBeIndependent: boolean };
 
 const VARIATION_OPENING =
   /^\W*(?:(?:and )?(?:what|how) about|and(?! (?:wh|how|did|is|by when)))\b/i;
@@ -16,8 +16,8 @@ const PERSONAL_PRONOUN = /\b(?:he|him|his|she|her)\b/i;
 const PRONOUN =
   /\b(?:it|its|that|those|they|them|their|he|him|his|she|her)\b|\b(?:this|there)\W*$/i;
 
-/** Returns how `question` builds on the previous query, or null when it stands alone. */
-export function readFollowUp(question: string, query: Query, previous: Query): FollowUp | null {
+/** Returns how `question` depends on the previous query, or null when it is independent. */
+export function parseFollowUp(question: string, query: Query, previous: Query): FollowUp | null {
   if (VARIATION_OPENING.test(question)) {
     return { kind: 'variation', query: varyQuery(previous, query) };
   }
@@ -27,7 +27,8 @@ export function readFollowUp(question: string, query: Query, previous: Query): F
     return null;
   }
   if (!hasTopic && (query.intent === 'lookup' || CONTINUATION.test(question))) {
-    return { kind: 'detail', query: { ...previous, answerType: query.answerType } };
+    const { answerType, unitStem } = query;
+    return { kind: 'detail', query: { ...previous, answerType, unitStem } };
   }
   // In "Did Theo finish his report?" the pronoun refers to the question's own name.
   if (
@@ -36,7 +37,7 @@ export function readFollowUp(question: string, query: Query, previous: Query): F
   ) {
     return null;
   }
-  const hints = previous.terms.map(({ stem, role }): QueryTerm => ({
+  const inheritedTerms = previous.terms.map(({ stem, role }): QueryTerm => ({
     stem,
     role: role === 'name' ? role : 'generic',
   }));
@@ -46,8 +47,8 @@ export function readFollowUp(question: string, query: Query, previous: Query): F
   const subject = isSameSubject ? previous.subject : query.subject;
   return {
     kind: 'reference',
-    query: { ...query, subject, terms: mergeTerms([...query.terms, ...hints]) },
-    canStandAlone: !isAboutPerson,
+    query: { ...query, subject, terms: mergeTerms([...query.terms, ...inheritedTerms]) },
+    mayBeIndependent: !isAboutPerson,
   };
 }
 

@@ -1,11 +1,11 @@
 import type { DateTime } from 'luxon';
 
-import { blankOut } from '../../retrieval/text/stems.js';
+import { maskMatches } from '../../retrieval/text/text-ranges.js';
+import { detectAnswerType } from './answer-types.js';
 import { DATE_PHRASE, resolveDatePhrase } from './date-phrases.js';
-import { listQueryTerms } from './query-terms.js';
+import { findUnitStem, listQueryTerms } from './query-terms.js';
 import type { AnswerType, Intent, Query } from './query.types.js';
 import {
-  ANSWER_TYPE_CUES,
   CONTEXT_TYPE_CUES,
   INTENT_CUES,
   LATEST_CONVERSATION,
@@ -20,31 +20,34 @@ const TOPIC_PREPOSITION =
   /\b(?:(?<!\btalk |\btalked )about|for|by|until|before|after|to) (?:the )?$/i;
 const LOCATION_PREPOSITION = /\b(?:in|at|on|during|from|of) (?:\S+ ){0,3}$/i;
 const GENERAL_QUESTION =
-  /^what .*\b(?:talk(?:ed)? about|discuss(?:ed)?|say|said)(?:\W*$| (?:with|in|at|on \w+day|during|last|this|today|yesterday)\b)/i;
+  /^what .*\b(?:talk(?:ed)? about|discuss(?:ed)?|say|said)(?:\W*$| (?:with|in|at|on \w+day|during|last|this|today|yesterday)\b)|^tell me about\b/i;
 /** A fragment such as "And yesterday?" takes its tense from the previous question. */
 const PAST_TENSE = /\b(?:did|was|were|had|has|have|said)\b|^\W*(?:and|what about|how about)\b/i;
+const FUTURE_TENSE = /\b(?:will|would|could|can|due|(?:am|is|are) (?:\w+ )?\w+ing)\b/i;
 const DEADLINE_PREPOSITION = /\b(?:due|due on|by|for|to do) $/i;
 
 /**
- * Returns the readings of a question, to be tried in order. A date or a kind of conversation is
+ * Returns the interpretations of a question, to be tried in order. A date or a kind of conversation is
  * first a filter. Unless the question is about what was said, it may also be part of the topic.
  */
 export function parseQuestion(text: string, now: DateTime): [Query, ...Query[]] {
   const { subject, remainder: question } = extractSubject(
     text.replaceAll('’', "'").replace(/\s+/g, ' ').trim()
   );
-  const answerType = findCue(ANSWER_TYPE_CUES, question)?.[0] ?? 'any';
+  const answerType = detectAnswerType(question);
   const [cuedIntent = 'lookup', intentPattern] = findCue(INTENT_CUES, question) ?? [];
   const intent = isListQuestion(cuedIntent, answerType) ? cuedIntent : 'lookup';
   const isAboutSpeech = intent !== 'lookup' || question.search(SPEECH_WORDS) >= 0;
-  const topicText = blankOutAll(question, [intentPattern, SPEECH_WORDS]);
+  const topicText = maskPatterns(question, [intentPattern, SPEECH_WORDS]);
   const literalQuery: Query = {
     ...NO_FILTERS,
     intent,
     answerType,
+    unitStem: findUnitStem(question),
     subject,
     terms: listQueryTerms(question, topicText),
     isOpenEnded: isAboutSpeech && answerType === 'any',
+    isAboutFuture: FUTURE_TENSE.test(question),
   };
 
   const filteredQuery = extractFilters(literalQuery, question, topicText, now);
@@ -58,7 +61,8 @@ export function parseQuestion(text: string, now: DateTime): [Query, ...Query[]] 
 /** "How much did we agree on?" asks for one value, not for the list of decisions. */
 function isListQuestion(intent: Intent, answerType: AnswerType): boolean {
   const isDeadlineQuestion = intent === 'commitments' && answerType === 'date';
-  return isDeadlineQuestion || ['any', 'person', 'entity'].includes(answerType);
+  const isCauseQuestion = ['blockers', 'concerns'].includes(intent) && answerType === 'reason';
+  return isDeadlineQuestion || isCauseQuestion || ['any', 'person', 'entity'].includes(answerType);
 }
 
 function extractFilters(query: Query, question: string, topicText: string, now: DateTime): Query {
@@ -66,7 +70,7 @@ function extractFilters(query: Query, question: string, topicText: string, now: 
   const dateFilter = isAboutPast ? findDateFilter(question, query.intent, now) : null;
   const [contextType = null, typePattern] = findContextTypeCue(question, query) ?? [];
   const patterns = [LATEST_CONVERSATION, typePattern, dateFilter ? DATE_PHRASE : undefined];
-  const terms = listQueryTerms(question, blankOutAll(topicText, [...patterns, /\bsince\b/i]));
+  const terms = listQueryTerms(question, maskPatterns(topicText, [...patterns, /\bsince\b/i]));
   const hasTopic = terms.some(term => term.role === 'topic' || term.role === 'focus');
   const asksForSummary = query.isOpenEnded && !hasTopic && GENERAL_QUESTION.test(question);
   return {
@@ -116,6 +120,6 @@ function findCue<Value>(cues: [Value, RegExp][], question: string): [Value, RegE
   return cues.find(([, pattern]) => question.search(pattern) >= 0);
 }
 
-function blankOutAll(text: string, patterns: (RegExp | undefined)[]): string {
-  return patterns.filter(pattern => pattern !== undefined).reduce(blankOut, text);
+function maskPatterns(text: string, patterns: (RegExp | undefined)[]): string {
+  return patterns.filter(pattern => pattern !== undefined).reduce(maskMatches, text);
 }

@@ -1,15 +1,15 @@
 import { findStems } from '../../retrieval/text/stems.js';
 import type { Word } from '../../retrieval/text/words.js';
-import { MONTH, WEEKDAY } from './date-phrases.js';
+import { isCapitalized, startsSentence } from '../values/names.js';
 import type { QueryTerm } from './query.types.js';
 import { GENERIC_STEMS } from './question-cues.js';
 
 const MAX_TERM_COUNT = 16;
-const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}s?|${MONTH})$`, 'i');
 const TOPIC_OPENING = /\babout (?:the|our|my|their) $/i;
 const FOCUS_OPENING = /\b(?:which|what|how many|how much)(?: other)? $/i;
+const PLURAL_ENDING = /(?:s|people|staff|children)$/i;
 
-/** `topicText` is `question` with its cue words blanked out, so the two share offsets. */
+/** `topicText` is `question` with its cue words masked, so the two share offsets. */
 export function listQueryTerms(question: string, topicText: string): QueryTerm[] {
   const words = findStems(topicText);
   const focusWord = findFocusWord(question, words);
@@ -31,15 +31,25 @@ export function mergeTerms(terms: QueryTerm[]): QueryTerm[] {
     .slice(0, MAX_TERM_COUNT);
 }
 
+/** Returns the stem of what a question for a quantity counts. */
+export function findUnitStem(question: string): string | null {
+  if (/\bhow many\b/i.test(question)) {
+    return findFocusWord(question, findStems(question))?.value ?? null;
+  }
+  if (/\bhow old\b/i.test(question)) {
+    return 'year';
+  }
+  return /\bhow far\b/i.test(question) ? 'mile' : null;
+}
+
 /** A capital marks a name only inside a sentence that is otherwise in lower case. */
-function isName(question: string, { start, end }: Word): boolean {
-  const text = question.slice(start, end);
-  const startsSentence = /(?:^|[.?!])\W*$/.test(question.slice(0, start));
+function isName(question: string, word: Word): boolean {
+  const isAcronym = !/\p{Ll}/u.test(question.charAt(word.start + 1));
   return (
-    /^\p{Lu}\p{Ll}/u.test(text) &&
-    !startsSentence &&
-    / \p{Ll}/u.test(question) &&
-    !CALENDAR_NAME.test(text)
+    isCapitalized(question, word) &&
+    !isAcronym &&
+    !startsSentence(question, word) &&
+    / \p{Ll}/u.test(question)
   );
 }
 
@@ -50,6 +60,7 @@ function findFocusWord(question: string, words: Word[]): Word | undefined {
     return undefined;
   }
   const [first, second] = words.slice(firstIndex);
-  const isCompound = first && second?.start === first.end + 1 && question[first.end - 1] !== 's';
+  const isCompound =
+    first && second?.start === first.end + 1 && !PLURAL_ENDING.test(question.slice(0, first.end));
   return isCompound ? second : first;
 }

@@ -16,7 +16,16 @@ export type Intent =
 
 /** The kind of value that a question asks for. */
 export type AnswerType =
-  'quantity' | 'price' | 'duration' | 'date' | 'person' | 'entity' | 'reason' | 'any';
+  | 'quantity'
+  | 'price'
+  | 'duration'
+  | 'date'
+  | 'time'
+  | 'person'
+  | 'name'
+  | 'entity'
+  | 'reason'
+  | 'any';
 
 /** Whose words or commitments a question asks about. */
 export type Subject =
@@ -44,6 +53,8 @@ export interface QueryTerm {
 export interface Query {
   intent: Intent;
   answerType: AnswerType;
+  /** What a requested quantity counts: "seat" in "How many seats?". */
+  unitStem: string | null;
   terms: QueryTerm[];
   subject: Subject | null;
   /** When the conversation took place. */
@@ -56,4 +67,5 @@ export interface Query {
   isLatestOnly: boolean;
   /** True for "What was said about…", which any statement on the topic answers. */
   isOpenEnded: boolean;
+  isAboutFuture: boolean;
 }

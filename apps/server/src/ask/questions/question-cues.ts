@@ -3,11 +3,11 @@ import { parseWordList } from '../../retrieval/text/word-lists.js';
 import type { ConversationType } from '../../summarization/conversation-types.js';
 import type { AnswerType, Intent } from './query.types.js';
 
-/** In each list, the first match wins. */
+/** In each list of cues, the first match wins. */
 export const INTENT_CUES: [Intent, RegExp][] = [
   [
     'commitments',
-    /\b(?:promis\w+|commit(?:ted|ments?)?|owes?|action (?:items?|points?)|to-?dos?|next steps?|follow-ups|(?:my|our|open|what|any) tasks|(?:agreed?|ha(?:ve|s)|needs?|supposed) to do|(?:i|he|she|they)(?:'d| would) do|(?<=\bi )agree to|due(?! to| diligence)|overdue)\b/gi,
+    /\b(?:promis\w+|commit(?:ted|ments?)?|owes?|action (?:items?|points?)|to-?dos?|next steps?|follow-ups|(?:my|our|open|what|any) tasks|(?:agreed?|ha(?:ve|s)|needs?|supposed) to do|(?:i|he|she|they)(?:'d| would) do|(?<=\bi )agree to|on \S+ plate|due(?! to\b| diligence)|overdue)\b/gi,
   ],
   [
     'decisions',
@@ -15,12 +15,15 @@ export const INTENT_CUES: [Intent, RegExp][] = [
   ],
   [
     'participants',
-    /(?<=^who )(?:was (?:in|at|on)|attended|joined|took part in|spoke (?:in|at))\b/gi,
+    /(?<=^who )(?:was (?:in|at|on|there|present)|attended|joined|took part in|spoke (?:in|at))\b|(?<=^(?:when|who) did (?:i|we) )(?:last )?(?:talk|speak|meet)(?! .*\babout\b| about\b)/gi,
   ],
-  ['blockers', /\b(?:block(?:ed|ers?|ing)|stuck|impediments?|held up)\b/gi],
+  [
+    'blockers',
+    /\b(?:block(?:ed|ers?|ing)|stuck|impediments?|held up|waiting (?:on|for)(?=\W*$))\b/gi,
+  ],
   [
     'concerns',
-    /\b(?:concern(?:s|ed)?|worr(?:y|ied|ies)|object(?:ed|ions?| to)|push(?:ed)? ?back|reservations|red flags?|weakness(?:es)?)\b/gi,
+    /\b(?:concern(?:s|ed)?|worr(?:y|ied|ies)|object(?:ed|ions?| to)|push(?:ed)? ?back|hesitant|reservations|red flags?|weakness(?:es)?)\b/gi,
   ],
   ['strengths', /\b(?:strengths?|strong points|signals)\b/gi],
   ['feedback', /\bfeedback\b/gi],
@@ -35,39 +38,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
   ],
   [
     'summary',
-    /\b(?:summar\w+|recap|overview|sum (?:\w+ )?up|catch me up|tl;?dr|(?:key|main) (?:points|topics)|takeaways?|highlights|gist|what happened|what did i miss|how did (?=.{1,40}(?:call|meeting|interview|stand-?up) go\b)|(?<=^what (?:was|is) .{1,60} )about(?=\W*$))/gi,
-  ],
-];
-
-export const ANSWER_TYPE_CUES: [AnswerType, RegExp][] = [
-  // The date of the conversation answers this, and every answer states that date.
-  ['any', /^when did \w+ (?:last )?(?:talk|discuss|mention|decide|agree|speak)\b/i],
-  [
-    'any',
-    /^(?:summar|recap|describe)|^what (?:\S+ ){1,5}(?:say|said|think|discuss(?:ed)?|decided?) (?:about|of|on)\b/i,
-  ],
-  ['duration', /\bhow (?:long|soon|often|quickly)\b/i],
-  [
-    'price',
-    /\bhow (?:much (?:is|was|are|did|does|will|would)|expensive)\b|^what (?:do|does|did|will|would) .{1,60}\b(?:cost|charge|pay|earn)\W*$|^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:price|cost|budget|salary|rent|fee|revenue)\b/i,
-  ],
-  [
-    'quantity',
-    /\bhow (?:many|much|far|big|large|old|high|fast)\b|\bwhat (?:share|percent\w*|proportion)\b/i,
-  ],
-  [
-    'date',
-    /(?:^|[,.] |\b(?:by|until|since|and|so|know) )when\b(?! \w+ing\b)|\bwhen\W*$|\b(?:what|which) (?:date|day|time|month)\b|^what.{1,50}\b(?:date|deadline)\b/i,
-  ],
-  ['reason', /(?:^|[,.] |^and )why\b|\bhow come\b|\bwhat caused\b|\breasons?\b/i],
-  ['person', /(?:^|[,.] |^(?:and|by|to|with) )who(?:m|se)?\b/i],
-  [
-    'quantity',
-    /^what(?:'s| is| was| are)? (?:(?!about|did|do)\S+ ){0,4}(?:rate|target|size|number|total|amount|estimate|spend)\b/i,
-  ],
-  [
-    'entity',
-    /(?:^|[,.] |^(?:and|in|at|to|from) )(?:which|where)\b|^what(?:'s| is) (?:the \w+ of|\S+'s) |\bname\b|\bcalled\b/i,
+    /\b(?:summar\w+|recap|overview|sum (?:\w+ )?up|catch me up|tl;?dr|(?:key|main) (?:points|topics)|takeaways?|highlights|gist|what happened|what did i miss|how did (?=.{1,40}(?:call|meeting|interview|stand-?up|one-(?:to|on)-one)(?: with .{1,40})? go\b)|(?<=^what (?:was|is) .{1,60} )about(?=\W*$))/gi,
   ],
 ];
 

@@ -1,9 +1,10 @@
 import type { PointKind } from '../../points/point.constants.js';
 import type { Excerpt } from '../../retrieval/retrieval.types.js';
 import { listStems } from '../../retrieval/text/stems.js';
-import type { AnswerType } from '../questions/query.types.js';
-import { findAnswerValues } from './answer-values.js';
+import type { Query } from '../questions/query.types.js';
+import { findAnswerValues } from '../values/answer-values.js';
 import type { Finding } from './selection.types.js';
+import { listSpeakerStems } from './speaker-matching.js';
 
 const MAX_DETAIL_COUNT = 2;
 const MAX_DISTANCE = 2;
@@ -13,8 +14,9 @@ const MIN_STATEMENT_STEM_COUNT = 3;
 export function selectDetails(
   excerpts: Excerpt[],
   citedSegmentIds: string[],
-  answerType: AnswerType
+  query: Query
 ): Finding[] {
+  const { answerType } = query;
   const all = excerpts.flatMap(excerpt => excerpt.segments.map(segment => ({ excerpt, segment })));
   const cited = citedSegmentIds.flatMap(id => all.filter(({ segment }) => segment.id === id));
   const [first] = cited;
@@ -31,7 +33,7 @@ export function selectDetails(
     // A neighbouring segment's date would be the deadline of something else.
     return commitments.length > 0
       ? commitments
-      : cited.filter(finding => hasDetail(finding, answerType));
+      : cited.filter(finding => hasDetail(finding, query));
   }
   if (answerType === 'person') {
     return [first];
@@ -52,7 +54,7 @@ export function selectDetails(
   const related = cited.filter(
     finding => finding.excerpt !== first.excerpt || neighbours.includes(finding)
   );
-  const detail = [...related, ...adjacent].find(finding => hasDetail(finding, answerType));
+  const detail = [...related, ...adjacent].find(finding => hasDetail(finding, query));
   if (!detail && answerType === 'reason' && listPoints(first, 'decision').length > 0) {
     // The reasons for a decision are the statements that led up to it.
     return neighbours.filter(
@@ -68,8 +70,8 @@ function listPoints({ excerpt, segment }: Finding, kind: PointKind): Finding[] {
     .map(point => ({ excerpt, segment, point }));
 }
 
-function hasDetail({ segment }: Finding, answerType: AnswerType): boolean {
-  return findAnswerValues(segment.text, answerType).length > 0;
+function hasDetail({ excerpt, segment }: Finding, query: Query): boolean {
+  return findAnswerValues(segment.text, query, listSpeakerStems(excerpt)).length > 0;
 }
 
 function isStatement({ segment: { text } }: Finding): boolean {

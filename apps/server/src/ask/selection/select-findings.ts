@@ -1,21 +1,25 @@
-import type { Query } from '../questions/query.types.js';
-import { isEligible } from './evidence-check.js';
-import { scoreSegments } from './segment-scoring.js';
+import { asksForDiscussion, rankSegments } from '../ranking/segment-scoring.js';
+import { isTopicInTitle } from './point-relevance.js';
 import { selectPoints } from './select-points.js';
 import { QUOTE_COUNT, selectSegments } from './select-segments.js';
 import type { Finding, SelectionInput } from './selection.types.js';
-import { isLongExcerpt, matchExcerpts, type MatchedExcerpt } from './term-matching.js';
+import { matchExcerpts, type MatchedExcerpt } from './term-matching.js';
 
 /** Answers from the summary's points where they fit the question, and else from the transcript. */
 export function selectFindings(input: SelectionInput): Finding[] {
   const { query } = input;
   const matches = matchExcerpts(input);
-  const points = selectPoints(matches, query);
+  // A long context has so few points that those on a topic are mostly incidental mentions.
+  const isDiscussionSummary =
+    query.intent === 'summary' &&
+    asksForDiscussion(matches, input) &&
+    !matches.some(isTopicInTitle);
+  const points = isDiscussionSummary ? [] : selectPoints(matches, query);
   if (points.length === 0) {
     return selectSegments(matches, input);
   }
   if (query.intent === 'blockers' || query.intent === 'concerns') {
-    return [...points, ...selectOmittedSegments(matches, points, query)];
+    return [...points, ...selectOmittedSegments(matches, points, input)];
   }
   const isAboutDiscussion = query.intent === 'decisions' || query.intent === 'summary';
   return isAboutDiscussion ? addDiscussion(points, matches, input) : points;
@@ -28,10 +32,7 @@ function addDiscussion(
   input: SelectionInput
 ): Finding[] {
   const topicMatches = matches.filter(match => match.topicTerms.length > 0);
-  // A long context has so few points that those on a topic are often only passing mentions.
-  const isLongTopicSummary =
-    input.isOneContext && input.query.intent === 'summary' && topicMatches.some(isLongExcerpt);
-  const leadingCount = isLongTopicSummary ? 1 : points.length;
+  const leadingCount = asksForDiscussion(topicMatches, input) ? 1 : points.length;
   if (leadingCount >= QUOTE_COUNT) {
     return points;
   }
@@ -46,18 +47,14 @@ function addDiscussion(
 function selectOmittedSegments(
   matches: MatchedExcerpt[],
   points: Finding[],
-  query: Query
+  input: SelectionInput
 ): Finding[] {
-  return matches
-    .filter(
-      match =>
-        match.topicTerms.length === 0 && points.some(({ excerpt }) => excerpt === match.excerpt)
-    )
-    .flatMap(match => scoreSegments(match, query))
-    .filter(
-      candidate =>
-        isEligible(candidate, query) && !points.some(({ segment }) => segment === candidate.segment)
-    )
+  const citedMatches = matches.filter(
+    match =>
+      match.topicTerms.length === 0 && points.some(({ excerpt }) => excerpt === match.excerpt)
+  );
+  return rankSegments(citedMatches, input)
+    .filter(candidate => !points.some(({ segment }) => segment === candidate.segment))
     .map(({ match, segment }) => ({ excerpt: match.excerpt, segment }))
     .slice(0, QUOTE_COUNT);
 }

@@ -66,7 +66,7 @@ function isDueWithin({ dueDate, isDone }: ExcerptPoint, { dueRange }: Query): bo
   );
 }
 
-/** A decision belongs to everyone, and a subject that is no speaker ("Acme") stands for the guests. */
+/** A decision has no owner. A subject that is no speaker ("Acme") means the non-members. */
 function isBySubject(
   match: MatchedExcerpt,
   { subject, intent }: Query,

@@ -1,7 +1,7 @@
 import { getSourceUserId, type Access } from '../../retrieval/retrieval-scope.js';
 import type { Excerpt, ExcerptSpeaker } from '../../retrieval/retrieval.types.js';
-import { listStems } from '../../retrieval/text/stems.js';
-import type { Subject } from '../questions/query.types.js';
+import { findStems, listStems } from '../../retrieval/text/stems.js';
+import type { Query, QueryTerm, Subject } from '../questions/query.types.js';
 
 /** Returns the member that "I" or "you" refers to. */
 export function getSubjectUserId(subject: Subject | null, access: Access): string | null {
@@ -32,11 +32,43 @@ export function listSubjectSpeakers(
   }
 }
 
-/** Returns the speakers whose names share the most stems with `stems`. */
+export function listSpeakerStems({ speakers }: Excerpt): string[] {
+  return speakers.flatMap(speaker => listStems(speaker.name));
+}
+
+/** Returns the speakers whose names share the most stems with `stems`, preferring a whole name. */
 export function listNamedSpeakers(speakers: ExcerptSpeaker[], stems: string[]): ExcerptSpeaker[] {
-  const counts = speakers.map(
-    ({ name }) => listStems(name).filter(stem => stems.includes(stem)).length
-  );
-  const bestCount = Math.max(1, ...counts);
-  return speakers.filter((_speaker, index) => counts[index] === bestCount);
+  const scores = speakers.map(({ name }) => {
+    const nameStems = listStems(name);
+    const matchCount = nameStems.filter(stem => stems.includes(stem)).length;
+    return matchCount > 0 && matchCount === nameStems.length ? matchCount + 1 : matchCount;
+  });
+  const bestScore = Math.max(1, ...scores);
+  return speakers.filter((_speaker, index) => scores[index] === bestScore);
+}
+
+/**
+ * Tells whether a term that is part of a speaker's name refers to that speaker. In lower case,
+ * "bill" does not, if the transcript has it in lower case too.
+ */
+export function namesSpeaker(
+  { stem, role }: QueryTerm,
+  { subject, terms }: Query,
+  { segments }: Excerpt
+): boolean {
+  // "2" in "Speaker 2".
+  const followsName = terms[terms.findIndex(term => term.stem === stem) - 1]?.role === 'name';
+  if (
+    role === 'name' ||
+    followsName ||
+    (subject?.kind === 'name' && subject.stems.includes(stem))
+  ) {
+    return true;
+  }
+  const isCommonWord = segments
+    .filter(({ text }) => text.includes(stem))
+    .some(({ text }) =>
+      findStems(text).some(word => word.value === stem && text.startsWith(stem, word.start))
+    );
+  return /\p{L}/u.test(stem) && !isCommonWord;
 }

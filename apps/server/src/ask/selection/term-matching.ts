@@ -5,14 +5,19 @@ import { listSynonyms } from '../../retrieval/text/synonyms.js';
 import { measureRarity } from '../../retrieval/text/word-vectors.js';
 import type { QueryTerm } from '../questions/query.types.js';
 import type { SelectionInput } from './selection.types.js';
-import { listNamedSpeakers, listSubjectSpeakers } from './speaker-matching.js';
+import {
+  listNamedSpeakers,
+  listSpeakerStems,
+  listSubjectSpeakers,
+  namesSpeaker,
+} from './speaker-matching.js';
 
 export interface MatchedTerm extends QueryTerm {
   weight: number;
   /** True when the title, a tag, the Space or a speaker's name holds the term. */
   isLabel: boolean;
   isSpeakerName: boolean;
-  /** By segment index: 1 for the word, `SYNONYM_WEIGHT` for a synonym. */
+  /** By ascending segment index: 1 for the word, `SYNONYM_WEIGHT` for a synonym. */
   strengths: Map<number, number>;
 }
 
@@ -26,6 +31,8 @@ export interface MatchedExcerpt {
   subjectSpeakerIds: string[];
   /** The speakers that the question names in any role. */
   namedSpeakerIds: string[];
+  /** The stems of all speakers' names. */
+  speakerStems: string[];
   /** The stems of each segment and of its points, by segment index. */
   stemsByIndex: Map<number, Set<string>>;
 }
@@ -49,14 +56,22 @@ export function matchExcerpts(input: SelectionInput): MatchedExcerpt[] {
     });
 }
 
-/** Returns the weighted mean of `getStrength` over `terms`, from 0 to 1. */
+/** Returns the weighted mean of `getCredit` over `terms`, from 0 to 1. */
 export function measureCoverage(
   terms: MatchedTerm[],
-  getStrength: (term: MatchedTerm) => number
+  getCredit: (term: MatchedTerm) => number
 ): number {
   const totalWeight = terms.reduce((sum, term) => sum + term.weight, 0);
-  const matchedWeight = terms.reduce((sum, term) => sum + term.weight * getStrength(term), 0);
+  const matchedWeight = terms.reduce((sum, term) => sum + term.weight * getCredit(term), 0);
   return totalWeight > 0 ? matchedWeight / totalWeight : 0;
+}
+
+export function measureRangeCoverage(
+  terms: MatchedTerm[],
+  firstIndex: number,
+  lastIndex: number
+): number {
+  return measureCoverage(terms, term => getStrength(term, firstIndex, lastIndex));
 }
 
 /** Returns the term's best match among the segments from `firstIndex` to `lastIndex`. */
@@ -78,12 +93,11 @@ function matchExcerpt(
 ): MatchedExcerpt {
   const { title, topicTags, spaceName, speakers } = excerpt;
   const titleStems = listStems([title, spaceName, ...topicTags].join(' '));
-  const speakerStems = speakers.map(speaker => listStems(speaker.name));
-  const stemsByIndex = collectStemsByIndex(excerpt, speakerStems.flat());
+  const speakerStems = listSpeakerStems(excerpt);
+  const stemsByIndex = collectStemsByIndex(excerpt, speakerStems);
   const terms = query.terms.map(({ stem, role }): MatchedTerm => {
-    const isSpeakerName = speakerStems.some(stems =>
-      role === 'name' ? stems.includes(stem) : stems[0] === stem
-    );
+    const isSpeakerName =
+      speakerStems.includes(stem) && namesSpeaker({ stem, role }, query, excerpt);
     return {
       stem,
       role,
@@ -100,6 +114,7 @@ function matchExcerpt(
     topicTerms: terms.filter(isTopicTerm),
     subjectSpeakerIds: listSubjectSpeakers(excerpt, query.subject, access).map(({ id }) => id),
     namedSpeakerIds: listNamedSpeakers(speakers, nameStems).map(({ id }) => id),
+    speakerStems,
     stemsByIndex,
   };
 }

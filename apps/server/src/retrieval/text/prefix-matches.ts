@@ -1,4 +1,5 @@
-import { findIndexWords, type TextRange } from './words.js';
+import type { TextRange } from './text-ranges.js';
+import { findIndexWords } from './words.js';
 
 /** Returns the ranges of the words that start with a prefix, or none unless every prefix matches. */
 export function findPrefixMatches(text: string, prefixes: string[]): TextRange[] {

@@ -1,5 +1,6 @@
 import { stem } from 'porter2';
 
+import { maskMatches } from './text-ranges.js';
 import { IRREGULAR_FORMS, STOP_WORDS } from './word-lists.js';
 import { findIndexWords, type Word } from './words.js';
 
@@ -16,16 +17,11 @@ export function stemWord(word: string): string {
 
 /** Returns the content words of English text as stems. Other languages pass through unstemmed. */
 export function findStems(text: string): Word[] {
-  return findIndexWords(blankOut(text, CONTRACTION))
+  return findIndexWords(maskMatches(text, CONTRACTION))
     .filter(word => !STOP_WORDS.has(word.value))
     .map(({ start, end, value }) => ({ start, end, value: stemWord(value) }));
 }
 
 export function listStems(text: string): string[] {
   return findStems(text).map(word => word.value);
-}
-
-/** Replaces each match with spaces, which keeps the offsets of the remaining text. */
-export function blankOut(text: string, pattern: RegExp): string {
-  return text.replace(pattern, match => ' '.repeat(match.length));
 }

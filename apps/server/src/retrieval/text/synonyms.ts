@@ -52,7 +52,13 @@ const SYNONYM_GROUPS = parseWordGroups(`
   group.map(stemWord)
 );
 
+const SYNONYMS_BY_STEM = new Map(
+  SYNONYM_GROUPS.flat().map(stem => {
+    const stems = SYNONYM_GROUPS.filter(group => group.includes(stem)).flat();
+    return [stem, [...new Set(stems)].filter(synonym => synonym !== stem)];
+  })
+);
+
 export function listSynonyms(stem: string): string[] {
-  const stems = SYNONYM_GROUPS.filter(group => group.includes(stem)).flat();
-  return [...new Set(stems)].filter(synonym => synonym !== stem);
+  return SYNONYMS_BY_STEM.get(stem) ?? [];
 }

@@ -1,8 +1,4 @@
-/** UTF-16 offsets; `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import type { TextRange } from './text-ranges.js';
 
 /** A normalized word, and the range of the text that it came from. */
 export interface Word extends TextRange {

@@ -1,7 +1,7 @@
 import { Column, Entity, ForeignKey, Index } from 'typeorm';
 
 import type { Query } from '../../../ask/questions/query.types.js';
-import type { TextRange } from '../../../retrieval/text/words.js';
+import type { TextRange } from '../../../retrieval/text/text-ranges.js';
 import { IdColumn } from '../../columns.js';
 import { User } from '../accounts/user.entity.js';
 import { Workspace } from '../teams/workspace.entity.js';

@@ -2,10 +2,11 @@ import type { DateTime } from 'luxon';
 
 import type { Access } from '../../retrieval/retrieval-scope.js';
 import type { Excerpt } from '../../retrieval/retrieval.types.js';
+import { describeSpeaker } from '../formatting/references.js';
 import { parseQuestion } from '../questions/parse-question.js';
-import { selectPoints } from '../selection/select-points.js';
-import { matchExcerpts } from '../selection/term-matching.js';
-import { describeSpeaker } from './references.js';
+import type { Query } from '../questions/query.types.js';
+import { selectPoints } from './select-points.js';
+import { matchExcerpts } from './term-matching.js';
 
 interface SuggestionInput {
   excerpts: Excerpt[];
@@ -18,36 +19,41 @@ interface SuggestionInput {
 
 /** Suggests questions of different intents, each checked to have an answer within `excerpts`. */
 export function suggestQuestions(input: SuggestionInput): string[] {
-  const { excerpts, access, now, citedSegmentIds, maxCount } = input;
   const questionsByIntent = new Map<string, string>();
-  for (const excerpt of excerpts) {
-    const sourceIds = excerpt.points.map(point => point.sourceSegmentId);
-    const pointExcerpt = {
-      ...excerpt,
-      segments: excerpt.segments.filter(({ id }) => sourceIds.includes(id)),
-    };
-    for (const question of listCandidateQuestions(excerpt, access)) {
-      if (questionsByIntent.size === maxCount) break;
-      const [query] = parseQuestion(question, now);
-      // Only retrieval applies these filters, so the check below could not confirm the answer.
-      const hasFilter =
-        query.startedRange ?? (query.contextType && query.contextType !== excerpt.type);
-      if (hasFilter || questionsByIntent.has(query.intent)) continue;
-      const matches = matchExcerpts({
-        query,
-        access,
-        excerpts: [pointExcerpt],
-        idfByStem: new Map(),
-        isOneContext: true,
-      });
-      const findings = selectPoints(matches, query);
-      const newCount = findings.filter(
-        ({ segment }) => !citedSegmentIds.includes(segment.id)
-      ).length;
-      if (newCount > findings.length / 2) questionsByIntent.set(query.intent, question);
+  for (const excerpt of input.excerpts) {
+    for (const question of listCandidateQuestions(excerpt, input.access)) {
+      if (questionsByIntent.size === input.maxCount) break;
+      const [query] = parseQuestion(question, input.now);
+      if (!questionsByIntent.has(query.intent) && hasNewAnswer(excerpt, query, input)) {
+        questionsByIntent.set(query.intent, question);
+      }
     }
   }
   return [...questionsByIntent.values()];
+}
+
+/** True when the excerpt's points answer the query, mostly with segments that are not cited yet. */
+function hasNewAnswer(
+  excerpt: Excerpt,
+  query: Query,
+  { access, citedSegmentIds }: SuggestionInput
+): boolean {
+  // Only retrieval applies these filters, so the points alone cannot confirm the answer.
+  if (query.startedRange || (query.contextType && query.contextType !== excerpt.type)) {
+    return false;
+  }
+  const sourceIds = excerpt.points.map(point => point.sourceSegmentId);
+  const segments = excerpt.segments.filter(({ id }) => sourceIds.includes(id));
+  const matches = matchExcerpts({
+    query,
+    access,
+    excerpts: [{ ...excerpt, segments }],
+    idfByStem: new Map(),
+    isOneContext: true,
+  });
+  const findings = selectPoints(matches, query);
+  const newFindings = findings.filter(({ segment }) => !citedSegmentIds.includes(segment.id));
+  return newFindings.length > findings.length / 2;
 }
 
 function listCandidateQuestions(excerpt: Excerpt, access: Access): string[] {

@@ -2,10 +2,10 @@ import type { ExcerptPoint } from '../../retrieval/retrieval.types.js';
 import type { Intent } from '../questions/query.types.js';
 import { MAX_POINT_COUNT } from '../selection/select-points.js';
 import type { Finding } from '../selection/selection.types.js';
-import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
+import { describeDay, describeSpeaker, toMidSentence, type FormattingInput } from './references.js';
 import { emphasizeText, joinRichText, type RichText } from './rich-text.js';
 
-const CUT_NOTE = `These are the latest ${MAX_POINT_COUNT}. Add a topic or a date to find others.`;
+const TRUNCATION_NOTE = `These are the latest ${MAX_POINT_COUNT}. Add a topic or a date to find others.`;
 
 const HEADINGS: Partial<Record<Intent, string>> = {
   decisions: 'Decided',
@@ -17,8 +17,8 @@ const HEADINGS: Partial<Record<Intent, string>> = {
   plans: 'Reported',
 };
 
-/** Words points as short lists under dated headings. Lists of one become sentences. */
-export function wordPoints(findings: Finding[], input: WordingInput): RichText {
+/** Formats points as short lists under dated headings. Lists of one become sentences. */
+export function formatPoints(findings: Finding[], input: FormattingInput): RichText {
   const stated = findings.filter(finding => !finding.isSupporting);
   const headings = stated.map(finding => writeHeading(finding, input));
   const distinctHeadings = [...new Set(headings)];
@@ -35,11 +35,14 @@ export function wordPoints(findings: Finding[], input: WordingInput): RichText {
       .map(finding => joinRichText(['• ', writeItem(finding, false, input)]));
     return joinRichText([emphasizeText(`${heading}:`), ...items], '\n');
   });
-  const mayBeCut = stated.length === MAX_POINT_COUNT && input.query.intent !== 'summary';
-  return joinRichText(mayBeCut ? [...lists, CUT_NOTE] : lists, '\n\n');
+  const mayBeTruncated = stated.length === MAX_POINT_COUNT && input.query.intent !== 'summary';
+  return joinRichText(mayBeTruncated ? [...lists, TRUNCATION_NOTE] : lists, '\n\n');
 }
 
-function writeHeading({ excerpt, point }: Finding, { query, access, now }: WordingInput): string {
+function writeHeading(
+  { excerpt, point }: Finding,
+  { query, access, now }: FormattingInput
+): string {
   const isSummary = query.intent === 'summary' && query.answerType === 'any';
   if (point?.kind === 'commitment' && !isSummary) {
     return `${describeSpeaker(excerpt, point.ownerSpeakerId, access)} promised`;
@@ -49,8 +52,8 @@ function writeHeading({ excerpt, point }: Finding, { query, access, now }: Wordi
 
 function writeItem(
   { excerpt, segment, point }: Finding,
-  isLead: boolean,
-  input: WordingInput
+  isFirst: boolean,
+  input: FormattingInput
 ): RichText | string {
   if (input.query.intent === 'participants') {
     const names = excerpt.speakers.map(({ id }) => describeSpeaker(excerpt, id, input.access));
@@ -61,10 +64,13 @@ function writeItem(
   }
   const text = point.text.replace(/\.$/, '');
   const state = describeState(point, input);
-  return joinRichText([isLead && state.emphasis.length === 0 ? emphasizeText(text) : text, state]);
+  return joinRichText([isFirst && state.emphasis.length === 0 ? emphasizeText(text) : text, state]);
 }
 
-function describeState({ isDone, dueDate }: ExcerptPoint, { query, now }: WordingInput): RichText {
+function describeState(
+  { isDone, dueDate }: ExcerptPoint,
+  { query, now }: FormattingInput
+): RichText {
   if (isDone || !dueDate) {
     return joinRichText(isDone ? [' (done)'] : []);
   }

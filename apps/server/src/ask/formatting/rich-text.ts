@@ -1,4 +1,4 @@
-import type { TextRange } from '../../retrieval/text/words.js';
+import type { TextRange } from '../../retrieval/text/text-ranges.js';
 
 export interface RichText {
   text: string;

@@ -1,25 +1,8 @@
 import type { Query } from '../questions/query.types.js';
-import type { ScoredSegment } from './segment-scoring.js';
-import {
-  getStrength,
-  measureCoverage,
-  type MatchedExcerpt,
-  type MatchedTerm,
-} from './term-matching.js';
+import type { ScoredSegment } from '../ranking/ranking.types.js';
+import type { MatchedExcerpt } from './term-matching.js';
 
-const NEIGHBOUR_CREDIT = 0.7;
-const PASSAGE_CREDIT = 0.4;
-
-/** Returns the share, from 0 to 1, of the question's topic that the segment's surroundings confirm. */
-export function measureSupport({ match, segment: { index }, firstIndex }: ScoredSegment): number {
-  return measureCoverage(listEvidenceTerms(match), term =>
-    Math.max(
-      getStrength(term, firstIndex, index),
-      NEIGHBOUR_CREDIT * getStrength(term, index - 2, index + 2),
-      PASSAGE_CREDIT * (term.isLabel ? 1 : getStrength(term, index - 10, index + 10))
-    )
-  );
-}
+const MIN_CONTENT_STEM_COUNT = 3;
 
 /** False for a segment that cannot answer the question, whatever words it shares with it. */
 export function isEligible({ match, features }: ScoredSegment, query: Query): boolean {
@@ -44,7 +27,8 @@ export function isListRequest({ topicTerms }: MatchedExcerpt, { intent }: Query)
   return intent !== 'lookup' && intent !== 'summary' && topicTerms.length === 0;
 }
 
-export function listEvidenceTerms({ terms, topicTerms }: MatchedExcerpt): MatchedTerm[] {
-  const contentTerms = terms.filter(term => !term.isSpeakerName);
-  return [topicTerms, contentTerms].find(list => list.length > 0) ?? terms;
+/** True for "Yeah, exactly." and the like, which lie in a passage but say nothing of its topic. */
+export function isFiller({ match, segment, features }: ScoredSegment): boolean {
+  const stemCount = match.stemsByIndex.get(segment.index)?.size ?? 0;
+  return stemCount < MIN_CONTENT_STEM_COUNT && !features.hasMatch && !features.hasIntentCue;
 }

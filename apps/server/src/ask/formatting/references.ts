@@ -4,7 +4,7 @@ import type { Access } from '../../retrieval/retrieval-scope.js';
 import type { Excerpt } from '../../retrieval/retrieval.types.js';
 import type { Query } from '../questions/query.types.js';
 
-export interface WordingInput {
+export interface FormattingInput {
   query: Query;
   access: Access;
   /** In the asker's time zone. */

@@ -1,33 +1,35 @@
+import { splitSentences } from '../../retrieval/text/sentences.js';
 import { listStems } from '../../retrieval/text/stems.js';
 import type { Query } from '../questions/query.types.js';
-import { findAnswerValues, VALUE_TYPES } from '../selection/answer-values.js';
 import type { Finding } from '../selection/selection.types.js';
-import { describeDay, describeSpeaker, toMidSentence, type WordingInput } from './references.js';
+import { listSpeakerStems } from '../selection/speaker-matching.js';
+import { findAnswerValues, requiresValue } from '../values/answer-values.js';
+import { describeDay, describeSpeaker, toMidSentence, type FormattingInput } from './references.js';
 import { emphasizeText, joinRichText, type RichText } from './rich-text.js';
-import { capitalizeText, shortenStatement, splitSentences } from './sentences.js';
-import { wordPoints } from './word-points.js';
+import { capitalizeText, shortenStatement } from './statement-text.js';
+import { formatPoints } from './format-points.js';
 
-const APPROXIMATE_PREFIX = 'This is the closest I found. ';
+export const APPROXIMATE_PREFIX = 'This is the closest I found. ';
 const MAX_EMPHASIS_LENGTH = 100;
-const MAX_BARE_REPLY_STEM_COUNT = 2;
+const MAX_SHORT_REPLY_STEM_COUNT = 2;
 const QUALIFIER =
   /n['’]t\b|\b(?:not|no|never|if|unless|maybe|might|could|would|than|before|after|until|under|over|least|most|about|by)\b/i;
 
-/** Words each stated segment as one dated sentence. The findings are ordered newest first. */
-export function wordStatements(findings: Finding[], input: WordingInput): RichText {
+/** Formats each stated segment as one dated sentence. The findings are ordered newest first. */
+export function formatStatements(findings: Finding[], input: FormattingInput): RichText {
   const [first, ...others] = findings.filter(finding => !finding.isSupporting);
   if (!first) {
-    throw new Error('findings holds no stated segment');
+    throw new Error(`findings has no stated segment among its ${findings.length} items`);
   }
   const additions = others.map(({ excerpt, segment }) => {
     const speaker = describeSpeaker(excerpt, segment.speakerId, input.access);
-    const lead =
+    const prefix =
       excerpt === first.excerpt
         ? `${speaker} also said`
         : `Before that, ${toMidSentence(speaker)} said ${describeDay(excerpt.startedAt, input.now)}`;
-    return `${lead}: “${shortenStatement(segment.text, input.query)}”`;
+    return `${prefix}: “${shortenStatement(segment.text, input.query)}”`;
   });
-  const statement = wordAsPoint(first, input) ?? wordStatement(first, input);
+  const statement = formatAsPoint(first, input) ?? formatStatement(first, input);
   return joinRichText(
     [joinRichText([first.isApproximate ? APPROXIMATE_PREFIX : '', statement]), ...additions],
     '\n\n'
@@ -35,34 +37,34 @@ export function wordStatements(findings: Finding[], input: WordingInput): RichTe
 }
 
 /** A decision reads best in its summary wording, and so does a commitment made with "Will do". */
-function wordAsPoint(finding: Finding, input: WordingInput): RichText | undefined {
+function formatAsPoint(finding: Finding, input: FormattingInput): RichText | undefined {
   const { query } = input;
   const points = finding.excerpt.points.filter(
     point => point.sourceSegmentId === finding.segment.id
   );
   const commitment = points.find(point => point.kind === 'commitment');
-  if (commitment && (query.answerType === 'person' || isBareReply(finding))) {
-    return wordPoints([{ ...finding, point: commitment }], {
+  if (commitment && (query.answerType === 'person' || isShortReply(finding))) {
+    return formatPoints([{ ...finding, point: commitment }], {
       ...input,
       query: { ...query, intent: 'commitments' },
     });
   }
   const decision = points.find(point => point.kind === 'decision');
   return decision && query.answerType === 'any' && !query.subject
-    ? wordPoints([{ ...finding, point: decision }], {
+    ? formatPoints([{ ...finding, point: decision }], {
         ...input,
         query: { ...query, intent: 'decisions' },
       })
     : undefined;
 }
 
-function wordStatement(finding: Finding, { query, access, now }: WordingInput): RichText {
+function formatStatement(finding: Finding, { query, access, now }: FormattingInput): RichText {
   const { excerpt, segment } = finding;
   const day = describeDay(excerpt.startedAt, now);
   const speaker = describeSpeaker(excerpt, segment.speakerId, access);
   const text = shortenStatement(segment.text, query);
-  const values = VALUE_TYPES.includes(query.answerType)
-    ? findAnswerValues(text, query.answerType)
+  const values = requiresValue(query)
+    ? findAnswerValues(text, query, listSpeakerStems(excerpt))
     : [];
   const [value] = values;
   if (value && values.length === 1 && isPlainFact(text, value.end, query)) {
@@ -71,10 +73,10 @@ function wordStatement(finding: Finding, { query, access, now }: WordingInput): 
   }
 
   const isEmphasized = values.length === 0 && text.length <= MAX_EMPHASIS_LENGTH;
-  const question = findRepliedQuestion(finding);
-  const lead = question ? `Asked “${question}”, ${toMidSentence(speaker)}` : speaker;
+  const question = findPrecedingQuestion(finding);
+  const prefix = question ? `Asked “${question}”, ${toMidSentence(speaker)}` : speaker;
   return joinRichText([
-    `${lead} said ${day}: “`,
+    `${prefix} said ${day}: “`,
     isEmphasized ? emphasizeText(text) : { text, emphasis: values },
     '”',
   ]);
@@ -91,14 +93,14 @@ function isPlainFact(text: string, valueEnd: number, { terms }: Query): boolean 
 }
 
 /** A reply such as "Yes, twice." means nothing without its question. */
-function findRepliedQuestion(finding: Finding): string | undefined {
+function findPrecedingQuestion(finding: Finding): string | undefined {
   const previous = finding.excerpt.segments.find(
     ({ index }) => index === finding.segment.index - 1
   );
   const question = splitSentences(previous?.text ?? '').at(-1);
-  return isBareReply(finding) && question?.endsWith('?') ? question : undefined;
+  return isShortReply(finding) && question?.endsWith('?') ? question : undefined;
 }
 
-function isBareReply({ segment }: Finding): boolean {
-  return listStems(segment.text).length <= MAX_BARE_REPLY_STEM_COUNT;
+function isShortReply({ segment }: Finding): boolean {
+  return listStems(segment.text).length <= MAX_SHORT_REPLY_STEM_COUNT;
 }
