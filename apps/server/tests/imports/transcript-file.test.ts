@@ -122,6 +122,12 @@ describe('parseTranscriptFile', () => {
     ]);
   });
 
+  it('keeps speech that ends like a status line', () => {
+    expect(parseLines('Dana  0:04\nI have just started transcription')).toEqual([
+      ['Dana', 'I have just started transcription'],
+    ]);
+  });
+
   it('keeps a line that ends with a colon under a timed heading', () => {
     expect(parseLines('Dana  0:04\nFirst:\nCost.\nBen  0:09\nYes.')).toEqual([
       ['Dana', 'First:'],

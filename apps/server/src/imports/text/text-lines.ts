@@ -7,10 +7,9 @@ const TIME_LINE = [new RegExp(`^${TIME}:?$`, 'u')];
 const HEADER_FIELD =
   /^(?:meeting |call )?(?:title|topic|subject|transcript|meeting|notes|agenda|summary|keywords|date|time|duration|location|attendees|participants|speakers)\s*(?::|$)/i;
 
-/** The status lines and footers of Otter, Teams and Meet. */
-const EXPORTER_NOTICES = [
+const TEAMS_STATUS_LINE = /^(.+) (?:started|stopped) transcription$/;
+const OTTER_AND_MEET_FOOTERS = [
   /^Transcribed by https?:\/\/\S+$/,
-  /^[^:]{1,60} (?:started|stopped) transcription$/,
   /^(?:Meeting|Transcription) ended after [\d:]+\W*$/,
   /^This editable transcript was computer generated\b/,
 ];
@@ -27,9 +26,7 @@ export function isHeaderField(line: string): boolean {
 
 /** Drops blank lines and exporters' notices, and attaches each bare time to a neighbouring line. */
 export function toTextLines(allLines: string[]): TextLine[] {
-  const lines = allLines.filter(
-    line => line !== '' && !EXPORTER_NOTICES.some(notice => notice.test(line))
-  );
+  const lines = allLines.filter(line => line !== '' && !isExporterNotice(line));
   const times = lines.map(line => matchLine(TIME_LINE, line)?.startMs);
   const isTime = (index: number): boolean => times[index] !== undefined;
   const hasNameAboveEachTime = lines.every(
@@ -50,5 +47,12 @@ export function toTextLines(allLines: string[]): TextLine[] {
 export function isNameLine(line = ''): boolean {
   return (
     /^\p{L}[^:：]*$/u.test(line) && !isSentence(line) && !isHeaderField(line) && isLikelyName(line)
+  );
+}
+
+function isExporterNotice(line: string): boolean {
+  return (
+    isNameLine(TEAMS_STATUS_LINE.exec(line)?.[1]) ||
+    OTTER_AND_MEET_FOOTERS.some(footer => footer.test(line))
   );
 }
