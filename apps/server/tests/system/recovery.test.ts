@@ -85,6 +85,9 @@ describe.each([
 
   it('makes sockets reconnect, after which messages cross APIs again', async () => {
     const { maya, theo } = await createChatAcrossApis(deployment);
+    // A round trip first: an outage during a new socket's session check would also close it.
+    await theo.sendMessage('Before');
+    await expect.poll(() => maya.messages).toHaveLength(1);
     const reconnections = [maya, theo].map(
       ({ socket }) => new Promise<void>(resolve => socket.once('connect', resolve))
     );
@@ -92,9 +95,9 @@ describe.each([
     await postgres.stop(signal);
     await deployment.startPostgres();
     await Promise.all(reconnections);
-    await maya.sendMessage('Hello');
+    await maya.sendMessage('After');
 
-    await expect.poll(() => theo.messages).toMatchObject([{ body: 'Hello' }]);
+    await expect.poll(() => theo.messages).toMatchObject([{ body: 'Before' }, { body: 'After' }]);
   });
 });
 
