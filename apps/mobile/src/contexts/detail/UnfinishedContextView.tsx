@@ -5,7 +5,6 @@ import {
   useFinishContextPartiallyMutation,
   useRetryContextMutation,
   type Context,
-  type FailureReason,
 } from '../../api/api.generated';
 import {
   Button,
