@@ -23,13 +23,15 @@ function writeManifest() {
 
 describe('loadTranscriber', () => {
   it('rejects a recognizer directory without a manifest', async () => {
-    await expect(loadDefaultTranscriber(directory)).rejects.toThrow(SpeechModelsMissingError);
+    await expect(loadDefaultTranscriber({ recognizerDirectory: directory })).rejects.toThrow(
+      SpeechModelsMissingError
+    );
   });
 
   it('names a missing file that the manifest lists', async () => {
     await writeManifest();
 
-    const loading = loadDefaultTranscriber(directory);
+    const loading = loadDefaultTranscriber({ recognizerDirectory: directory });
 
     await expect(loading).rejects.toThrow(path.join(directory, 'encoder.onnx'));
   });
