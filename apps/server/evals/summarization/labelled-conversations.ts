@@ -16,6 +16,7 @@ const conversationSchema = z.object({
   capturingSpeaker: z.string().optional(),
   segments: z.array(z.object({ speaker: z.string(), text: z.string() })),
   expected: z.object({
+    summary: z.array(z.string()).optional(),
     summarySegmentIndexes: z.array(z.int()).optional(),
     points: z.array(itemSchema.extend({ section: z.enum(SUMMARY_SECTIONS) })).optional(),
     decisions: z.array(itemSchema).optional(),

@@ -15,12 +15,12 @@ const summarizer = createBuiltInSummarizer();
 const typed = readConversations(dataDirectory, 'typed', 'validation');
 const ami = readConversations(dataDirectory, 'ami', 'validation');
 const icsi = readConversations(dataDirectory, 'icsi', 'validation');
-const heldOut = readConversations(CASES_DIRECTORY, 'held-out');
 
 const typedSets = {
   'Typed set, validation split': typed,
   'The same without punctuation, letter case or speaker names': typed.map(degradeConversation),
-  'Held-out cases': heldOut,
+  'Held-out cases': readConversations(CASES_DIRECTORY, 'held-out'),
+  'Held-out disfluent cases': readConversations(CASES_DIRECTORY, 'held-out-disfluent'),
 };
 for (const [heading, conversations] of Object.entries(typedSets)) {
   printTable(heading, reportTypedSet(await summarizeAll(summarizer, conversations)));

@@ -1,13 +1,12 @@
+import { analyzeConversation } from './analyze-conversation.js';
 import { classifyConversation } from './classification/classify-conversation.js';
 import { resolveDueDate } from './commitments/due-dates.js';
 import { PRIVATE_TYPES, SECTIONS_BY_TYPE } from './conversation-types.js';
 import { composeDecision } from './decisions/decision-wording.js';
 import { extractOutcomes } from './extract-outcomes.js';
-import { describeSentences } from './models/sentence-features.js';
 import { TRAINED_MODELS, type SummarizationModels } from './models/trained-models.js';
 import { selectPoints } from './points/select-points.js';
 import type { Summarizer, Summary, SummaryInput } from './summarization.types.js';
-import { parseConversation } from './text/conversation.js';
 import { composeTitle } from './topics/compose-title.js';
 import { rankKeyPhrases } from './topics/key-phrases.js';
 import { selectTopicTags } from './topics/select-topic-tags.js';
@@ -18,21 +17,15 @@ export function createBuiltInSummarizer(models = TRAINED_MODELS): Summarizer {
 }
 
 function buildSummary(input: SummaryInput, models: SummarizationModels): Summary {
-  const conversation = parseConversation(input.segments, models.sentenceBoundary);
+  const analysis = analyzeConversation(input.segments, models);
+  const { conversation } = analysis;
   const { type, mayBePrivate } = input.type
     ? { type: input.type, mayBePrivate: PRIVATE_TYPES.includes(input.type) }
     : classifyConversation(conversation, models.conversationType);
 
-  const describedSentences = describeSentences(conversation);
-  const { decisions, commitments } = extractOutcomes(conversation, describedSentences, models);
-  const undecidedSentences = describedSentences.filter(({ sentence }) =>
-    decisions.every(decision => decision.sentence !== sentence)
-  );
+  const { decisions, commitments } = extractOutcomes(analysis, models);
   const sections = SECTIONS_BY_TYPE[type];
-  const points = selectPoints(
-    { conversation, sections, describedSentences: undecidedSentences, commitments },
-    models.section
-  );
+  const points = selectPoints({ ...analysis, sections, decisions, commitments }, models.section);
 
   const citedSentences = [...points, ...decisions, ...commitments].map(({ sentence }) => sentence);
   const keyPhrases = rankKeyPhrases(conversation, new Set(citedSentences));

@@ -1,6 +1,7 @@
 import { sumValues } from '../transcription/sequences.js';
 import { TRAINED_MODELS } from './models/trained-models.js';
 import { findNameEvidence, type NameEvidence } from './names/name-evidence.js';
+import { keepNamePassages } from './names/name-passages.js';
 import type { TranscriptSegment } from './summarization.types.js';
 import { parseConversation } from './text/conversation.js';
 import { normalizeWords } from './text/whole-words.js';
@@ -9,27 +10,29 @@ import { normalizeWords } from './text/whole-words.js';
 const MIN_EVIDENCE_RATIO = 2;
 
 /**
- * Maps `speaker` values to names where the conversation gives firm evidence. A spoken name that
+ * Maps `speaker` values to names where the conversation gives unambiguous evidence. A spoken name that
  * matches exactly one of `knownNames`, by first or full name, is returned as that entry.
  */
 export function inferSpeakerNames(
   segments: TranscriptSegment[],
   knownNames: string[]
 ): Map<string, string> {
-  const conversation = parseConversation(segments, TRAINED_MODELS.sentenceBoundary);
-  const claims = mergeEvidence(
-    findNameEvidence(conversation, new Set(knownNames.map(getFirstName)))
+  const knownFirstNames = new Set(knownNames.map(getFirstName));
+  const conversation = parseConversation(
+    keepNamePassages(segments, knownFirstNames),
+    TRAINED_MODELS.sentenceBoundary
   );
+  const claims = mergeEvidence(findNameEvidence(conversation, knownFirstNames));
   const nameBySpeaker = new Map<string, string>();
   for (const claim of claims) {
-    const rivals = claims.filter(
+    const conflictingClaims = claims.filter(
       other =>
         other !== claim &&
         (other.speaker === claim.speaker || getFirstName(other.name) === getFirstName(claim.name))
     );
-    const isFirm =
-      claim.weight >= MIN_EVIDENCE_RATIO * sumValues(rivals.map(({ weight }) => weight));
-    const name = isFirm ? resolveKnownName(claim.name, knownNames) : null;
+    const isUnambiguous =
+      claim.weight >= MIN_EVIDENCE_RATIO * sumValues(conflictingClaims.map(({ weight }) => weight));
+    const name = isUnambiguous ? resolveKnownName(claim.name, knownNames) : null;
     if (name !== null) nameBySpeaker.set(claim.speaker, name);
   }
   return nameBySpeaker;

@@ -60,6 +60,12 @@ describe('classification', () => {
     expect(summary.mayBePrivate).toBe(true);
   });
 
+  it('does not rule out a one-to-one in a meeting of two', async () => {
+    const script = SCRIPTS.meeting.map(entry => entry.replace('Cleo:', 'Ben:'));
+
+    expect(await summarizeScript(script)).toMatchObject({ type: 'meeting', mayBePrivate: true });
+  });
+
   it('uses the sections of a given type', async () => {
     const { points } = await summarizeScript(SCRIPTS.standup, { type: 'meeting' });
 
@@ -105,6 +111,25 @@ describe('points', () => {
     expect(getTexts(points)).toEqual([expected]);
   });
 
+  it.each([
+    [
+      'The problem is that the lift has been broken for like six weeks, okay.',
+      'The lift has been broken for about six weeks',
+    ],
+    [
+      'Tickets, we have sold sixty of the front seats.',
+      'Tickets: we have sold 60 of the front seats',
+    ],
+    [
+      'The case needs rubber buttons, so if we want plastic buttons, we cannot have it.',
+      'The case needs rubber buttons, so if we want plastic buttons, we cannot have it',
+    ],
+  ])('words the remark "%s"', async (text, expected) => {
+    const { points } = await summarizeScript([`Speaker 1: ${text}`], { type: 'other' });
+
+    expect(getTexts(points)).toEqual([expected]);
+  });
+
   it('separates needs from objections', async () => {
     const { points } = await summarizeScript(SCRIPTS.sales_call);
 
@@ -116,6 +141,14 @@ describe('points', () => {
         segmentIndex: 3,
       },
     ]);
+  });
+
+  it('does not read an acronym as a pronoun', async () => {
+    const script = ['Ana: What are you looking for?', 'Dana: We need support for the US office.'];
+
+    const { points } = await summarizeScript(script, { type: 'sales_call' });
+
+    expect(getTexts(points)).toEqual(['Support for the US office']);
   });
 
   it('separates signals from concerns', async () => {

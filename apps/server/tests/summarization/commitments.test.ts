@@ -16,7 +16,7 @@ describe('commitment detection', () => {
     ['one segment', [ONE_REAL_COMMITMENT.join(' ')]],
     ['one segment per sentence', ONE_REAL_COMMITMENT],
     ['unpunctuated text', [ONE_REAL_COMMITMENT.join(' ').replaceAll('.', '').toLowerCase()]],
-  ])('finds the one commitment among five look-alikes in %s', async (_form, texts) => {
+  ])('finds the one commitment among five non-commitments in %s', async (_form, texts) => {
     const { commitments } = await summarizeScript(texts.map(text => `Speaker 1: ${text}`));
 
     expect(commitments).toMatchObject([
@@ -31,6 +31,12 @@ describe('commitment detection', () => {
     ['a routine', ['Ana: I send the invoices by Friday every week.']],
     ['a refused request', ['Ana: Can you write the minutes?', "Ben: Sorry, I can't this week."]],
     ['a retraction', ["Ana: I'll email the landlord today.", 'Ana: Actually no, scratch that.']],
+    ['an agenda item', ['Ana: We should go over the payments outage.', 'Ben: Sure.']],
+    ['a step of a presentation', ["Ana: I'll write the formula on the board."]],
+    [
+      "a third party's delivery",
+      ["Ana: You'll get a letter from the bank tomorrow.", 'Ben: Okay.'],
+    ],
     ['a request to speak', ['Ana: Can you walk me through the plan?', 'Ben: Sure.']],
   ])('ignores %s', async (_kind, script) => {
     const { commitments } = await summarizeScript(script);
@@ -184,6 +190,7 @@ describe('commitment wording', () => {
       ["Ana: I'll send the report by Friday, Ben, how about you?", 'Ben: No news.'],
       'Send the report',
     ],
+    [["Ana: I'll book an engineer for Thursday morning."], 'Book an engineer for Thursday morning'],
     [["Ana: I'll move the review to Thursday."], 'Move the review to Thursday'],
   ])('words %j as a task', async (script, expected) => {
     const { commitments } = await summarizeScript(script);

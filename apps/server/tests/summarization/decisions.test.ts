@@ -83,6 +83,15 @@ describe('decisions', () => {
     expect(decisions).toEqual(['Hold the workshop in York']);
   });
 
+  it('omits a report that something is not approved', async () => {
+    const decisions = await getDecisions([
+      'Ana: So the board has not approved the budget yet.',
+      'Ben: Oh.',
+    ]);
+
+    expect(decisions).toEqual([]);
+  });
+
   it('omits remarks that steer the conversation', async () => {
     const decisions = await getDecisions([
       "Ana: Let's move on to the hiring budget.",

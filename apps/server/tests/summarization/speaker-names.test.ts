@@ -43,6 +43,7 @@ describe('inferSpeakerNames', () => {
   it.each([
     ['an adjective', ["1: I'm Canadian.", "2: I'm Sorry."]],
     ['a one-word sentence', ['1: Pastry?', '2: All done.', '1: Wonderful.', '2: Thanks.']],
+    ['the name of a business', ['1: Hello, this is Tyler Valley National Bank.']],
     ['a possessive', ["1: I'm Maya's manager."]],
     ['a mention', ['1: Did Maya send the report?', '2: Not yet.']],
     ['a name in a list', ['1: Did you invite Theo, Maya, and Priya?', '2: Not yet.']],
@@ -59,6 +60,20 @@ describe('inferSpeakerNames', () => {
     ],
   ])('infers nothing from %s', (_kind, script) => {
     expect(inferNames(script, ['Maya Okafor', 'Theo Lind'])).toEqual({});
+  });
+
+  it('finds an address late in a long transcript', () => {
+    const remarks = Array.from(
+      { length: 500 },
+      (_value, index) => `${(index % 2) + 1}: It is late.`
+    );
+
+    const names = inferNames(
+      [...remarks, '1: Maya, what about you?', '2: I finished the page.'],
+      ['Maya']
+    );
+
+    expect(names).toEqual({ 'Speaker 2': 'Maya' });
   });
 
   it('keeps the spoken name when two known names share it', () => {

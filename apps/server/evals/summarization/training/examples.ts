@@ -27,17 +27,20 @@ export interface ClassWeights {
 }
 
 const WINDOW_STRIDE = 5;
+const MIN_RELATIVE_OVERLAP = 0.6;
 
 /** Labels each gap of the unpunctuated text by whether the original has a sentence end there. */
 export function createBoundaryExamples(labelled: LabelledConversation): Example[] {
   const [original = [], degraded = []] = [labelled, degradeConversation(labelled)].map(
     ({ segments }) => segments.map(({ text }) => tokenizeText(text))
   );
-  const isAligned = (_tokens: unknown, index: number): boolean =>
-    original[index]?.length === degraded[index]?.length;
-  const degradedTokens = degraded.filter(isAligned).flat();
+  // A segment that was written without punctuation has no boundary labels.
+  const isLabelled = (_tokens: unknown, index: number): boolean =>
+    original[index]?.some(endsSentence) === true &&
+    original[index].length === degraded[index]?.length;
+  const degradedTokens = degraded.filter(isLabelled).flat();
   return original
-    .filter(isAligned)
+    .filter(isLabelled)
     .flat()
     .map((token, index) => ({
       conversationId: labelled.id,
@@ -114,5 +117,7 @@ function findStatingSentences({ sentences }: Conversation, item: LabelledItem): 
     [...getContentLemmas(tokens)].filter(lemma => itemLemmas.has(lemma)).length;
   const evidence = sentences.filter(({ segmentIndex }) => segmentIndexes.has(segmentIndex));
   const maxSharedCount = Math.max(...evidence.map(countSharedLemmas));
-  return evidence.filter(sentence => countSharedLemmas(sentence) >= 0.6 * maxSharedCount);
+  return evidence.filter(
+    sentence => countSharedLemmas(sentence) >= MIN_RELATIVE_OVERLAP * maxSharedCount
+  );
 }

@@ -1,4 +1,5 @@
 import type { Features, Weights } from '../../../src/summarization/models/linear-model.js';
+import { countOccurrences } from '../../../src/summarization/text/statistics.js';
 
 export interface Example {
   conversationId: string;
@@ -45,7 +46,7 @@ export function fitLogisticRegression(examples: Example[], options: TrainingOpti
       state.value += state.velocity;
     });
   }
-  return Object.fromEntries(
+  return new Map(
     states
       .filter(({ value }) => Math.abs(value) >= MIN_WEIGHT_MAGNITUDE)
       .map(({ name, value }) => [name, Number(value.toFixed(2))])
@@ -53,14 +54,15 @@ export function fitLogisticRegression(examples: Example[], options: TrainingOpti
 }
 
 function selectFeatureNames(examples: Example[], minConversationCount: number): string[] {
-  const idsByName = new Map<string, Set<string>>();
+  const namesById = new Map<string, Set<string>>();
   for (const { features, conversationId } of examples) {
-    for (const name of features.keys()) {
-      idsByName.set(name, (idsByName.get(name) ?? new Set<string>()).add(conversationId));
-    }
+    const names = namesById.get(conversationId) ?? new Set<string>();
+    for (const name of features.keys()) names.add(name);
+    namesById.set(conversationId, names);
   }
-  return [...idsByName]
-    .flatMap(([name, ids]) => (ids.size >= minConversationCount ? [name] : []))
+  const countByName = countOccurrences([...namesById.values()].flatMap(names => [...names]));
+  return [...countByName]
+    .flatMap(([name, count]) => (count >= minConversationCount ? [name] : []))
     .sort();
 }
 
@@ -68,10 +70,17 @@ function createRow(
   { features, isPositive, weight }: Example,
   columnByName: Map<string, number>
 ): SparseRow {
-  const entries = [...features].filter(([name]) => columnByName.has(name));
+  const columns: number[] = [];
+  const inputs: number[] = [];
+  features.forEach((input, name) => {
+    const column = columnByName.get(name);
+    if (column === undefined) return;
+    columns.push(column);
+    inputs.push(input);
+  });
   return {
-    columns: new Int32Array(entries.map(([name]) => columnByName.get(name) ?? 0)),
-    inputs: new Float32Array(entries.map(([, input]) => input)),
+    columns: new Int32Array(columns),
+    inputs: new Float32Array(inputs),
     target: Number(isPositive),
     weight,
   };

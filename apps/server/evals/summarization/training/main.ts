@@ -19,6 +19,13 @@ const models = trainModels({
 
 for (const [modelName, weights] of Object.entries(models)) {
   const fileName = `${modelName.replaceAll(/[A-Z]/g, '-$&').toLowerCase()}.weights.json`;
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${JSON.stringify(weights)}\n`);
+  writeFileSync(
+    path.join(OUTPUT_DIRECTORY, fileName),
+    `${JSON.stringify(weights, serializeMap)}\n`
+  );
   console.log(`Wrote ${fileName}`);
+}
+
+function serializeMap(_key: string, value: unknown): unknown {
+  return value instanceof Map ? Object.fromEntries(value) : value;
 }

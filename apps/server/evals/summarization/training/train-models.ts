@@ -4,19 +4,24 @@ import {
   SUMMARY_SECTIONS,
   type SummarySection,
 } from '../../../src/summarization/conversation-types.js';
-import type { Weights } from '../../../src/summarization/models/linear-model.js';
+import {
+  createWeightsByLabel,
+  type Weights,
+} from '../../../src/summarization/models/linear-model.js';
 import { describeSentences } from '../../../src/summarization/models/sentence-features.js';
 import type { SummarizationModels } from '../../../src/summarization/models/trained-models.js';
 import { parseConversation } from '../../../src/summarization/text/conversation.js';
 import { degradeConversation, type LabelledConversation } from '../labelled-conversations.js';
+import { createDiscontinuityExamples } from './discontinuity-examples.js';
 import {
   createBoundaryExamples,
   createCommitmentExamples,
   createSentenceExamples,
   createTypeExamples,
+  type ClassWeights,
   type ParsedConversation,
 } from './examples.js';
-import { fitLogisticRegression } from './logistic-regression.js';
+import { fitLogisticRegression, type Example } from './logistic-regression.js';
 
 export type Corpora<Item> = Record<'typed' | 'ami' | 'icsi' | 'primock57', Item[]>;
 
@@ -31,13 +36,15 @@ export function trainModels(corpora: Corpora<LabelledConversation>): Summarizati
     l2Penalty: 2,
     minConversationCount: 4,
   });
+  const discontinuity = trainDiscontinuityModel(corpora);
   const parsed = parseCorpora(corpora, sentenceBoundary);
   return {
     sentenceBoundary,
+    discontinuity,
     conversationType: trainTypeModels(parsed),
     commitment: trainCommitmentModel(parsed),
     decision: trainDecisionModel(parsed),
-    section: trainEach(SUMMARY_SECTIONS, section => trainSectionModel(parsed, section)),
+    section: createWeightsByLabel(SUMMARY_SECTIONS, section => trainSectionModel(parsed, section)),
   };
 }
 
@@ -57,6 +64,22 @@ function parseCorpora(
   };
 }
 
+/** Learns from the short conversations, and from the written abstracts and answers of the meetings. */
+function trainDiscontinuityModel({ typed, ami, icsi }: Corpora<LabelledConversation>): Weights {
+  const examples = [
+    ...typed.flatMap(({ id, segments }) =>
+      createDiscontinuityExamples(
+        id,
+        segments.map(({ text }) => text)
+      )
+    ),
+    ...[...ami, ...icsi].flatMap(({ id, expected: { summary = [], questions = [] } }) =>
+      createDiscontinuityExamples(id, [...summary, ...questions.map(({ answer }) => answer ?? '')])
+    ),
+  ];
+  return fitLogisticRegression(examples, { l2Penalty: 1.5, minConversationCount: 8 });
+}
+
 function trainTypeModels({
   typed,
   ami,
@@ -67,7 +90,7 @@ function trainTypeModels({
     ...typed.flatMap(parsed => createTypeExamples(parsed, 0.5)),
     ...[...ami, ...icsi, ...primock57].flatMap(parsed => createTypeExamples(parsed, 0.1)),
   ];
-  return trainEach(CONVERSATION_TYPES, type =>
+  return createWeightsByLabel(CONVERSATION_TYPES, type =>
     fitLogisticRegression(
       windows.map(window => ({ ...window, isPositive: window.type === type })),
       { l2Penalty: 0.1, minConversationCount: 4 }
@@ -85,19 +108,13 @@ function trainCommitmentModel({ typed, ami, icsi }: Corpora<ParsedConversation>)
 }
 
 function trainDecisionModel({ typed, ami, icsi }: Corpora<ParsedConversation>): Weights {
+  const createExamples = (corpus: ParsedConversation[], classWeights: ClassWeights): Example[] =>
+    corpus.flatMap(parsed =>
+      createSentenceExamples(parsed, parsed.expected.decisions ?? [], classWeights)
+    );
   const examples = [
-    ...typed.flatMap(parsed =>
-      createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
-        positive: 1.6,
-        negative: 0.7,
-      })
-    ),
-    ...[...ami, ...icsi].flatMap(parsed =>
-      createSentenceExamples(parsed, parsed.expected.decisions ?? [], {
-        positive: 0.8,
-        negative: 0.12,
-      })
-    ),
+    ...createExamples(typed, { positive: 1.8, negative: 0.6 }),
+    ...createExamples([...ami, ...icsi], { positive: 0.8, negative: 0.12 }),
   ];
   return fitLogisticRegression(examples, { l2Penalty: 2, minConversationCount: 8 });
 }
@@ -126,14 +143,4 @@ function trainSectionModel(
     l2Penalty: 1.5,
     minConversationCount: 12,
   });
-}
-
-function trainEach<Label extends string>(
-  labels: readonly Label[],
-  trainModel: (label: Label) => Weights
-): Record<Label, Weights> {
-  return Object.fromEntries(labels.map(label => [label, trainModel(label)])) as Record<
-    Label,
-    Weights
-  >;
 }

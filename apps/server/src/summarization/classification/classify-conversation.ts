@@ -5,7 +5,7 @@ import { predictProbability, type Features } from '../models/linear-model.js';
 import type { SummarizationModels } from '../models/trained-models.js';
 import type { Conversation } from '../text/conversation.js';
 import { hasPhrase } from '../text/phrases.js';
-import { sortByScore } from '../text/statistics.js';
+import { countActiveSpeakers, sortByScore } from '../text/statistics.js';
 import { describeWindows } from './window-features.js';
 
 export interface Classification {
@@ -47,7 +47,9 @@ export function classifyConversation(
   const hasWorkCue = conversation.sentences.some(({ tokens }) =>
     PUBLIC_TYPE_CUES.some(phrases => hasPhrase(tokens, phrases))
   );
-  return { type, mayBePrivate: !(isPublic && hasWorkCue) };
+  // A one-to-one that stays on project work reads like any other meeting of two.
+  const mayBeOneOnOne = type === 'meeting' && countActiveSpeakers(conversation.sentences) <= 2;
+  return { type, mayBePrivate: !isPublic || !hasWorkCue || mayBeOneOnOne };
 }
 
 function scoreTypes(

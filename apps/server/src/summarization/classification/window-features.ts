@@ -4,11 +4,10 @@ import { getTense, getWordPairs } from '../models/form-features.js';
 import { addFeatureGroup, createFeatures, type Features } from '../models/linear-model.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
 import { findPhrases, hasPhrase, type PhraseSet } from '../text/phrases.js';
-import { measureSpeakerShares } from '../text/statistics.js';
+import { countActiveSpeakers, measureSpeakerShares } from '../text/statistics.js';
 import { getContentLemmas, joinTokens, type Token } from '../text/tokens.js';
 
 const WINDOW_SENTENCE_COUNT = 40;
-const MIN_SPEAKER_SHARE = 0.03;
 const MAX_SPEAKER_COUNT = 4;
 const MONOLOGUE_SHARE = 0.8;
 const TYPICAL_WINDOW_TOKEN_COUNT = 250;
@@ -38,7 +37,7 @@ const STYLE_TESTS: Record<string, (sentence: Sentence) => boolean> = {
 /** Cuts the conversation into one or more equally long windows and returns their features. */
 export function describeWindows({ sentences, mainQuestioner }: Conversation): Features[] {
   const shares = [...measureSpeakerShares(sentences).values()];
-  const speakerCount = shares.filter(share => share >= MIN_SPEAKER_SHARE).length;
+  const speakerCount = countActiveSpeakers(sentences);
   const windowCount = Math.max(1, Math.round(sentences.length / WINDOW_SENTENCE_COUNT));
   const windowSize = sentences.length / windowCount;
   return Array.from({ length: windowCount }, (_value, index) => {

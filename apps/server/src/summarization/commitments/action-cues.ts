@@ -10,7 +10,6 @@ import { findSpeakerNamed } from '../text/addressees.js';
 import { splitClauses } from '../text/clauses.js';
 import type { Conversation } from '../text/conversation.js';
 import { isPersonName } from '../text/lexicon.js';
-import { isTimeWord } from '../text/noun-phrases.js';
 import {
   definePhrases,
   hasPhrase,
@@ -22,6 +21,7 @@ import {
 } from '../text/phrases.js';
 import type { Token } from '../text/tokens.js';
 import { removeOpeners } from '../wording/clean-speech.js';
+import { isImperative, opensClause } from './clause-forms.js';
 import { findDeadline, getDeadlineTokens } from './deadlines.js';
 
 export type Frame =
@@ -60,28 +60,6 @@ export function findActionCues(conversation: Conversation, tokens: Token[]): Act
   return cues;
 }
 
-/** False inside a complement, such as the "we can" of "ask whether we can move". */
-export function opensClause(tokens: Token[], index: number): boolean {
-  const previous = tokens[index - 1];
-  return (
-    previous?.punctuation !== '' ||
-    ['and', 'but', 'so', 'then', 'or'].includes(previous.word) ||
-    removeOpeners(tokens)[0] === tokens[index]
-  );
-}
-
-export function isImperative(tokens: Token[], index: number): boolean {
-  const [verb, next] = [tokens[index], tokens[index + 1]];
-  if (!verb || !next || verb.word !== verb.lemma || verb.punctuation !== '') return false;
-  // The tagger reads a sentence-initial verb such as "Count the boxes" as a noun.
-  const isBaseVerb =
-    verb.tag === 'VERB' ||
-    matchPhraseAt(tokens, index, TASK_VERBS) > 0 ||
-    (verb.tag === 'NOUN' && !isTimeWord(verb) && next.word === 'the');
-  const hasObject = ['DET', 'PRON', 'ADP', 'PROPN'].includes(next.tag);
-  return isBaseVerb && hasObject && !['i', 'you', 'we', 'they'].includes(next.word);
-}
-
 /** True for the verb of "I am sending it tonight" and "I will be sending it". */
 export function isHandoverInProgress(token: Token | undefined): boolean {
   return (
@@ -93,7 +71,7 @@ export function isHandoverInProgress(token: Token | undefined): boolean {
 function matchPhraseCue(tokens: Token[], start: number): ActionCue | null {
   for (const { frame, phrases, impliedAction } of CUE_DEFINITIONS) {
     const length = matchCueAt(tokens, start, phrases);
-    if (length > 0 && (impliedAction === undefined || opensClause(tokens, start))) {
+    if (length > 0 && (impliedAction === undefined || isIdiomatic(tokens, start, start + length))) {
       return { frame, impliedAction, start, end: start + length };
     }
   }
@@ -103,6 +81,12 @@ function matchPhraseCue(tokens: Token[], start: number): ActionCue | null {
     findDeadline(tokens.slice(start)) !== null;
   if (isArrangement) return { frame: 'pledge', start, end: start + 2 };
   return isReducedPledge(tokens, start) ? { frame: 'pledge', start, end: start + 1 } : null;
+}
+
+/** False inside a clause, and for the "you will have" of "you will have to wait". */
+function isIdiomatic(tokens: Token[], start: number, end: number): boolean {
+  const isObligation = tokens[end - 1]?.word === 'have' && tokens[end]?.word === 'to';
+  return opensClause(tokens, start) && !isObligation;
 }
 
 /** Like `matchPhraseAt`, but allows one adverb inside the phrase: "I am actually going to". */

@@ -1,8 +1,10 @@
 import * as cues from '../cues/commitment-cues.js';
+import { PERSONAL_IDENTIFIERS } from '../cues/formality-cues.js';
 import { NEGATIONS } from '../cues/grammar-cues.js';
 import { splitClauses } from '../text/clauses.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
 import {
+  definePhrases,
   findPhrases,
   hasPhrase,
   isListed,
@@ -12,12 +14,9 @@ import {
   startsWithPhrase,
 } from '../text/phrases.js';
 import { getContentLemmas, measureOverlap, tokenizeText, type Token } from '../text/tokens.js';
-import {
-  findActionCues,
-  isHandoverInProgress,
-  opensClause,
-  type ActionCue,
-} from './action-cues.js';
+import { findActionCues, isHandoverInProgress, type ActionCue } from './action-cues.js';
+import { opensClause } from './clause-forms.js';
+import { findDeadline } from './deadlines.js';
 
 /** A future action that a sentence attributes to somebody. */
 export interface ActionMention {
@@ -28,8 +27,9 @@ export interface ActionMention {
 }
 
 const NON_VERB_TAGS = ['PRON', 'DET', 'CCONJ', 'SCONJ', 'NUM', 'PART', 'ADP', 'INTJ', 'ADV'];
+const OWN_SENDERS = definePhrases(`from me, from us`);
 /** A hedge this close after the action still applies to it: "I will call, maybe". */
-const HEDGE_REACH_TOKEN_COUNT = 6;
+const HEDGE_SCOPE_TOKEN_COUNT = 6;
 
 /** Finds the actions in `sentence`, except negated, hedged, quoted and figurative ones. */
 export function findActionMentions(
@@ -44,16 +44,20 @@ export function findActionMentions(
     const [clause = []] = splitClauses(remainder);
     const action = getAction(cue, clause);
     const isHedged = hasPhrase(
-      remainder.slice(0, clause.length + HEDGE_REACH_TOKEN_COUNT),
+      remainder.slice(0, clause.length + HEDGE_SCOPE_TOKEN_COUNT),
       cues.HEDGES
     );
     const isDailyWork =
       startsWithPhrase(action, cues.ONGOING_ACTIONS) &&
       tokens.some(({ word }) => word === 'today') &&
       cue.frame === 'pledge';
-    return !isHedged && !isDailyWork && !isQualified(tokens, cue) && isTask(action)
-      ? [{ sentence, cue, action }]
-      : [];
+    const isExcluded =
+      isHedged ||
+      isDailyWork ||
+      isQualified(tokens, cue) ||
+      isImmediate(cue, action) ||
+      hasOtherSender(cue, action);
+    return isTask(action) && !isExcluded ? [{ sentence, cue, action }] : [];
   });
 }
 
@@ -75,10 +79,9 @@ function endsAction(tokens: Token[], { frame, start }: ActionCue): boolean {
   return opensClause(tokens, start) || (frame === 'pledge' && followsNoun);
 }
 
-function findActionStart(tokens: Token[], { frame, end }: ActionCue): number {
+function findActionStart(tokens: Token[], { end }: ActionCue): number {
   // In "we should probably", the adverb is politeness; in "I will probably", it is doubt.
-  const isSoftener =
-    frame === 'group' && tokens[end - 1]?.word === 'should' && tokens[end]?.word === 'probably';
+  const isSoftener = tokens[end - 1]?.word === 'should' && tokens[end]?.word === 'probably';
   const isFiller = isSoftener || (tokens[end]?.word === 'like' && tokens[end].punctuation === ',');
   const isProgressive = tokens[end]?.word === 'be' && isHandoverInProgress(tokens[end + 1]);
   return skipPhrases(tokens, isFiller || isProgressive ? end + 1 : end, cues.ACTION_PREFIXES);
@@ -102,6 +105,24 @@ function isTask(action: Token[]): boolean {
   );
 }
 
+/** True for what happens within the conversation: "can you confirm your postcode". */
+function isImmediate({ frame }: ActionCue, action: Token[]): boolean {
+  const asksForIdentifier =
+    hasPhrase(action, PERSONAL_IDENTIFIERS) &&
+    (frame === 'demand' || (frame === 'request' && !startsWithPhrase(action, cues.HANDOVER_VERBS)));
+  const steersConversation = frame === 'group' && startsWithPhrase(action, cues.AGENDA_ACTIONS);
+  return (
+    (asksForIdentifier || steersConversation || hasPhrase(action, cues.IMMEDIATE_CONTEXTS)) &&
+    findDeadline(action) === null
+  );
+}
+
+/** True for "you will get a letter from the bank", which the speaker does not promise. */
+function hasOtherSender({ frame }: ActionCue, action: Token[]): boolean {
+  const namesSender = action.some(({ word }) => word === 'from');
+  return frame === 'notice' && namesSender && !hasPhrase(action, OWN_SENDERS);
+}
+
 /** True when the words before `cue` make it conditional, uncertain or somebody else's statement. */
 function isQualified(tokens: Token[], { start, frame }: ActionCue): boolean {
   const spokenPrefix = tokens.slice(0, start);
@@ -109,7 +130,9 @@ function isQualified(tokens: Token[], { start, frame }: ActionCue): boolean {
   const previous = prefix.at(-1);
   if (frame === 'offer' && isListed(previous, cues.ABILITY_CONTEXTS) && start > 2) return true;
   if (!previous || ['but', 'so'].includes(previous.word)) return false;
-  const hedgeScope = previous.punctuation === '' ? (splitClauses(prefix).at(-1) ?? []) : [previous];
+  const clause = previous.punctuation === '' ? (splitClauses(prefix).at(-1) ?? []) : [previous];
+  // Without punctuation, a hedge applies only to the first pledge after it.
+  const hedgeScope = clause.slice(findPhrases(clause, cues.CUES_BY_FRAME.pledge).at(-1)?.end);
   return (
     hasPhrase(prefix, cues.CONDITIONS) ||
     hasPhrase(hedgeScope, cues.HEDGES) ||

@@ -1,13 +1,19 @@
-import { ACCEPTANCES, HANDOVER_VERBS, REFUSALS } from '../cues/commitment-cues.js';
+import {
+  ACCEPTANCES,
+  HANDOVER_VERBS,
+  NEGATIVE_REPLIES,
+  REFUSALS,
+} from '../cues/commitment-cues.js';
 import { DEADLINE_PREPOSITIONS } from '../cues/date-cues.js';
 import { findNamedAddressee, findSpeakerNamed } from '../text/addressees.js';
 import { getFollowing, type Conversation, type Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { findPhrases, hasPhrase, startsWithPhrase } from '../text/phrases.js';
-import { getContentLemmas, measureOverlap, type Token } from '../text/tokens.js';
+import { measureOverlap, type Token } from '../text/tokens.js';
 import { isAnaphor } from '../wording/antecedents.js';
-import { opensClause } from './action-cues.js';
 import { findActionMentions, isSameAction, type ActionMention } from './action-mentions.js';
+import { findCandidateDeadline } from './candidate-deadline.js';
+import { opensClause } from './clause-forms.js';
 import { getDeadlineTokens } from './deadlines.js';
 import { isVague, trimAction } from './trim-action.js';
 
@@ -90,45 +96,8 @@ function isAcceptance({ tokens }: Sentence): boolean {
 }
 
 function isRefusal(reply: Sentence): boolean {
-  const startsWithNo = ['no', 'nope', 'sorry'].includes(reply.tokens[0]?.word ?? '');
+  const startsWithNo = startsWithPhrase(reply.tokens, NEGATIVE_REPLIES);
   return hasPhrase(reply.tokens, REFUSALS) || (startsWithNo && !isAcceptance(reply));
-}
-
-/** A date in a short follow-up ("Make that Monday") overrides the one in the action itself. */
-function findCandidateDeadline(
-  conversation: Conversation,
-  { sentence, action, cue }: ActionMention,
-  acceptance: Sentence | null
-): Token[] {
-  const following = getFollowing(conversation, acceptance ?? sentence, 2);
-  const newSubjectIndex = following.findIndex(({ tokens }) => !isOnlyAboutTime(tokens));
-  const parties = [sentence.speaker, acceptance?.speaker];
-  const followUps = newSubjectIndex === -1 ? following : following.slice(0, newSubjectIndex);
-  const trailingTokens = sentence.tokens.slice(cue.end + action.length);
-  const leadingTokens = sentence.tokens.slice(0, cue.start);
-  const scopes = [
-    ...followUps
-      .filter(({ isQuestion, speaker }) => !isQuestion && parties.includes(speaker))
-      .map(({ tokens }) => tokens)
-      .reverse(),
-    acceptance?.tokens ?? [],
-    action,
-    ...[trailingTokens, leadingTokens].filter(isOnlyAboutTime),
-  ];
-  return scopes.map(getDeadlineTokens).find(deadline => deadline.length > 0) ?? [];
-}
-
-function isOnlyAboutTime(tokens: Token[]): boolean {
-  const deadline = getDeadlineTokens(tokens);
-  const otherTokens = tokens.filter(token => !deadline.includes(token));
-  const isFarewell = otherTokens.some(({ word }) =>
-    ['see', 'talk', 'speak', 'same', 'not'].includes(word)
-  );
-  return (
-    !isFarewell &&
-    findNounPhrases(otherTokens).length === 0 &&
-    getContentLemmas(otherTokens).size <= 1
-  );
 }
 
 /** True when `later` accepts, repeats or dates `earlier`, and is not a task of its own. */

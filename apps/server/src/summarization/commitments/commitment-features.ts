@@ -12,7 +12,7 @@ import { addNearbyWordFeatures } from '../models/sentence-features.js';
 import type { Conversation } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { hasPhrase, startsWithPhrase } from '../text/phrases.js';
-import { opensClause } from './action-cues.js';
+import { opensClause } from './clause-forms.js';
 import { isRequest, type CommitmentCandidate } from './commitment-candidates.js';
 
 export function describeCommitment(
@@ -52,6 +52,7 @@ export function describeCommitment(
     ...mentions.map(mention => `frame:${mention.cue.frame}`),
     `cue:${cueWords.join(' ')}`,
     `verb:${action[0]?.word ?? ''}`,
+    ...describeMagnitude('conversationLength', conversation.sentences.length, [100]),
     ...describeMagnitude('actionLength', action.length, [2, 3, 12]),
     ...describeMagnitude(
       'position',

@@ -1,11 +1,20 @@
 import * as dateCues from '../cues/date-cues.js';
 import { MONTHS, WEEKDAYS } from '../cues/grammar-cues.js';
 import { isTimeWord } from '../text/noun-phrases.js';
-import { hasPhrase, isListed, matchPhraseAt, skipPhrases, type Span } from '../text/phrases.js';
+import {
+  definePhrases,
+  hasPhrase,
+  isListed,
+  matchPhraseAt,
+  skipPhrases,
+  type Span,
+} from '../text/phrases.js';
 import { isNoun, type Token } from '../text/tokens.js';
 
 const ORDINAL =
   /(first|second|third|(four|fif|six|seven|eigh|nin|ten|twelf|teen|tie|eleven)th|\d(st|nd|rd|th))$/;
+const MONTH_PREFIXES = definePhrases(`by, before, of`);
+const HOUR_PREFIXES = definePhrases(`by, before, at`);
 
 /** Finds the words that say when a task is due, with their preposition: "by Friday morning". */
 export function findDeadline(tokens: Token[]): Span | null {
@@ -48,7 +57,7 @@ function matchDatePart(tokens: Token[], index: number): number {
   if (phraseLength > 0) return phraseLength;
   if (isListed(token, MONTHS)) {
     if (isOrdinal(next) || next?.tag === 'NUM') return 2;
-    return ['by', 'before', 'of'].includes(previous?.word ?? '') ? 1 : 0;
+    return isListed(previous, MONTH_PREFIXES) ? 1 : 0;
   }
   if (isOrdinal(token) || token.tag === 'NUM') return matchNumericDate(tokens, index);
   if (token.word !== 'in' && token.word !== 'within') return 0;
@@ -64,8 +73,8 @@ function matchNumericDate(tokens: Token[], index: number): number {
   const isTimeNext = isTimeWord(next) || isListed(next, dateCues.DAY_PARTS);
   const isModifier =
     token?.punctuation === '' && (isNoun(next) || next?.tag === 'NUM' || next?.tag === 'ADJ');
-  const prepositions = isOrdinal(token) ? ['the'] : ['by', 'before', 'at'];
-  return prepositions.includes(previous?.word ?? '') && (isTimeNext || !isModifier) ? 1 : 0;
+  const hasPrefix = isOrdinal(token) ? previous?.word === 'the' : isListed(previous, HOUR_PREFIXES);
+  return hasPrefix && (isTimeNext || !isModifier) ? 1 : 0;
 }
 
 function isDeadline(tokens: Token[], span: Span): boolean {

@@ -1,3 +1,4 @@
+import type { ConversationAnalysis } from '../analyze-conversation.js';
 import { TASK_VERBS } from '../cues/commitment-cues.js';
 import { predictProbability, type Weights } from '../models/linear-model.js';
 import { splitClauses } from '../text/clauses.js';
@@ -5,9 +6,14 @@ import { getFollowing, type Conversation, type Sentence } from '../text/conversa
 import { findNounPhrases } from '../text/noun-phrases.js';
 import { definePhrases, findPhrases, startsWithPhrase } from '../text/phrases.js';
 import { retractsStatement } from '../text/retractions.js';
-import type { Token } from '../text/tokens.js';
+import { tokenizeText, type Token } from '../text/tokens.js';
+import { isTruncated } from '../wording/completeness.js';
 import { hasSameObject, isSameAction } from './action-mentions.js';
-import { findCommitmentCandidates, getSourceSentence } from './commitment-candidates.js';
+import {
+  findCommitmentCandidates,
+  getSourceSentence,
+  type CommitmentCandidate,
+} from './commitment-candidates.js';
 import { describeCommitment } from './commitment-features.js';
 import { appendTopic } from './task-topic.js';
 import { composeTask } from './task-wording.js';
@@ -22,43 +28,47 @@ export interface ExtractedCommitment {
   deadline: Token[];
 }
 
-const COMMITMENT_THRESHOLD = 0.38;
+const COMMITMENT_THRESHOLD = 0.31;
+/** Makes a sentence of a task, which is the input that the fluency model expects. */
+const PLEDGE_TOKENS = tokenizeText('I will');
 const MAX_RETRACTION_DISTANCE = 3;
 const DUPLICATE_SEARCH_COUNT = 30;
 const WITHDRAWALS = definePhrases(`i will not, i can not, i am not going to, do not`);
 
 export function extractCommitments(
-  conversation: Conversation,
+  analysis: ConversationAnalysis,
   weights: Weights
 ): ExtractedCommitment[] {
+  const { conversation } = analysis;
   const commitments = findCommitmentCandidates(conversation)
-    .filter(
-      candidate =>
-        predictProbability(weights, describeCommitment(conversation, candidate)) >=
-        COMMITMENT_THRESHOLD
-    )
-    .map(candidate => ({
-      sentence: getSourceSentence(candidate),
-      evidence: [
-        getSourceSentence(candidate),
-        ...candidate.mentions.map(({ sentence }) => sentence),
-      ],
-      owner: candidate.owner,
-      task: composeTask(conversation, candidate),
-      deadline: candidate.deadline,
-    }))
-    .flatMap(commitment => {
-      const { sentence, task } = commitment;
-      const completeTask = isActionable(commitment)
-        ? task
-        : appendTopic(conversation, sentence, task);
-      return completeTask ? [{ ...commitment, task: completeTask }] : [];
-    });
+    .map(candidate => createCommitment(analysis, candidate, weights))
+    .filter(commitment => commitment !== null);
   return mergeDuplicates(
     commitments.filter(
       (commitment, index) => !isRetracted(conversation, commitment, commitments[index + 1])
     )
   );
+}
+
+/** Returns null when `candidate` is improbable or cannot be worded as a complete task. */
+function createCommitment(
+  { conversation, rateFluency }: ConversationAnalysis,
+  candidate: CommitmentCandidate,
+  weights: Weights
+): ExtractedCommitment | null {
+  const probability = predictProbability(weights, describeCommitment(conversation, candidate));
+  if (probability < COMMITMENT_THRESHOLD) return null;
+  const task = composeTask(conversation, candidate);
+  const score = probability * rateFluency([...PLEDGE_TOKENS, ...task]);
+  if (score < COMMITMENT_THRESHOLD || isTruncated(task)) return null;
+
+  const { owner, deadline, mentions } = candidate;
+  const sentence = getSourceSentence(candidate);
+  const evidence = [sentence, ...mentions.map(mention => mention.sentence)];
+  const commitment = { sentence, evidence, owner, task, deadline };
+  if (isActionable(commitment)) return commitment;
+  const labelledTask = appendTopic(conversation, sentence, task);
+  return labelledTask && { ...commitment, task: labelledTask };
 }
 
 /** A task without an object is worth listing only when somebody owes it by a date or was asked. */

@@ -1,5 +1,7 @@
+import { ELLIPTICAL_VERBS } from '../cues/commitment-cues.js';
 import { findAddressee, getName } from '../text/addressees.js';
 import { getPreceding, type Conversation } from '../text/conversation.js';
+import { definePhrases, hasPhrase, isListed } from '../text/phrases.js';
 import { isNoun, isVerb, tokenizeText, type Token } from '../text/tokens.js';
 import { isAnaphor, resolvePronoun } from '../wording/antecedents.js';
 import { removeVocatives } from '../wording/clean-speech.js';
@@ -8,6 +10,9 @@ import type { CommitmentCandidate } from './commitment-candidates.js';
 import { isVague, rewriteCausative, trimAction } from './trim-action.js';
 
 const MAX_TASK_DISTANCE = 4;
+const REQUESTER_PRONOUNS = definePhrases(`me, my, your`);
+/** After "you", these address several people. */
+const GROUP_WORDS = definePhrases(`two, both, all, guys`);
 
 /** Words `candidate` as an imperative without its deadline: "send Dana the revised quote". */
 export function composeTask(conversation: Conversation, candidate: CommitmentCandidate): Token[] {
@@ -15,7 +20,7 @@ export function composeTask(conversation: Conversation, candidate: CommitmentCan
   const spokenAction = rewriteCausative(trimAction(removeVocatives(conversation, mention.action)));
   const action = isVague(spokenAction)
     ? [...tokenizeText('take care of'), ...getObjectPronoun(spokenAction)]
-    : spokenAction;
+    : restoreObject(spokenAction);
   const objectIndex = action.findIndex((_token, index) => isAnaphor(action, index));
   const isDirectObject =
     objectIndex > 0 &&
@@ -39,6 +44,14 @@ function nameUnidentifiedOwner({
 }: CommitmentCandidate): Token[] {
   const name = sentence.tokens[cue.start];
   return name && owner === null && cue.frame === 'assignment' ? [name, ...tokenizeText('to')] : [];
+}
+
+/** People omit an object that is understood: "I will check" means "I will check it". */
+function restoreObject(action: Token[]): Token[] {
+  const [verb] = action;
+  return verb && action.length === 1 && isListed(verb, ELLIPTICAL_VERBS)
+    ? [{ ...verb, punctuation: '' }, ...tokenizeText('it')]
+    : action;
 }
 
 function getObjectPronoun(action: Token[]): Token[] {
@@ -79,8 +92,7 @@ function nameCounterpart(
   owner: string | null,
   task: Token[]
 ): Token[] {
-  const isOwnWording =
-    sentence.speaker === owner || !task.some(({ word }) => ['me', 'my', 'your'].includes(word));
+  const isOwnWording = sentence.speaker === owner || !hasPhrase(task, REQUESTER_PRONOUNS);
   const counterpart = isOwnWording ? findAddressee(conversation, sentence) : sentence.speaker;
   const name = counterpart === owner ? null : getName(conversation, counterpart);
   const [object, possessive] = isOwnWording ? ['you', 'your'] : ['me', 'my'];
@@ -91,8 +103,7 @@ function nameCounterpart(
     if (token.word === possessive && name) return [{ ...token, text: `${name}'s` }];
     if (token.word === possessive || token.word === 'your') return [{ ...token, text: 'the' }];
     if (token.word !== object || isSubjectPosition(task, index)) return [token];
-    if (['two', 'both', 'all', 'guys'].includes(next?.word ?? '') && !isNoun(task[index + 2]))
-      return [token];
+    if (isListed(next, GROUP_WORDS) && !isNoun(task[index + 2])) return [token];
     const isIndirectObject = index === 1 && ['DET', 'NUM'].includes(next?.tag ?? '');
     return !name && isIndirectObject ? [] : [{ ...token, text: name ?? 'them' }];
   });

@@ -6,6 +6,7 @@ import {
   isListed,
   matchPhraseAt,
   removeSpans,
+  startsWithPhrase,
 } from '../text/phrases.js';
 import { createToken, isNoun, type Token } from '../text/tokens.js';
 import { isAnaphor } from '../wording/antecedents.js';
@@ -18,6 +19,7 @@ const TASK_FILLERS = definePhrases(`
 const FINAL_FILLERS = definePhrases(`too, then, now, though, later, first`);
 const TASK_ENDINGS = definePhrases(`
   so, because, but, just in case, if you like, if you want, if that, will you, would you`);
+const BOOKING_VERBS = definePhrases(`book, schedule, reschedule, arrange, reserve, set up, plan`);
 const COMPLETION_WORDS = definePhrases(`done, ready, finished, sorted`);
 
 /** Removes the purpose, fillers and deadline from a spoken action. */
@@ -68,11 +70,13 @@ function isParticiple(token: Token): boolean {
   return isListed(token, COMPLETION_WORDS) || (isInflected && /(ed|t|n)$/.test(token.word));
 }
 
-/** The date stays where the task needs it: "cover Sunday", "before Friday's release". */
+/** The date stays where the task needs it: "cover Sunday", "book a table for Friday". */
 function removeDeadline(clause: Token[]): Token[] {
   const deadline = findDeadline(clause);
   if (!deadline) return clause;
   const modifiesNoun = clause[deadline.end - 1]?.punctuation === '' && isNoun(clause[deadline.end]);
   const isObject = deadline.start === 1 && clause[1]?.tag === 'PROPN';
-  return modifiesNoun || isObject ? clause : removeSpans(clause, [deadline]);
+  const isBookedDate =
+    clause[deadline.start]?.word === 'for' && startsWithPhrase(clause, BOOKING_VERBS);
+  return modifiesNoun || isObject || isBookedDate ? clause : removeSpans(clause, [deadline]);
 }

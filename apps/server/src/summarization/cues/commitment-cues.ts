@@ -5,22 +5,26 @@ export const CUES_BY_FRAME = {
   pledge: definePhrases(`
     i will, i shall, i am going to, i am about to, i promise to,
     i promised to, i commit to, i plan to, i intend to, i agreed to, i said i would, remind me to,
-    i am planning to, my action is to, my action item is to, action item for me is to`),
+    i am planning to, my action is to, my action item is to, action item for me is to,
+    my plan is to, my intention is to, my next step is to`),
   offer: definePhrases(`
     let me, i can, i could, i am happy to, i would be happy to, why do not i, shall i, should i,
     want me to, like me to`),
   obligation: definePhrases(`
-    i need to, i have to, i have got to, i got to, i must, i should, i ought to, note to self`),
+    i need to, i have to, i have got to, i got to, i must, i should, i ought to, note to self,
+    i had better`),
   request: definePhrases(`
     can you, could you, would you, will you, please, i need you to, i want you to, you will,
     i would like you to, if you could, would you be able to, are you able to, you need to,
     any chance you could, do you want to, why do not you, make sure you, you should, you have to,
     can someone, can somebody, could someone, could somebody, can anyone, who can, who will,
     who wants to, who is going to, someone needs to, somebody needs to, someone has to,
-    we need someone to, do not forget to, remember to, you are going to, would you mind, you can`),
+    we need someone to, do not forget to, remember to, you are going to, would you mind, you can,
+  someone should, somebody should, somebody has to, you ought to, you had better`),
   group: definePhrases(`
     we will, we are going to, we need to, we have to, we should, we have got to, we can, let us,
-    we ought to, we must, the next step is to`),
+    we ought to, we must, the next step is to, we had better, we better, we got to, we want to,
+    the plan is to, the next thing is to`),
 };
 
 /** Cues without a verb of their own, with the verb phrase that each stands for. */
@@ -101,7 +105,7 @@ export const REPORTING_VERBS = definePhrases(`
 
 /** Actions that manage the conversation itself, or are figures of speech. */
 export const NON_TASKS = definePhrases(`
-  be, admit, bet, say that, say this, tell you what, tell you why, see, think, guess, imagine,
+  be, admit, bet, tell you what, tell you why, see, think, guess, imagine,
   hear, understand, believe, know, mean, like, love, hope, live with, wait, stop, stop you,
   start with, start by, start off, begin, kick off, kick us off, go first, go next, go last,
   go on, jump in, keep it, keep this, keep that, keep going, keep working, keep digging, carry on,
@@ -117,11 +121,22 @@ export const NON_TASKS = definePhrases(`
   grab a pen, get some water, get a coffee, get some coffee, get a drink, make some tea,
   make a coffee, put the kettle on, close the door, shut the door, open the window, step outside,
   eat my hat, miss, die, survive, manage, do my best, talk to you, talk about, catch you, need,
-  want, feel, lose, look forward, say more, say i, say we, say no, say yes, have a seat,
+  want, feel, lose, look forward, have a seat,
   have a coffee, have a drink, have lunch, eat, drink, sleep, get back to work, call it a day,
   cross that bridge, give you that, tell you a, hold you to, bear that in mind, take a guess,
   use the bathroom, sit down, dive in, go with, go for, go ahead, stick with, stick to, make it,
-  restate`);
+  restate, put you on hold, put you through, pull that up, load up, get this right, get this straight,
+  take questions, take an example, run through, say, suppose, assume, help you with, bear with,
+  apologize, apologise, thank you, hold on, hang on, end up, notice, find that, wonder`);
+
+/** An action with one of these is done during the conversation. */
+export const IMMEDIATE_CONTEXTS = definePhrases(`
+  on the board, on the whiteboard, on the screen, next slide, previous slide, here`);
+
+/** Proposed to the group without a date, these open the next agenda item. */
+export const AGENDA_ACTIONS = definePhrases(
+  `go over, go through, go round, go around, discuss, start, have a look`
+);
 
 /** As a plan for today, these continue one's own work and promise nothing to others. */
 export const ONGOING_ACTIONS = definePhrases(
@@ -138,6 +153,11 @@ export const RETRACTIONS = definePhrases(`
 /** Verbs that stand for an action named earlier. */
 export const PRO_VERBS = definePhrases(`
   do, take, handle, own, sort, cover, take care of, deal with, take on, get, have, pick, get on`);
+
+/** Transitive verbs whose object is often left unspoken. */
+export const ELLIPTICAL_VERBS = definePhrases(
+  `try, check, double-check, confirm, verify, test, send`
+);
 
 const HANDOVER_VERB_LIST = `
   send, email, mail, message, text, ping, forward, share, circulate, post, publish, upload,
@@ -163,3 +183,5 @@ export const DELIVERABLES = defineLemmaPhrases(`
   statement, letter, brief, schedule, rota, design, mockup, copy, agreement, certificate, cv,
   resume, reference, sample, result, order, application, key, access, drawing, questionnaire,
   guide, runbook, paperwork`);
+
+export const NEGATIVE_REPLIES = definePhrases(`no, nope, sorry`);

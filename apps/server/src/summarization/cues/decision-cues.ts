@@ -1,4 +1,4 @@
-import { definePhrases } from '../text/phrases.js';
+import { defineLemmaPhrases, definePhrases } from '../text/phrases.js';
 
 /** A sentence that opens with one of these states a decision beyond doubt. */
 export const DECLARATIONS = definePhrases(`
@@ -18,7 +18,7 @@ export const PROPOSAL_LEADS = definePhrases(`
   we should, we could, we can, should we, shall we, could we, can we, what if we, how about we,
   why do not we, why not, i suggest we, i propose we, i say we, i vote we, i recommend we,
   i would rather, i would like to, i want to, we need to, we have to, i could, i can, what if i,
-  i do want to, my proposal is to, my suggestion is to, we want to`);
+  i do want to, my proposal is to, my suggestion is to, we want to, do we, do we want to`);
 
 /** Precede the decided state of affairs. */
 export const STATEMENT_LEADS = definePhrases(`
@@ -62,10 +62,15 @@ export const PROCEDURAL_ACTIONS = definePhrases(`
   move on, get started, get going, begin, start there, dive in, kick off, wrap up, see, hear,
   think, talk about, discuss, look at, have a look, go through, go over, go round, go around,
   come back, come to, take a break, keep it to, keep it short, keep it quick, keep it brief,
-  skip ahead, recap, hope, imagine, assume, do updates`);
+  skip ahead, recap, hope, imagine, assume, do updates, stop there, take an example, suppose, say,
+  start with the minutes, get lunch`);
 
 /** Open a comment on a proposal: "that is months of work". */
-export const COMMENT_OPENERS = definePhrases(`that is, that was, that would, this is, it would`);
+export const COMMENT_OPENERS = definePhrases(
+  `that is, that was, that would, this is, it would, it is like, it is only, it is just`
+);
+
+export const OPINION_VERBS = defineLemmaPhrases(`like, love, hate, think, know, feel, seem, want`);
 
 export const REJECTIONS = definePhrases(`
   no, nope, i disagree, i would rather not, i do not think so, not now, not yet, not today,

@@ -1,4 +1,4 @@
-import { definePhrases } from '../text/phrases.js';
+import { defineLemmaPhrases, definePhrases } from '../text/phrases.js';
 
 /** Words that open a spoken sentence and add nothing to it. */
 export const DISCOURSE_MARKERS = definePhrases(`
@@ -6,7 +6,7 @@ export const DISCOURSE_MARKERS = definePhrases(`
   anyways, actually, basically, honestly, frankly, obviously, hey, hi, hello, sorry, ha, huh, oof,
   wow, mm-hm, mm-hmm, uh-huh, i mean, you know, plus, besides, meanwhile, otherwise,
   alternatively, however, of course, by the way, in that case, in fairness, in fact, first of all,
-  secondly, finally, lastly, personally, unfortunately, luckily, good morning, morning everyone,
+  secondly, finally, lastly, personally, unfortunately, luckily, good morning, good afternoon, good evening, hiya, morning everyone,
   morning all, good morning everyone, hi everyone, hello everyone`);
 
 /** Openers only when a comma follows: "Right, we ship" but not "Right hand side". */
@@ -31,14 +31,20 @@ export const PREAMBLES = definePhrases(`
   the problem is that, it turns out, turns out, just that, just so you know, as i said,
   like i said, as you know, for what it is worth, i wanted to say, i want to say,
   i just want to say, i noticed, i have noticed, i noticed that, it seems like, it looks like,
-  it sounds like, for example, for instance, because, which means, that means`);
+  it sounds like, for example, for instance, because, which means, that means, thing is,
+  only thing is, the only thing is, problem is, the problem is, trouble is, the trouble is,
+  the issue is that, my view is, my own view is, in my opinion, it seems to me, it seems that,
+  what i would say is, the one thing i would say is, i would say that, i can see that,
+  what we are finding is, what we found is, what happened is, what happened was, if i am honest,
+  turned out, it turned out, before i forget, i was thinking, the idea is that`);
 
 /** Removed wherever they occur. */
 export const FILLERS = definePhrases(`
   basically, actually, literally, honestly, obviously, frankly, pretty much, to be honest,
   to be frank, to be fair, or something, or something like that, or whatever, and stuff,
   and stuff like that, and things like that, and so on, and so forth, more or less, of course,
-  at the end of the day, if that makes sense, by the way, mm-hm, mm-hmm, uh-huh, yeah, genuinely`);
+  at the end of the day, if that makes sense, by the way, mm-hm, mm-hmm, uh-huh, yeah, genuinely,
+  oh my god, if i am honest, et cetera, blah`);
 
 /** Removed unless a determiner or an auxiliary makes them literal: "what kind of", "do you know". */
 export const AMBIGUOUS_FILLERS = definePhrases(
@@ -52,6 +58,18 @@ export const PARENTHETICALS = definePhrases(`
   i will be honest, i do not know, i have to say, is not it, does not it, are not they, did not i,
   you see, no offence, unfortunately, sadly, apparently, agreed, done, finally, as well, too,
   no blockers, that is all`);
+
+/** Removed at the end of a sentence, unless they complete its verb: "that is okay". */
+export const TRAILING_FILLERS = definePhrases(`okay, all right, right, then, yes, though, anyway`);
+
+/** After these, a trailing filler is literal: "on the right", "get it right". */
+export const PREDICATE_CONTEXTS = defineLemmaPhrases(`
+  be, look, seem, sound, feel, do, go, turn, not, the, it, that, this, by, until, till, since,
+  before, say, quite, and, or, to, top, bottom, about, exactly`);
+
+/** After these, an ambiguous filler is literal. */
+export const LITERAL_CONTEXTS = definePhrases(`
+  what, which, this, that, some, any, the, a, same, different, do, did, if, let, as, than, not`);
 
 export const QUESTION_OPENERS = definePhrases(`
   can you, could you, would you, will you, do you, did you, have you, are you, were you, can we,
@@ -68,11 +86,11 @@ export const PROMPTS = definePhrases(`
   tell me, tell us, walk me through, walk us through, talk me through, talk us through, describe,
   give me an example, take me through`);
 
-/** A sentence that opens with one of these is about the conversation, not about its subject. */
-export const FRAMING_OPENERS = definePhrases(`
-  thanks for joining, thanks for coming, thanks for having, thanks for making, thanks for taking,
-  thank you for joining, thank you for coming, welcome, good to see, nice to meet, voice memo,
-  quick voice memo, voice note, quick note, here is my update, here is my, time for our`);
-
 export const GREETINGS = definePhrases(`
   hi, hello, hey, morning, good morning, good afternoon, good evening, welcome, thanks, thank you`);
+
+/** With one of these, a date is about the next conversation: "see you on Friday". */
+export const FAREWELL_WORDS = definePhrases(`see, talk, speak, same`);
+
+/** Before these, an interjection needs no comma: "right we ship". */
+export const CLAUSE_OPENERS = definePhrases(`i, we, so, let`);

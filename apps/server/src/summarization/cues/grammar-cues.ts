@@ -20,6 +20,13 @@ export const DANGLING_WORDS = definePhrases(`
   the, a, an, and, or, but, so, because, if, of, to, my, our, your, their, i, we, they, which,
   than, very, whether`);
 
+/** A sentence that ends with one of these lacks its complement, unless that came earlier. */
+export const TRANSITIVE_WORDS = definePhrases(`
+  is, are, was, were, be, need, needs, want, wants, make, put, give, get, got, with, for, from,
+  into, at, as, like, some, any, quite, really, just, also`);
+
+export const QUESTION_WORDS = definePhrases(`what, how, whether, why, where, which, who`);
+
 /** The past tense of these equals the base form, and is the likelier reading in a report. */
 export const INVARIANT_VERBS = definePhrases(`
   put, cut, set, let, hit, read, split, shut, quit, reset`);

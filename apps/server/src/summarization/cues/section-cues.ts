@@ -11,12 +11,31 @@ export const EXPLICIT_SECTION_CUES: Partial<Record<SummarySection, PhraseSet>> =
   yesterday: definePhrases(`yesterday i, yesterday we`),
   today: definePhrases(`today i, today we`),
   blockers: definePhrases(`
-    blocked by, blocked on, stuck on, waiting on, still waiting, my blocker, only blocker`),
+    blocked by, blocked on, stuck on, waiting on, still waiting, my blocker, only blocker,
+    is stuck, is blocked, holding me up, holding us up, am waiting for`),
   needs: definePhrases(`we need, we also need, we really need, we are looking for, we require`),
   objections: definePhrases(`
     too expensive, too high, over our budget, my concern, our concern, i am worried,
     we are worried, also worried, i am concerned, also concerned, i am not convinced`),
   next_steps: definePhrases(`next step, next steps are`),
+};
+
+/** Openings that the section's heading already expresses. */
+export const IMPLIED_OPENINGS: Partial<Record<SummarySection, PhraseSet>> = {
+  yesterday: definePhrases(`yesterday, yesterday was, yesterday morning, yesterday afternoon`),
+  today: definePhrases(`
+    today, today is, today it is, today's, for today, plan for today is, this morning,
+    this afternoon`),
+  blockers: definePhrases(`
+    my blocker is, my blocker is that, my only blocker is, my only blocker is that, one blocker,
+    the blocker is, the only blocker is, blocker is, i have got a blocker, i have a blocker`),
+  needs: definePhrases(`
+    we need, we also need, we would need, we are looking for, what we need is, what we want is,
+    i need, we want`),
+  next_steps: definePhrases(`the next step is, the next step is to, as a next step`),
+  objections: definePhrases(`
+    my concern is, my concern is that, our concern is, our concern is that, my worry is,
+    my worry is that, my main concern is, my main concern is that, my other worry is`),
 };
 
 export const REASSURANCES = definePhrases(`is fine, are fine, is not a problem, is not an issue`);

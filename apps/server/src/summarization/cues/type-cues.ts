@@ -57,6 +57,12 @@ export const TYPE_CUES = {
   meetingDebate: definePhrases(`
     we should, we could, should we, shall we, do we, what if we, let us, agreed, decide, decision,
     option, options, vote, objections, against, propose, we will, are we`),
+  serviceCall: definePhrases(`
+    how can i help, how may i help, thank you for calling, thanks for calling, thanks for your call,
+    anything else i can, customer service, customer support, helpdesk, help desk, your account,
+    my account, account number, order number, policy number, reference number, booking reference,
+    your phone number, your address, your postcode, zip code, date of birth, you on hold,
+    you are through to, your appointment, your booking, your order, my order`),
   memo: definePhrases(`
     voice memo, memo, note to self, notes to self, voice note, remind me, reminder,
     before i forget, thinking out loud, journal, diary, i need to, i must, idea`),

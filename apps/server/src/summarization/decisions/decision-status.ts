@@ -18,13 +18,22 @@ export interface DecisionStatement {
 
 /** How many sentences after a proposal a response still refers to it. */
 export const MAX_RESPONSE_DISTANCE = 4;
+const NEGATION_SCOPE_TOKEN_COUNT = 3;
+const MIN_REPLACEMENT_OVERLAP = 0.5;
 
 export function expressesAssent({ tokens }: Sentence): boolean {
   // "Fine" agrees, but "the cash is fine" does not.
   const isAgreement = findPhrases(tokens, cues.AGREEMENTS).some(
     ({ start }) => !tokens.slice(0, start).some(isNoun) || tokens[start - 1]?.punctuation !== ''
   );
-  return isAgreement || hasPhrase(tokens, cues.SETTLEMENTS);
+  const isSettlement = findPhrases(tokens, cues.SETTLEMENTS).some(
+    ({ start }) =>
+      !tokens
+        .slice(0, start)
+        .slice(-NEGATION_SCOPE_TOKEN_COUNT)
+        .some(({ word }) => word === 'not')
+  );
+  return isAgreement || isSettlement;
 }
 
 /** A proposal needs somebody's assent; a statement only needs to go unopposed. */
@@ -74,7 +83,7 @@ export function isReversed(
     laterDecisions.some(({ sentence, content }) => {
       const context = [sentence, ...getPreceding(conversation, sentence, 1)];
       const isReplacement = context.some(({ tokens }) => hasPhrase(tokens, cues.REVERSALS));
-      return isReplacement && measureOverlap(decision.content, content) >= 0.5;
+      return isReplacement && measureOverlap(decision.content, content) >= MIN_REPLACEMENT_OVERLAP;
     })
   );
 }

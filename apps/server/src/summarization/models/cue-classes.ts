@@ -22,6 +22,13 @@ const PHRASES_BY_CUE_CLASS = {
 
 export type CueClass = keyof typeof PHRASES_BY_CUE_CLASS;
 
+export const DECISION_CUE_CLASSES: CueClass[] = [
+  'decisionLead',
+  'proposalLead',
+  'settlement',
+  'choice',
+];
+
 const CUE_CLASSES = Object.keys(PHRASES_BY_CUE_CLASS) as CueClass[];
 
 export function findCueClasses(tokens: Token[]): CueClass[] {

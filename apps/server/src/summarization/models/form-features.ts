@@ -1,6 +1,7 @@
-import { isImperative } from '../commitments/action-cues.js';
+import { isImperative } from '../commitments/clause-forms.js';
 import type { Sentence } from '../text/conversation.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
+import { isPastParticiple } from '../text/spoken-forms.js';
 import { getContentLemmas, isVerb, type Token } from '../text/tokens.js';
 import { removeOpeners } from '../wording/clean-speech.js';
 import { addFeatureGroup, describeMagnitude, type Features } from './linear-model.js';
@@ -28,7 +29,6 @@ export function describeForm({ tokens, isQuestion }: Sentence): string[] {
 
 export function addWordFeatures(features: Features, tokens: Token[]): void {
   const lemmas = tokens.map(({ lemma }) => lemma);
-
   addFeatureGroup(features, 'word', lemmas, 1.5);
   addFeatureGroup(features, 'pair', getWordPairs(tokens), 1.2);
 }
@@ -41,6 +41,9 @@ export function getTense(tokens: Token[]): Tense {
   const [verb, nextVerb] = tokens.filter(isVerb);
   if (!verb) return 'none';
   if (verb.word === 'will') return 'future';
+  const isPerfect =
+    verb.lemma === 'have' && nextVerb?.word !== 'got' && isPastParticiple(nextVerb?.word ?? '');
+  if (isPerfect) return 'past';
   if ([verb, nextVerb].some(token => token?.word.endsWith('ing'))) return 'progressive';
   const isThirdPerson = verb.word.endsWith('s') && verb.word !== 'was';
   return isThirdPerson || [verb.lemma, 'am', 'are'].includes(verb.word) ? 'present' : 'past';

@@ -2,11 +2,13 @@
 export type Features = Map<string, number>;
 
 /** Logistic regression weights by feature name. */
-export type Weights = Readonly<Record<string, number>>;
+export type Weights = ReadonlyMap<string, number>;
 
 /** Returns binary features, with the constant `bias` feature. */
 export function createFeatures(names: string[]): Features {
-  return new Map(['bias', ...names].map(name => [name, 1]));
+  const features: Features = new Map([['bias', 1]]);
+  for (const name of names) features.set(name, 1);
+  return features;
 }
 
 /** Adds one feature per distinct value, scaled to the Euclidean norm `norm` as a group. */
@@ -29,6 +31,17 @@ export function describeMagnitude(name: string, value: number, bounds: number[])
 
 export function predictProbability(weights: Weights, features: Features): number {
   let logit = 0;
-  for (const [name, value] of features) logit += (weights[name] ?? 0) * value;
+  features.forEach((value, name) => {
+    logit += (weights.get(name) ?? 0) * value;
+  });
   return 1 / (1 + Math.exp(-logit));
+}
+
+/** Builds a one-versus-rest classifier: one set of weights for each of `labels`. */
+export function createWeightsByLabel<Label extends string>(
+  labels: readonly Label[],
+  createWeights: (label: Label) => Weights
+): Record<Label, Weights> {
+  const entries = labels.map(label => [label, createWeights(label)]);
+  return Object.fromEntries(entries) as Record<Label, Weights>;
 }

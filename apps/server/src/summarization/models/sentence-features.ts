@@ -5,7 +5,7 @@ import {
   type Sentence,
 } from '../text/conversation.js';
 import { findMostFrequent, measureSpeakerShares } from '../text/statistics.js';
-import { findCueClasses, type CueClass } from './cue-classes.js';
+import { DECISION_CUE_CLASSES, findCueClasses, type CueClass } from './cue-classes.js';
 import { addWordFeatures, describeForm, getTense } from './form-features.js';
 import {
   addFeatureGroup,
@@ -23,7 +23,6 @@ export interface DescribedSentence {
 
 const MIN_TOKEN_COUNT = 3;
 const EDGE_SENTENCE_COUNT = 20;
-const DECISION_CUE_CLASSES: CueClass[] = ['decisionLead', 'proposalLead', 'settlement', 'choice'];
 
 /** Describes each sentence that is long enough to be a point or a decision. */
 export function describeSentences(conversation: Conversation): DescribedSentence[] {
@@ -70,7 +69,8 @@ export function addNearbyWordFeatures(
     ...getPreceding(conversation, sentence, 3),
     ...getFollowing(conversation, sentence, 3),
   ];
-  const lemmas = neighbours.flatMap(({ tokens }) => tokens.map(({ lemma }) => lemma));
+  const lemmas: string[] = [];
+  for (const { tokens } of neighbours) lemmas.push(...tokens.map(({ lemma }) => lemma));
   addFeatureGroup(features, 'nearby', lemmas, 1.5);
 }
 

@@ -1,5 +1,13 @@
 import { REPORTING_VERBS } from '../cues/commitment-cues.js';
 import { DISCOURSE_MARKERS, GREETINGS, INTERJECTIONS } from '../cues/discourse-cues.js';
+import { CALLER_INTRODUCTIONS, CALLER_SUFFIXES } from '../cues/formality-cues.js';
+import {
+  ABSENCE_REPLIES,
+  HANDOVERS,
+  INTRODUCTIONS,
+  THANKS,
+  THIRD_PARTY_WORDS,
+} from '../cues/name-cues.js';
 import { isVocativePosition } from '../text/addressees.js';
 import {
   getFollowing,
@@ -9,13 +17,7 @@ import {
 } from '../text/conversation.js';
 import { capitalizeText, isPersonName, isPossibleName } from '../text/lexicon.js';
 import { isTimeWord } from '../text/noun-phrases.js';
-import {
-  definePhrases,
-  hasPhrase,
-  isListed,
-  matchPhraseBefore,
-  type PhraseSet,
-} from '../text/phrases.js';
+import { hasPhrase, isListed, matchPhraseBefore, type PhraseSet } from '../text/phrases.js';
 import { isCapitalized, isNoun, type Token } from '../text/tokens.js';
 import { normalizeWords } from '../text/whole-words.js';
 
@@ -27,18 +29,6 @@ export interface NameEvidence {
 }
 
 const INTRODUCTION_WEIGHT = 4;
-const INTRODUCTIONS = definePhrases(`i am, my name is, my name's`);
-/** These also introduce other people, so they count only after a greeting. */
-const CALLER_INTRODUCTIONS = definePhrases(`this is, it is`);
-const CALLER_SUFFIXES = definePhrases(`here, speaking`);
-const THIRD_PARTY_WORDS = definePhrases(`our, my, who, she, he`);
-const THANKS = definePhrases(`thanks, thank you, cheers`);
-const HANDOVERS = definePhrases(
-  `go ahead, over to you, your turn, you are next, you are up, you go, you first, you next, please`
-);
-const ABSENCE_REPLIES = definePhrases(
-  `he is, she is, he has, she has, is not here, is out, is off, is away, on mute, before`
-);
 
 export function findNameEvidence(
   conversation: Conversation,
@@ -95,6 +85,8 @@ function isSelfIntroduction(
     return !sentence.isQuestion && (standsAlone || followsCue(CALLER_INTRODUCTIONS));
   }
   if (hasPhrase(tokens.slice(index + 1, index + 3), THIRD_PARTY_WORDS)) return false;
+  if (startsOrganizationName(tokens, index)) return false;
+  // "This is" also introduces other people, so it counts only after a greeting.
   const [previous] = getPreceding(conversation, sentence, 1);
   const turnOpening = [
     ...(previous?.speaker === speaker ? previous.tokens : []),
@@ -103,6 +95,16 @@ function isSelfIntroduction(
   return (
     followsCue(CALLER_INTRODUCTIONS) && turnOpening.length <= 5 && hasPhrase(turnOpening, GREETINGS)
   );
+}
+
+/** Three nouns in a row are a business answering its phone: "this is Morgan Street Dental". */
+function startsOrganizationName(tokens: Token[], index: number): boolean {
+  return [1, 2].every(offset => {
+    const token = tokens[index + offset];
+    const isNamePart =
+      token !== undefined && !token.isStopWord && (isNoun(token) || isCapitalized(token));
+    return isNamePart && tokens[index + offset - 1]?.punctuation === '';
+  });
 }
 
 function readFullName(firstName: Token, next: Token | undefined): string {

@@ -1,16 +1,15 @@
 import { SECTIONS_BY_TYPE, type SummarySection } from '../conversation-types.js';
 import { CUES_BY_FRAME } from '../cues/commitment-cues.js';
 import { DECISION_LEADS } from '../cues/decision-cues.js';
-import { FRAMING_OPENERS } from '../cues/discourse-cues.js';
 import { EXPLICIT_SECTION_CUES, REASSURANCES } from '../cues/section-cues.js';
 import { predictProbability } from '../models/linear-model.js';
 import type { DescribedSentence } from '../models/sentence-features.js';
 import type { SummarizationModels } from '../models/trained-models.js';
 import { getPreceding, type Conversation, type Sentence } from '../text/conversation.js';
+import { isDictation } from '../text/formalities.js';
 import { isTimeWord } from '../text/noun-phrases.js';
-import { findPhrases, hasPhrase, startsWithPhrase } from '../text/phrases.js';
+import { findPhrases, hasPhrase } from '../text/phrases.js';
 import { sortByScore } from '../text/statistics.js';
-import { removeOpeners } from '../wording/clean-speech.js';
 
 export interface SectionAssignment {
   sentence: Sentence;
@@ -55,7 +54,7 @@ export function hasExplicitCue({ tokens }: Sentence, section: SummarySection): b
 function isEligible(conversation: Conversation, { sentence, section }: SectionAssignment): boolean {
   const { tokens, speaker, isQuestion } = sentence;
   if (isQuestion) return section === 'objections';
-  if (startsWithPhrase(removeOpeners(tokens), FRAMING_OPENERS)) return false;
+  if (isDictation(tokens)) return false;
   if (COMMITMENT_SECTIONS.includes(section)) {
     // A pledge that is not among the commitments was hedged or withdrawn, so it is no next step.
     const isPlan =

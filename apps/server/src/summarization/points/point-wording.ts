@@ -1,24 +1,17 @@
 import { getDeadlineTokens } from '../commitments/deadlines.js';
 import { SECTIONS_BY_TYPE, type SummarySection } from '../conversation-types.js';
 import { CUES_BY_FRAME } from '../cues/commitment-cues.js';
-import { SECTION_CUES } from '../cues/section-cues.js';
-import { getPreceding, type Conversation, type Sentence } from '../text/conversation.js';
-import { findNounPhrases } from '../text/noun-phrases.js';
+import { IMPLIED_OPENINGS, SECTION_CUES } from '../cues/section-cues.js';
+import type { Conversation, Sentence } from '../text/conversation.js';
 import {
   definePhrases,
   findPhrases,
   hasPhrase,
+  isListed,
   matchPhraseAt,
   removeSpans,
-  type PhraseSet,
 } from '../text/phrases.js';
-import {
-  isVerb,
-  measureOverlap,
-  toMidSentenceCase,
-  tokenizeText,
-  type Token,
-} from '../text/tokens.js';
+import { toMidSentenceCase, tokenizeText, type Token } from '../text/tokens.js';
 import { removeOpeners } from '../wording/clean-speech.js';
 import {
   getDialogueParties,
@@ -27,26 +20,10 @@ import {
   type Party,
 } from '../wording/perspective.js';
 import { condenseStatement, resolveSubject } from '../wording/statements.js';
-
-/** Openings that the section's heading already expresses. */
-const IMPLIED_OPENINGS: Partial<Record<SummarySection, PhraseSet>> = {
-  yesterday: definePhrases(`yesterday, yesterday was, yesterday morning, yesterday afternoon`),
-  today: definePhrases(`
-    today, today is, today it is, today's, for today, plan for today is, this morning,
-    this afternoon`),
-  blockers: definePhrases(`
-    my blocker is, my blocker is that, my only blocker is, my only blocker is that, one blocker,
-    the blocker is, the only blocker is, blocker is, i have got a blocker, i have a blocker`),
-  needs: definePhrases(`
-    we need, we also need, we would need, we are looking for, what we need is, what we want is,
-    i need, we want`),
-  next_steps: definePhrases(`the next step is, the next step is to, as a next step`),
-  objections: definePhrases(`
-    my concern is, my concern is that, our concern is, our concern is that, my worry is,
-    my worry is that, my main concern is, my main concern is that, my other worry is`),
-};
+import { findQuestionTopic, labelFrontedTopic } from './topic-labels.js';
 
 const MAX_TRAILING_TOKEN_COUNT = 3;
+const STATE_PARTICIPLES = definePhrases(`blocked, stuck, meant`);
 
 /** Rewrites `sentence` as a note that stands alone under `section`. */
 export function composePoint(
@@ -70,7 +47,7 @@ export function composePoint(
     statement.length === spokenStatement.length
       ? findQuestionTopic(conversation, sentence, statement)
       : [];
-  return label.length > 0 ? [...label, ...toMidSentenceCase(note)] : note;
+  return label.length > 0 ? [...label, ...toMidSentenceCase(note)] : labelFrontedTopic(note);
 }
 
 function getParties(
@@ -80,9 +57,14 @@ function getParties(
 ): Party[] {
   const [speaker, addressee] = getDialogueParties(conversation, sentence);
   const isMonologue = conversation.nameBySpeaker.size === 1;
+  const isDialogue = conversation.nameBySpeaker.size === 2;
   switch (section) {
     case 'key_points':
-      return isMonologue ? [] : [speaker];
+      if (isMonologue) return [];
+      // "You" is often generic, whereas "your" in a dialogue means the other speaker.
+      return isDialogue && sentence.tokens.some(({ word }) => word === 'your')
+        ? [speaker, addressee]
+        : [speaker];
     case 'needs':
     case 'objections':
       return sentence.isQuestion ? [] : [speaker, SPEAKER_GROUP];
@@ -134,25 +116,6 @@ function removeImpliedWords(statement: Token[], section: SummarySection): Token[
 function restoreSubject(statement: Token[]): Token[] {
   const [verb] = statement;
   if (verb?.tag !== 'VERB' || verb.word === verb.lemma || verb.word.endsWith('s')) return statement;
-  const needsAuxiliary =
-    verb.word.endsWith('ing') || ['blocked', 'stuck', 'meant'].includes(verb.word);
+  const needsAuxiliary = verb.word.endsWith('ing') || isListed(verb, STATE_PARTICIPLES);
   return [...tokenizeText(needsAuxiliary ? 'I am' : 'I'), ...toMidSentenceCase(statement)];
-}
-
-/** An elliptical answer gets the subject of its question as a label: "Fleet size: 45 vehicles". */
-function findQuestionTopic(
-  conversation: Conversation,
-  sentence: Sentence,
-  statement: Token[]
-): Token[] {
-  const [question] = getPreceding(conversation, sentence, 1);
-  if (!question?.isQuestion) return [];
-  const questionTokens = condenseStatement(conversation, question.tokens);
-  const isElliptical = !statement.some(isVerb) || findNounPhrases(statement).length === 0;
-  const [topic] = findNounPhrases(questionTokens);
-  if (!topic || measureOverlap(topic.tokens, statement) > 0) return [];
-  const namesTopicOnly = questionTokens[1]?.word === 'about' && topic.head.tag === 'NOUN';
-  return isElliptical || namesTopicOnly
-    ? [...topic.tokens.slice(0, -1), { ...topic.head, punctuation: ':' }]
-    : [];
 }

@@ -1,124 +1,43 @@
-import type { ExtractedCommitment } from '../commitments/extract-commitments.js';
-import { MAX_POINT_COUNT, SECTIONS_BY_TYPE, type SummarySection } from '../conversation-types.js';
-import { WEEKDAYS } from '../cues/grammar-cues.js';
-import type { DescribedSentence } from '../models/sentence-features.js';
+import { MAX_POINT_COUNT } from '../conversation-types.js';
 import type { SummarizationModels } from '../models/trained-models.js';
-import { getName } from '../text/addressees.js';
-import type { Conversation } from '../text/conversation.js';
-import { isListed } from '../text/phrases.js';
-import { sortByScore } from '../text/statistics.js';
-import {
-  createToken,
-  getContentLemmas,
-  measureOverlap,
-  toMidSentenceCase,
-  type Token,
-} from '../text/tokens.js';
-import {
-  assignSection,
-  COMMITMENT_SECTIONS,
-  hasExplicitCue,
-  type SectionAssignment,
-} from './assign-section.js';
-import { composePoint } from './point-wording.js';
-import { rateReadability } from './readability.js';
+import { measureOverlap } from '../text/tokens.js';
+import { findPointCandidates, type PointCandidate, type PointSources } from './point-candidates.js';
 
-export interface SelectedPoint extends SectionAssignment {
-  note: Token[];
-}
-
-interface PointSources {
-  conversation: Conversation;
-  sections: SummarySection[];
-  describedSentences: DescribedSentence[];
-  commitments: ExtractedCommitment[];
-}
-
-const POINT_THRESHOLD = 0.35;
+const POINT_THRESHOLD = 0.33;
+/** The best candidates need only `FALLBACK_THRESHOLD`, so that a short memo still has points. */
+const FALLBACK_POINT_COUNT = 2;
+const FALLBACK_THRESHOLD = 0.12;
 const MIN_CONTINUATION_SCORE = 0.6;
 const MAX_OVERLAP = 0.7;
 const RESERVED_POINTS_PER_SECTION = 3;
-const MIN_POINT_COUNT = 2;
-const MAX_WORDED_COUNT = 60;
-const MAX_COMMITMENT_POINT_COUNT = 3;
-const COMMITMENT_POINT_SCORE = 0.7;
 
 /** Returns at most `MAX_POINT_COUNT` points, by section and then in spoken order. */
 export function selectPoints(
   sources: PointSources,
   weightsBySection: SummarizationModels['section']
-): SelectedPoint[] {
+): PointCandidate[] {
   const { sections } = sources;
-  const candidates = sortByScore([
-    ...createCommitmentPoints(sources),
-    ...createSentencePoints(sources, weightsBySection),
-  ]).filter(({ score }, rank) => score >= POINT_THRESHOLD || rank < MIN_POINT_COUNT);
-  const sectionLeaders = sections.flatMap(section =>
+  const candidates = findPointCandidates(sources, weightsBySection).filter(
+    ({ score }, rank) =>
+      score >= (rank < FALLBACK_POINT_COUNT ? FALLBACK_THRESHOLD : POINT_THRESHOLD)
+  );
+  const reservedCandidates = sections.flatMap(section =>
     candidates.filter(point => point.section === section).slice(0, RESERVED_POINTS_PER_SECTION)
   );
-  const points: SelectedPoint[] = [];
-  for (const candidate of new Set([...sectionLeaders, ...candidates])) {
+  const points: PointCandidate[] = [];
+  for (const candidate of new Set([...reservedCandidates, ...candidates])) {
+    if (points.length === MAX_POINT_COUNT) break;
     if (!points.some(point => isRedundant(point, candidate))) points.push(candidate);
   }
-  return points
-    .slice(0, MAX_POINT_COUNT)
-    .toSorted(
-      (first, second) =>
-        sections.indexOf(first.section) - sections.indexOf(second.section) ||
-        first.sentence.index - second.sentence.index
-    );
-}
-
-function createSentencePoints(
-  { conversation, sections, describedSentences, commitments }: PointSources,
-  weightsBySection: SummarizationModels['section']
-): SelectedPoint[] {
-  const commitmentSentences = new Set(commitments.flatMap(({ evidence }) => evidence));
-  const scored = describedSentences
-    .flatMap(described => assignSection(conversation, described, sections, weightsBySection))
-    .filter(
-      assignment => !commitmentSentences.has(assignment.sentence) || isStatusUpdate(assignment)
-    );
-  return sortByScore(scored)
-    .slice(0, MAX_WORDED_COUNT)
-    .map(({ sentence, section, score }) => {
-      const note = composePoint(conversation, sentence, section);
-      return { sentence, section, note, score: score * rateReadability(sentence, note) };
-    })
-    .filter(({ note }) => getContentLemmas(note).size >= 2);
-}
-
-/** A standup update stays a point even when the same sentence also makes a commitment. */
-function isStatusUpdate({ sentence, section }: SectionAssignment): boolean {
-  return section === 'today'
-    ? hasExplicitCue(sentence, section)
-    : SECTIONS_BY_TYPE.standup.includes(section);
-}
-
-function createCommitmentPoints({
-  conversation,
-  sections,
-  commitments,
-}: PointSources): SelectedPoint[] {
-  const section = sections.find(name => COMMITMENT_SECTIONS.includes(name));
-  if (!section) return [];
-  return commitments
-    .slice(-MAX_COMMITMENT_POINT_COUNT)
-    .map(({ sentence, owner, task, deadline }) => {
-      const name = getName(conversation, owner);
-      const subject = name ? [createToken(name, 'PROPN'), createToken('will', 'AUX')] : [];
-      const action = task.map(token =>
-        token === task.at(-1) ? { ...token, punctuation: '' } : token
-      );
-      const dueWords = measureOverlap(deadline, task) > 0 ? [] : toMidSentenceCase(deadline);
-      const preposition = isListed(dueWords[0], WEEKDAYS) ? [createToken('on', 'ADP')] : [];
-      const note = [...subject, ...action, ...preposition, ...dueWords];
-      return { sentence, section, note, score: COMMITMENT_POINT_SCORE };
-    });
+  return points.toSorted(
+    (first, second) =>
+      sections.indexOf(first.section) - sections.indexOf(second.section) ||
+      first.sentence.index - second.sentence.index
+  );
 }
 
 /** True when `candidate` repeats `point`, or is a weak continuation of the same remark. */
-function isRedundant(point: SelectedPoint, candidate: SelectedPoint): boolean {
+function isRedundant(point: PointCandidate, candidate: PointCandidate): boolean {
   if (point.section !== candidate.section) return false;
   const isSameRemark =
     point.sentence.speaker === candidate.sentence.speaker &&

@@ -9,7 +9,8 @@ export function removeDisfluencies(tokens: Token[]): Token[] {
   const keptTokens: Token[] = [];
   for (let start = 0; start < tokens.length;) {
     const abandonedCount = countAbandonedTokens(tokens, start);
-    if (abandonedCount === 0) keptTokens.push(...tokens.slice(start, start + 1));
+    const token = tokens[start];
+    if (token && abandonedCount === 0) keptTokens.push(token);
     start += Math.max(1, abandonedCount);
   }
   return keptTokens;

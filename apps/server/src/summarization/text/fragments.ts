@@ -2,11 +2,12 @@ import { DANGLING_WORDS } from '../cues/grammar-cues.js';
 import { STATUS_OPENERS } from '../cues/section-cues.js';
 import { isPersonName } from './lexicon.js';
 import { definePhrases, isListed, startsWithPhrase } from './phrases.js';
-import { opensQuestion } from './questions.js';
-import { isVerb, toMidSentenceCase, type Token } from './tokens.js';
+import { isQuestion, opensQuestion } from './questions.js';
+import { isNoun, isVerb, toMidSentenceCase, type Token } from './tokens.js';
 
 const MAX_JOINED_TOKEN_COUNT = 30;
 const OBJECT_PREPOSITIONS = definePhrases(`with, for, from, about, to, of, at, by`);
+const PREDICATE_OPENERS = definePhrases(`is, are, was, were, has, have, will`);
 
 /**
  * The recognizer cuts at pauses, which also fall inside a sentence. Returns the sentence that two
@@ -18,7 +19,9 @@ export function joinFragments(first: Token[], second: Token[]): Token[] | null {
   const isAddress = first.length === 1 && isPersonName(lastToken.word) && opensQuestion(second, 0);
   const isStatusOpener =
     first.length === 1 && startsWithPhrase([lastToken, ...second], STATUS_OPENERS);
-  if (!isAddress && !isStatusOpener && !isUnfinished(first, second)) return null;
+  const isOneSentence =
+    isAddress || isStatusOpener || isUnfinished(first, second) || isContinuation(first, second);
+  if (!isOneSentence) return null;
   const punctuation = isAddress ? ',' : '';
   return [...first.with(-1, { ...lastToken, punctuation }), ...toMidSentenceCase(second)];
 }
@@ -35,4 +38,14 @@ function isUnfinished(first: Token[], second: Token[]): boolean {
     ['DET', 'PROPN'].includes(second[0]?.tag ?? '') &&
     !second.some(token => isVerb(token) || token.punctuation === '?');
   return first.length > 2 && (isDangling || precedesObject);
+}
+
+/** Matches "We open from nine. To five" and "Check that the product. Is feasible". */
+function isContinuation(first: Token[], second: Token[]): boolean {
+  const lastToken = first.at(-1);
+  if (first.length <= 2 || lastToken?.punctuation === '?' || isQuestion(second)) return false;
+  if (startsWithPhrase(second, OBJECT_PREPOSITIONS)) return !second.some(isVerb);
+  const isPredicate =
+    startsWithPhrase(second, PREDICATE_OPENERS) && ['ADJ', 'ADV'].includes(second[1]?.tag ?? '');
+  return isPredicate && isNoun(lastToken);
 }

@@ -5,6 +5,7 @@ import compromise from 'compromise';
 type Lexicon = Record<string, string | string[]>;
 
 const { lexicon } = (compromise.model() as { one: { lexicon: Lexicon } }).one;
+const TAGS_BY_WORD = new Map(Object.entries(lexicon).map(([word, tags]) => [word, [tags].flat()]));
 
 const NAME_TAGS = ['FirstName', 'MaleName', 'FemaleName', 'LastName', 'Person'];
 const PLACE_TAGS = ['Place', 'City', 'Country', 'Region', 'Demonym'];
@@ -49,6 +50,5 @@ export function capitalizeText(text: string): string {
 }
 
 function getDictionaryTags(word: string): string[] {
-  const key = word.toLowerCase();
-  return Object.hasOwn(lexicon, key) ? [lexicon[key] ?? []].flat() : [];
+  return TAGS_BY_WORD.get(word.toLowerCase()) ?? [];
 }

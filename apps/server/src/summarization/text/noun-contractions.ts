@@ -1,12 +1,14 @@
 import { TIME_NOUNS } from '../cues/grammar-cues.js';
-import { isListed } from './phrases.js';
+import { definePhrases, isListed } from './phrases.js';
 import { isPastParticiple } from './spoken-forms.js';
 import type { Token } from './tokens.js';
 
 const NOMINAL_TAGS = ['NOUN', 'PROPN', 'ADJ'];
+const PREDICATE_OPENERS = definePhrases(`the, a, not, been`);
 
 /** Expands "the reader's dead" and "the bill's doubled", but not "the reader's cable". */
 export function expandNounContractions(tokens: Token[]): Token[] {
+  if (!tokens.some(({ word }) => word.endsWith("'s"))) return tokens;
   return tokens.flatMap((token, index) => {
     if (!token.word.endsWith("'s") || token.punctuation !== '' || isListed(token, TIME_NOUNS))
       return [token];
@@ -28,8 +30,9 @@ export function expandNounContractions(tokens: Token[]): Token[] {
   });
 }
 
-function startsPredicate({ word, tag, punctuation }: Token, next: Token | undefined): boolean {
-  if (['the', 'a', 'not', 'been'].includes(word) || tag === 'ADP') return true;
+function startsPredicate(token: Token, next: Token | undefined): boolean {
+  const { word, tag, punctuation } = token;
+  if (isListed(token, PREDICATE_OPENERS) || tag === 'ADP') return true;
   const modifiesNoun = punctuation === '' && NOMINAL_TAGS.includes(next?.tag ?? '');
   const isParticiple = tag === 'VERB' && (word.endsWith('ing') || isPastParticiple(word));
   return !modifiesNoun && word !== 'own' && (tag === 'ADJ' || isParticiple);

@@ -19,17 +19,13 @@ const COMPOUND_HEADS = defineLemmaPhrases(
 
 /** Returns the noun phrases that name something specific, in order. */
 export function findNounPhrases(tokens: Token[]): NounPhrase[] {
-  return tokens.flatMap((head, index) => {
+  const phrases: NounPhrase[] = [];
+  tokens.forEach((head, index) => {
+    if (!isHead(tokens, index)) return;
     const continues = head.punctuation === '' && !isPossessive(head) && isHead(tokens, index + 1);
-    if (!isHead(tokens, index) || continues) return [];
-    let start = index;
-    while (isModifier(tokens, start - 1)) start--;
-    const previous = tokens[start - 1];
-    const determiner = previous && isListed(previous, DETERMINERS) ? previous : null;
-    const bareHead = { ...head, text: head.text.replace(/'s?$/, ''), punctuation: '' };
-    const phraseTokens = [...tokens.slice(start, index), bareHead];
-    return [{ start, end: index + 1, tokens: phraseTokens, head: bareHead, determiner }];
+    if (!continues) phrases.push(createNounPhrase(tokens, head, index));
   });
+  return phrases;
 }
 
 export function isTimeWord(token: Token | undefined): boolean {
@@ -38,6 +34,16 @@ export function isTimeWord(token: Token | undefined): boolean {
 
 export function isPlural(token: Token): boolean {
   return token.word.endsWith('s') && token.word !== token.lemma && !isPossessive(token);
+}
+
+function createNounPhrase(tokens: Token[], spokenHead: Token, headIndex: number): NounPhrase {
+  let start = headIndex;
+  while (isModifier(tokens, start - 1)) start--;
+  const previous = tokens[start - 1];
+  const determiner = previous && isListed(previous, DETERMINERS) ? previous : null;
+  const head = { ...spokenHead, text: spokenHead.text.replace(/'s?$/, ''), punctuation: '' };
+  const phraseTokens = [...tokens.slice(start, headIndex), head];
+  return { start, end: headIndex + 1, tokens: phraseTokens, head, determiner };
 }
 
 function isPossessive(token: Token): boolean {

@@ -36,7 +36,8 @@ export function matchPhraseAt(tokens: Token[], index: number, phrases: PhraseSet
   const candidates =
     phrasesByFirstWord.get(firstToken.word) ??
     (matchesLemmas ? phrasesByFirstWord.get(firstToken.lemma) : undefined);
-  const match = candidates?.find(phrase =>
+  if (!candidates) return 0;
+  const match = candidates.find(phrase =>
     phrase.every((word, offset) => {
       const token = tokens[index + offset];
       return token?.word === word || (matchesLemmas && token?.lemma === word);
@@ -70,7 +71,7 @@ export function startsWithPhrase(tokens: Token[], phrases: PhraseSet): boolean {
 }
 
 export function isListed(token: Token | undefined, phrases: PhraseSet): boolean {
-  return token !== undefined && startsWithPhrase([token], phrases);
+  return token !== undefined && matchPhraseAt([token], 0, phrases) > 0;
 }
 
 /** Returns the first index from `start` on that is not covered by consecutive phrases. */

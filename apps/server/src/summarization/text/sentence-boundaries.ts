@@ -1,5 +1,5 @@
 import { DISCOURSE_MARKERS } from '../cues/discourse-cues.js';
-import { SUBORDINATORS } from '../cues/grammar-cues.js';
+import { DANGLING_WORDS, SUBORDINATORS } from '../cues/grammar-cues.js';
 import { STATUS_OPENERS } from '../cues/section-cues.js';
 import {
   createFeatures,
@@ -7,9 +7,9 @@ import {
   type Features,
   type Weights,
 } from '../models/linear-model.js';
-import { matchPhraseAt, skipPhrases } from './phrases.js';
+import { definePhrases, isListed, matchPhraseAt, skipPhrases } from './phrases.js';
 import { opensQuestion } from './questions.js';
-import { isVerb, type Token } from './tokens.js';
+import { isNoun, isVerb, type Token } from './tokens.js';
 
 const UNPUNCTUATED_THRESHOLD = 0.45;
 const PUNCTUATED_THRESHOLD = 0.8;
@@ -17,14 +17,20 @@ const MIN_RUN_ON_TOKEN_COUNT = 7;
 const MIN_CLAUSE_TOKEN_COUNT = 3;
 /** Bounds the cost of every per-sentence step, which keeps the total time linear. */
 const MAX_SENTENCE_TOKEN_COUNT = 80;
+/** A boundary after one of these would turn "maybe I will call" into a pledge. */
+const LEADING_HEDGES = definePhrases(`maybe, perhaps, hopefully`);
 
 /** Splits at terminal punctuation, and at predicted boundaries where punctuation is missing. */
 export function splitSentences(tokens: Token[], weights: Weights): Token[][] {
-  return splitAfter(tokens, endsSentence)
+  const runs = splitAfter(tokens, endsSentence);
+  if (tokens.length <= MIN_CLAUSE_TOKEN_COUNT) return runs;
+  return runs
     .flatMap(run => splitAfter(run, (_token, index) => precedesStatusUpdate(run, index)))
     .flatMap(splitTrailingQuestion)
     .flatMap(run => splitRunOn(run, weights))
-    .flatMap(run => splitAfter(run, (_, index) => (index + 1) % MAX_SENTENCE_TOKEN_COUNT === 0));
+    .flatMap(run =>
+      splitAfter(run, (_token, index) => (index + 1) % MAX_SENTENCE_TOKEN_COUNT === 0)
+    );
 }
 
 export function endsSentence(token: Token): boolean {
@@ -35,7 +41,7 @@ export function endsSentence(token: Token): boolean {
 export function getBoundaryFeatures(tokens: Token[], index: number): Features {
   const getWord = (offset: number): string => tokens[index + offset]?.word ?? '|';
   const getTag = (offset: number): string =>
-    tokens[index + offset]?.tag.replace('PROPN', 'NOUN') ?? '|';
+    isNoun(tokens[index + offset]) ? 'NOUN' : (tokens[index + offset]?.tag ?? '|');
   return createFeatures([
     ...[-1, 0, 1, 2].map(offset => `word${offset}:${getWord(offset)}`),
     `before:${getWord(-1)} ${getWord(0)}`,
@@ -90,12 +96,17 @@ function splitRunOn(run: Token[], weights: Weights): Token[][] {
   if (run.length < MIN_RUN_ON_TOKEN_COUNT * (1 + punctuationCount)) return [run];
   const threshold = punctuationCount === 0 ? UNPUNCTUATED_THRESHOLD : PUNCTUATED_THRESHOLD;
   const probabilities = run.map((token, index) =>
-    token.punctuation === '' && index < run.length - 2
+    token.punctuation === '' && index < run.length - 2 && canEndSentence(token)
       ? predictProbability(weights, getBoundaryFeatures(run, index))
       : 0
   );
   return splitAfter(run, (_token, index) => {
-    const localMaximum = Math.max(...probabilities.slice(Math.max(0, index - 1), index + 2));
-    return index > 0 && localMaximum >= threshold && probabilities[index] === localMaximum;
+    const probability = probabilities[index] ?? 0;
+    if (index === 0 || probability < threshold) return false;
+    return probability === Math.max(...probabilities.slice(index - 1, index + 2));
   });
+}
+
+function canEndSentence(token: Token): boolean {
+  return !isListed(token, DANGLING_WORDS) && !isListed(token, LEADING_HEDGES);
 }

@@ -1,45 +1,19 @@
-const HESITATIONS = new Set(['um', 'umm', 'uh', 'uhm', 'er', 'erm', 'ah', 'eh', 'mm', 'hm', 'hmm']);
+import {
+  EXPANSION_BY_SUFFIX,
+  EXPANSION_BY_WORD,
+  HESITATIONS,
+  IRREGULAR_PARTICIPLES,
+  PRONOUN_CONTRACTIONS,
+} from '../cues/spelling-cues.js';
 
-const EXPANSION_BY_WORD = new Map([
-  ["can't", 'can not'],
-  ['cannot', 'can not'],
-  ["won't", 'will not'],
-  ["shan't", 'shall not'],
-  ["ain't", 'is not'],
-  ["let's", 'let us'],
-  ['gonna', 'going to'],
-  ['wanna', 'want to'],
-  ['gotta', 'got to'],
-  ['hafta', 'have to'],
-  ['kinda', 'kind of'],
-  ['sorta', 'sort of'],
-  ['lemme', 'let me'],
-  ['dunno', 'do not know'],
-  ['cuz', 'because'],
-  ["'cause", 'because'],
-  ['ok', 'okay'],
-  ["'kay", 'okay'],
-  ['alright', 'all right'],
-]);
-
-const EXPANSION_BY_SUFFIX = new Map([
-  ["n't", 'not'],
-  ["'ll", 'will'],
-  ["'re", 'are'],
-  ["'ve", 'have'],
-  ["'m", 'am'],
-  ["'d", 'would'],
-]);
-
-/** After these words, "'s" is a verb and never a possessive. */
-const PRONOUN_WITH_VERB = /^(it|that|there|here|he|she|what|who|where|how)'s$/i;
-const IRREGULAR_PARTICIPLE = /^(got|gotta|been|had|said|taken|gone|seen|told|sent|forgotten)$/;
-const WORD_AND_PUNCTUATION = /^(.*[^.,?!;:])?(.*)$/;
+const PUNCTUATION_MARKS = new Set('.,?!;:');
 const WORD_FRAGMENT = /^([b-hj-z]|th|wh|sh)$/;
 
 /** The last dot of "p.m." also ends the sentence, unless a lower-case word follows. */
 const MERIDIEM = /\b([ap])\.m(?:\.(?=,| [a-z]))?/g;
 const SPLIT_ORDINAL = /\b(the (?:twenty|thirty)) (first|second|third|[a-z]{3,5}th)\b/gi;
+/** The recognizer writes "LCD" as "L. C. D.", whose dots would end the sentence. */
+const SPELLED_ACRONYM = /\b[A-Z]\.(?: [A-Z]\.)+/g;
 const MAX_WORD_LENGTH = 80;
 
 /** Removes hesitations and expands contractions, so that cues need one spelling. */
@@ -50,6 +24,7 @@ export function normalizeSpeech(text: string): string {
     .replaceAll(/—|…|\.\.\.| [–-] /g, ', ')
     .replaceAll(MERIDIEM, '$1m')
     .replaceAll(SPLIT_ORDINAL, '$1-$2')
+    .replaceAll(SPELLED_ACRONYM, letters => letters.replaceAll(/[. ]/g, ''))
     .split(/\s+/)
     .filter(word => word !== '' && word.length <= MAX_WORD_LENGTH);
   const fluentWords = removeHesitations(words);
@@ -57,12 +32,13 @@ export function normalizeSpeech(text: string): string {
 }
 
 export function splitPunctuation(word: string): { stem: string; punctuation: string } {
-  const [, stem = '', punctuation = ''] = WORD_AND_PUNCTUATION.exec(word) ?? [];
-  return { stem, punctuation };
+  let stemLength = word.length;
+  while (PUNCTUATION_MARKS.has(word.charAt(stemLength - 1))) stemLength--;
+  return { stem: word.slice(0, stemLength), punctuation: word.slice(stemLength) };
 }
 
 export function isPastParticiple(word: string): boolean {
-  return IRREGULAR_PARTICIPLE.test(word) || /[^e]ed$/.test(word);
+  return IRREGULAR_PARTICIPLES.has(word) || /[^e]ed$/.test(word);
 }
 
 function removeHesitations(words: string[]): string[] {
@@ -83,8 +59,10 @@ function expandWord(word: string, nextWord: string): string {
   const { stem, punctuation } = splitPunctuation(word);
   const expansion = EXPANSION_BY_WORD.get(stem.toLowerCase());
   if (expansion) return expansion + punctuation;
-  if (PRONOUN_WITH_VERB.test(stem)) {
-    return `${stem.slice(0, -2)} ${IRREGULAR_PARTICIPLE.test(nextWord) || nextWord === 'asked' ? 'has' : 'is'}${punctuation}`;
+  if (!stem.includes("'")) return word;
+  if (PRONOUN_CONTRACTIONS.has(stem.toLowerCase())) {
+    const verb = IRREGULAR_PARTICIPLES.has(nextWord) ? 'has' : 'is';
+    return `${stem.slice(0, -2)} ${verb}${punctuation}`;
   }
   if (stem.endsWith("'d") && (isPastParticiple(nextWord) || nextWord === 'better')) {
     return `${stem.slice(0, -2)} had${punctuation}`;

@@ -1,4 +1,7 @@
+import { sumValues } from '../../transcription/sequences.js';
 import type { Sentence } from './conversation.js';
+
+const MIN_ACTIVE_SPEAKER_SHARE = 0.03;
 
 export function countOccurrences(values: string[]): Map<string, number> {
   const counts = new Map<string, number>();
@@ -15,9 +18,17 @@ export function findMostFrequent(values: string[]): string | null {
 
 /** Returns each speaker's share, from 0 to 1, of the spoken words. */
 export function measureSpeakerShares(sentences: Sentence[]): Map<string, number> {
-  const tokenSpeakers = sentences.flatMap(({ speaker, tokens }) => tokens.map(() => speaker));
-  const counts = [...countOccurrences(tokenSpeakers)];
-  return new Map(counts.map(([speaker, count]) => [speaker, count / tokenSpeakers.length]));
+  const tokenCount = sumValues(sentences.map(({ tokens }) => tokens.length));
+  const shareBySpeaker = new Map<string, number>();
+  for (const { speaker, tokens } of sentences) {
+    shareBySpeaker.set(speaker, (shareBySpeaker.get(speaker) ?? 0) + tokens.length / tokenCount);
+  }
+  return shareBySpeaker;
+}
+
+export function countActiveSpeakers(sentences: Sentence[]): number {
+  const shares = [...measureSpeakerShares(sentences).values()];
+  return shares.filter(share => share >= MIN_ACTIVE_SPEAKER_SHARE).length;
 }
 
 export function sortByScore<Item extends { score: number }>(items: Item[]): Item[] {

@@ -1,5 +1,5 @@
 import englishModel from 'wink-eng-lite-web-model';
-import winkNLP, { type ItemToken, type PartOfSpeech } from 'wink-nlp';
+import winkNLP, { type PartOfSpeech } from 'wink-nlp';
 
 import { removeDisfluencies } from './disfluencies.js';
 import { capitalizeText } from './lexicon.js';
@@ -24,23 +24,10 @@ const ABBREVIATION = /^(mrs?|ms|dr|prof|st|vs|e\.g|i\.e)\.$/i;
 const nlp = winkNLP(englishModel, ['pos']);
 
 export function tokenizeText(text: string): Token[] {
-  const groups: Token[][] = [];
-  nlp
-    .readDoc(normalizeSpeech(text))
-    .tokens()
-    .each((item: ItemToken) => {
-      /* eslint-disable @typescript-eslint/unbound-method -- wink-nlp matches helpers by identity. */
-      const part = {
-        ...createToken(item.out(), item.out(nlp.its.pos) as PartOfSpeech),
-        isStopWord: item.out(nlp.its.stopWordFlag) === true,
-      };
-      part.lemma = item.out(nlp.its.lemma as typeof nlp.its.normal)?.toLowerCase() ?? part.word;
-      const group = item.out(nlp.its.precedingSpaces) === '' ? groups.at(-1) : undefined;
-      /* eslint-enable @typescript-eslint/unbound-method */
-      if (group) group.push(part);
-      else groups.push([part]);
-    });
-  return removeDisfluencies(expandNounContractions(groups.flatMap(mergeParts)));
+  const tokens = tagWords(normalizeSpeech(text))
+    .map(mergeParts)
+    .filter(token => token !== null);
+  return removeDisfluencies(expandNounContractions(tokens));
 }
 
 export function createToken(text: string, tag: PartOfSpeech, punctuation = ''): Token {
@@ -58,6 +45,11 @@ export function isVerb(token: Token | undefined): boolean {
 
 export function isCapitalized(token: Token): boolean {
   return token.text.charAt(0) !== token.word.charAt(0);
+}
+
+/** Tells "IT" and "US" from the pronouns. */
+export function isAcronym({ text }: Token): boolean {
+  return /^\p{Lu}{2,}$/u.test(text);
 }
 
 function isContentWord(token: Token): boolean {
@@ -91,25 +83,40 @@ export function toMidSentenceCase(tokens: Token[]): Token[] {
   return isOrdinaryWord ? tokens.with(0, { ...first, text: first.word }) : tokens;
 }
 
-function mergeParts(parts: Token[]): Token[] {
+/** Returns, for each space-separated word, the parts into which wink-nlp splits it. */
+function tagWords(text: string): Token[][] {
+  const items = nlp.readDoc(text).tokens();
+  /* eslint-disable @typescript-eslint/unbound-method -- wink-nlp matches helpers by identity. */
+  const tags = items.out(nlp.its.pos) as PartOfSpeech[];
+  const lemmas = items.out(nlp.its.lemma as typeof nlp.its.normal);
+  const stopWordFlags = items.out(nlp.its.stopWordFlag);
+  const precedingSpaces = items.out(nlp.its.precedingSpaces);
+  /* eslint-enable @typescript-eslint/unbound-method */
+  const words: Token[][] = [];
+  items.out().forEach((partText, index) => {
+    const part = createToken(partText, tags[index] ?? 'X');
+    part.lemma = lemmas[index]?.toLowerCase() ?? part.word;
+    part.isStopWord = stopWordFlags[index] === true;
+    if (index === 0 || precedingSpaces[index] !== '') words.push([]);
+    words.at(-1)?.push(part);
+  });
+  return words;
+}
+
+/** Returns null for a word that consists of punctuation. */
+function mergeParts(parts: Token[]): Token | null {
   const [firstPart] = parts;
   const spokenText = parts.map(part => part.text).join('');
   const { stem: text, punctuation } = ABBREVIATION.test(spokenText)
     ? { stem: spokenText, punctuation: '' }
     : splitPunctuation(spokenText);
-  if (!firstPart || text === '') return [];
+  if (!firstPart || text === '') return null;
   if (firstPart.text.startsWith(text) || text.includes("'")) {
-    return [
-      {
-        ...firstPart,
-        text,
-        word: text.toLowerCase(),
-        lemma: splitPunctuation(firstPart.lemma).stem,
-        punctuation,
-      },
-    ];
+    const { tag, isStopWord } = firstPart;
+    const lemma = splitPunctuation(firstPart.lemma).stem;
+    return { text, word: text.toLowerCase(), lemma, tag, isStopWord, punctuation };
   }
   const isNumber = parts.every(part => ['NUM', 'SYM', 'PUNCT'].includes(part.tag));
   const compoundTag = firstPart.tag === 'NUM' ? 'ADJ' : 'NOUN';
-  return [createToken(text, isNumber ? 'NUM' : compoundTag, punctuation)];
+  return createToken(text, isNumber ? 'NUM' : compoundTag, punctuation);
 }

@@ -5,10 +5,11 @@ import { getName } from '../text/addressees.js';
 import type { Conversation } from '../text/conversation.js';
 import { capitalizeText } from '../text/lexicon.js';
 import { findNounPhrases } from '../text/noun-phrases.js';
-import { isListed, type PhraseSet } from '../text/phrases.js';
+import { hasPhrase, isListed, type PhraseSet } from '../text/phrases.js';
 import { findMostFrequent } from '../text/statistics.js';
 import { joinTokens, type Token } from '../text/tokens.js';
-import { OPENING_SENTENCE_COUNT, type KeyPhrase } from './key-phrases.js';
+import type { KeyPhrase } from './key-phrases.js';
+import { OPENING_SENTENCE_COUNT } from './topic-mentions.js';
 
 interface TitleSources {
   conversation: Conversation;
@@ -18,6 +19,7 @@ interface TitleSources {
 
 /** About what one row of the conversation list shows. */
 const TARGET_TITLE_LENGTH = 40;
+const MIN_SERVICE_CUE_COUNT = 2;
 
 const COMPOSER_BY_TYPE: Record<ConversationType, (sources: TitleSources) => string> = {
   standup: composeStandupTitle,
@@ -27,7 +29,7 @@ const COMPOSER_BY_TYPE: Record<ConversationType, (sources: TitleSources) => stri
   meeting: ({ conversation, keyPhrases }) =>
     joinTokens(findOpeningPhrase(conversation, EVENT_NOUNS)) ||
     composeTopicTitle(keyPhrases, 'Meeting'),
-  other: ({ keyPhrases }) => composeTopicTitle(keyPhrases, 'Quick note'),
+  other: composeOtherTitle,
 };
 
 export function composeTitle(type: ConversationType, sources: TitleSources): string {
@@ -40,7 +42,9 @@ function composeStandupTitle({ conversation, keyPhrases }: TitleSources): string
 }
 
 function composeInterviewTitle({ conversation, keyPhrases }: TitleSources): string {
-  const role = joinTokens(findOpeningPhrase(conversation, JOB_NOUNS).slice(0, -1));
+  const role = joinTokens(
+    findOpeningPhrase(conversation, JOB_NOUNS, OPENING_SENTENCE_COUNT).slice(0, -1)
+  );
   const suffix = describeCounterpart(conversation, conversation.mainQuestioner);
   if (role) return `${role} interview${suffix}`;
   return suffix ? `Interview${suffix}` : appendTopics('Interview', keyPhrases);
@@ -71,6 +75,16 @@ function composeSalesTitle({ conversation, keyPhrases, capturingSpeaker }: Title
   return appendTopics(suffix ? `Call${suffix}` : 'Sales call', keyPhrases);
 }
 
+function composeOtherTitle({ conversation, keyPhrases }: TitleSources): string {
+  if (conversation.nameBySpeaker.size === 1) return composeTopicTitle(keyPhrases, 'Quick note');
+  const serviceCueCount = conversation.sentences.filter(({ tokens }) =>
+    hasPhrase(tokens, TYPE_CUES.serviceCall)
+  ).length;
+  return serviceCueCount >= MIN_SERVICE_CUE_COUNT
+    ? appendTopics('Service call', keyPhrases.slice(0, 1))
+    : composeTopicTitle(keyPhrases, 'Conversation');
+}
+
 function composeTopicTitle(keyPhrases: KeyPhrase[], fallbackName: string): string {
   const topics = listTopics(keyPhrases, '');
   return topics.includes(' ') ? topics : appendTopics(fallbackName, keyPhrases);
@@ -92,9 +106,13 @@ function describeCounterpart(conversation: Conversation, host: string | null): s
 }
 
 /** Finds a modified noun such as "platform standup" among the opening sentences. */
-function findOpeningPhrase({ sentences }: Conversation, heads: PhraseSet): Token[] {
+function findOpeningPhrase(
+  { sentences }: Conversation,
+  heads: PhraseSet,
+  sentenceCount = OPENING_SENTENCE_COUNT / 2
+): Token[] {
   const phrases = sentences
-    .slice(0, OPENING_SENTENCE_COUNT / 2)
+    .slice(0, sentenceCount)
     .flatMap(({ tokens }) => findNounPhrases(tokens))
     .filter(({ head }) => isListed(head, heads))
     .map(({ tokens }) => tokens.filter(token => !isListed(token, WEAK_MODIFIERS)));

@@ -1,24 +1,12 @@
 import { sumValues } from '../../transcription/sequences.js';
-import {
-  AGENDA_LEADS,
-  EVENT_NOUNS,
-  JOB_NOUNS,
-  WEAK_MODIFIERS,
-  WEAK_TOPICS,
-} from '../cues/topic-cues.js';
-import { findSpeakerNamed, isVocativePosition } from '../text/addressees.js';
 import type { Conversation, Sentence } from '../text/conversation.js';
-import { isPersonName, isPlaceName } from '../text/lexicon.js';
-import { findNounPhrases, type NounPhrase } from '../text/noun-phrases.js';
-import { hasPhrase, isListed } from '../text/phrases.js';
-import { splitAfter } from '../text/sentence-boundaries.js';
 import { countOccurrences, sortByScore } from '../text/statistics.js';
-import { isCapitalized, joinTokens, type Token } from '../text/tokens.js';
+import { joinTokens } from '../text/tokens.js';
+import { findTopicMentions, OPENING_SENTENCE_COUNT, type TopicMention } from './topic-mentions.js';
 
 export interface KeyPhrase {
   text: string;
   lemmas: string[];
-  /** True for the name of a company, product or project. */
   isProperName: boolean;
   /** True when the first mention is among the introductions. */
   isInOpening: boolean;
@@ -26,52 +14,31 @@ export interface KeyPhrase {
   score: number;
 }
 
-export const OPENING_SENTENCE_COUNT = 10;
-const MAX_PHRASE_TOKEN_COUNT = 3;
+type Mentions = [TopicMention, ...TopicMention[]];
+
 const MAX_KEY_PHRASE_COUNT = 40;
-const AGENDA_REACH_TOKEN_COUNT = 8;
 const UNCITED_WEIGHT = 0.6;
 const CITED_WEIGHT = 2;
 const ANNOUNCED_WEIGHT = 16;
+const SPECIFIC_PHRASE_FACTOR = 1.5;
+const SINGLE_NOUN_FACTOR = 0.6;
+/** In so few sentences nothing recurs, so every phrase is a candidate. */
+const MAX_BRIEF_SENTENCE_COUNT = 6;
+/** A misheard phrase rarely recurs, so one that no note contains needs this many spoken words. */
+const MIN_UNCITED_WORD_COUNT = 3;
 
 /** Ranks what the conversation is about. Mentions in `citedSentences` count for more. */
 export function rankKeyPhrases(
   conversation: Conversation,
   citedSentences: Set<Sentence>
 ): KeyPhrase[] {
-  const { properWords, personWords } = collectNames(conversation);
-  const mentions = conversation.sentences.flatMap(sentence =>
-    findNounPhrases(sentence.tokens).flatMap(phrase => {
-      const weight =
-        (citedSentences.has(sentence) ? CITED_WEIGHT : UNCITED_WEIGHT) +
-        (isAnnounced(sentence, phrase) ? ANNOUNCED_WEIGHT : 0);
-      const words = getTopicWords(sentence, phrase, properWords);
-      return splitAfter(
-        words,
-        (token, index) => isProperWord(token) && !isProperWord(words[index + 1])
-      )
-        .filter(tokens => !tokens.some(({ lemma }) => personWords.has(lemma)) && isTopic(tokens))
-        .map(tokens => ({ sentence, tokens, weight, lemmas: tokens.map(({ lemma }) => lemma) }));
-    })
-  );
-  const lemmaCounts = countOccurrences(mentions.flatMap(({ lemmas }) => lemmas));
-  const phraseByKey = new Map<string, KeyPhrase>();
-  for (const { sentence, tokens, weight, lemmas } of mentions) {
-    const isProperName = tokens.every(isProperWord) && !isPlaceName(joinTokens(tokens));
-    const recurrence = sumValues(lemmas.map(lemma => Math.log2(lemmaCounts.get(lemma) ?? 1)));
-    const phrase = phraseByKey.get(lemmas.join(' ')) ?? {
-      text: joinTokens(tokens),
-      lemmas,
-      isProperName,
-      isInOpening: sentence.index < OPENING_SENTENCE_COUNT / 2,
-      mentionCount: 0,
-      score: recurrence,
-    };
-    phrase.mentionCount += 1;
-    phrase.score += weight * (tokens.length > 1 || isProperName ? 1.5 : 0.6);
-    phraseByKey.set(lemmas.join(' '), phrase);
-  }
-  const ranked = sortByScore([...phraseByKey.values()]).slice(0, MAX_KEY_PHRASE_COUNT);
+  const mentions = findTopicMentions(conversation);
+  const countByLemma = countOccurrences(mentions.flatMap(getLemmas));
+  const isBrief = conversation.sentences.length <= MAX_BRIEF_SENTENCE_COUNT;
+  const phrases = groupMentions(mentions)
+    .filter(group => isBrief || isCorroborated(group, citedSentences, countByLemma))
+    .map(group => createKeyPhrase(group, citedSentences, countByLemma));
+  const ranked = sortByScore(phrases).slice(0, MAX_KEY_PHRASE_COUNT);
   return ranked.filter(
     (phrase, rank) =>
       !ranked
@@ -80,65 +47,60 @@ export function rankKeyPhrases(
   );
 }
 
-/** Returns the words of `phrase` that identify a topic, in lower case unless they are names. */
-function getTopicWords(
-  sentence: Sentence,
-  { tokens, head, determiner }: NounPhrase,
-  properWords: Set<string>
-): Token[] {
-  const startsWithGerund = !determiner && tokens.length > 2 && tokens[0]?.word.endsWith('ing');
-  const namesThisEvent = sentence.index < OPENING_SENTENCE_COUNT && isListed(head, EVENT_NOUNS);
-  const start = tokens.findLastIndex(token => isListed(token, WEAK_MODIFIERS)) + 1;
-  const hasEmptyHead = namesThisEvent || isListed(head, JOB_NOUNS);
-  return tokens
-    .slice(startsWithGerund ? Math.max(1, start) : start, hasEmptyHead ? -1 : undefined)
-    .slice(-MAX_PHRASE_TOKEN_COUNT)
-    .map(token =>
-      properWords.has(token.lemma) ? token : { ...token, text: token.text.toLowerCase() }
-    );
-}
-
-/** A capital letter shows a name only in the middle of a sentence. */
-function collectNames(
-  conversation: Conversation
-): Record<'properWords' | 'personWords', Set<string>> {
-  const properWords = new Set<string>();
-  const personWords = new Set(
-    [...conversation.nameBySpeaker].flatMap(([speaker, name]) =>
-      name === null || name === speaker ? [] : speaker.toLowerCase().split(' ')
-    )
-  );
-  for (const { tokens } of conversation.sentences) {
-    tokens.forEach((token, index) => {
-      if (findSpeakerNamed(conversation, token)) personWords.add(token.lemma);
-      if (!isCapitalized(token)) return;
-      if (index > 0 || /^.+[\p{Lu}\d]/u.test(token.text)) properWords.add(token.lemma);
-      const isAddressed = tokens.length > 1 && isVocativePosition(tokens, index);
-      if (token.tag === 'PROPN' && (isPersonName(token.lemma) || isAddressed))
-        personWords.add(token.lemma);
-    });
+function groupMentions(mentions: TopicMention[]): Mentions[] {
+  const groupByKey = new Map<string, Mentions>();
+  for (const mention of mentions) {
+    const key = getLemmas(mention).join(' ');
+    const group = groupByKey.get(key);
+    if (group) group.push(mention);
+    else groupByKey.set(key, [mention]);
   }
-  return { properWords, personWords };
+  return [...groupByKey.values()];
 }
 
-function isProperWord(token: Token | undefined): boolean {
-  return token !== undefined && /^\p{Lu}\p{Ll}/u.test(token.text);
+/** False for a word spoken in passing, which is as likely to be misheard as to be the subject. */
+function isCorroborated(
+  mentions: Mentions,
+  citedSentences: Set<Sentence>,
+  countByLemma: Map<string, number>
+): boolean {
+  const [{ tokens, isProperName }] = mentions;
+  if (mentions.some(({ isAnnounced }) => isAnnounced)) return true;
+  if (mentions.some(({ sentence }) => citedSentences.has(sentence))) {
+    const isCompoundNoun = tokens.length > 1 && tokens.at(-2)?.tag !== 'ADJ';
+    return (
+      isProperName || isCompoundNoun || tokens.some(({ lemma }) => countByLemma.get(lemma) !== 1)
+    );
+  }
+  const wordCount = mentions.length * tokens.length;
+  return mentions.length > 1 && (isProperName || wordCount >= MIN_UNCITED_WORD_COUNT);
 }
 
-function isTopic(tokens: Token[]): boolean {
-  const [first] = tokens;
-  if (tokens.length > 1) return true;
-  return (
-    first !== undefined &&
-    first.text.length > 2 &&
-    !isListed(first, WEAK_TOPICS) &&
-    !isListed(first, EVENT_NOUNS)
+function createKeyPhrase(
+  mentions: Mentions,
+  citedSentences: Set<Sentence>,
+  countByLemma: Map<string, number>
+): KeyPhrase {
+  const [firstMention] = mentions;
+  const { tokens, isProperName } = firstMention;
+  const lemmas = getLemmas(firstMention);
+  const recurrence = sumValues(lemmas.map(lemma => Math.log2(countByLemma.get(lemma) ?? 1)));
+  const weights = mentions.map(
+    ({ sentence, isAnnounced }) =>
+      (citedSentences.has(sentence) ? CITED_WEIGHT : UNCITED_WEIGHT) +
+      (isAnnounced ? ANNOUNCED_WEIGHT : 0)
   );
+  const factor = tokens.length > 1 || isProperName ? SPECIFIC_PHRASE_FACTOR : SINGLE_NOUN_FACTOR;
+  return {
+    text: joinTokens(tokens),
+    lemmas,
+    isProperName,
+    isInOpening: firstMention.sentence.index < OPENING_SENTENCE_COUNT / 2,
+    mentionCount: mentions.length,
+    score: recurrence + factor * sumValues(weights),
+  };
 }
 
-function isAnnounced({ index, tokens }: Sentence, { start }: NounPhrase): boolean {
-  return (
-    index < OPENING_SENTENCE_COUNT &&
-    hasPhrase(tokens.slice(0, start).slice(-AGENDA_REACH_TOKEN_COUNT), AGENDA_LEADS)
-  );
+function getLemmas({ tokens }: TopicMention): string[] {
+  return tokens.map(({ lemma }) => lemma);
 }

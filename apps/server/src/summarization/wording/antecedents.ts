@@ -5,11 +5,20 @@ import { isPersonName } from '../text/lexicon.js';
 import { findNounPhrases, isPlural, isTimeWord, type NounPhrase } from '../text/noun-phrases.js';
 import { definePhrases, isListed } from '../text/phrases.js';
 import { sortByScore } from '../text/statistics.js';
-import { createToken, isNoun, isVerb, toMidSentenceCase, type Token } from '../text/tokens.js';
+import {
+  createToken,
+  isAcronym,
+  isNoun,
+  isVerb,
+  toMidSentenceCase,
+  type Token,
+} from '../text/tokens.js';
 
 const SINGULAR_PRONOUNS = definePhrases(`it, that, this`);
 const PLURAL_PRONOUNS = definePhrases(`them, they, those, these, both`);
 const PERSONAL_PRONOUNS = definePhrases(`him, her, he, she`);
+/** Unlike "that" and "her", these are never determiners. */
+const UNAMBIGUOUS_PRONOUNS = definePhrases(`it, them, they, him, he, she`);
 const MAX_ANTECEDENT_DISTANCE = 5;
 
 // A wrong referent makes a false note, so a pronoun stays unless one referent clearly leads.
@@ -21,9 +30,10 @@ const SALIENCE_LOSS_PER_SENTENCE = 0.6;
 export function isAnaphor(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   const pronounSets = [SINGULAR_PRONOUNS, PLURAL_PRONOUNS, PERSONAL_PRONOUNS];
-  if (!token || !pronounSets.some(pronouns => isListed(token, pronouns))) return false;
+  if (!token || isAcronym(token) || !pronounSets.some(pronouns => isListed(token, pronouns)))
+    return false;
   if (!next || token.punctuation !== '') return true;
-  if (['it', 'them', 'they', 'him', 'he', 'she'].includes(token.word)) return true;
+  if (isListed(token, UNAMBIGUOUS_PRONOUNS)) return true;
   if (isTimeWord(next)) return token.word !== 'this';
   const opensClause = token.word === 'that' && ['PRON', 'DET'].includes(next.tag);
   const precedesTime = ['this', 'next'].includes(next.word);
@@ -52,9 +62,11 @@ function findAntecedent(
   pronoun: Token
 ): NounPhrase | null {
   const pronounIndex = sentence.tokens.findLastIndex(({ word }) => word === pronoun.word);
+  // "They" often means people whom nobody has named, so only the previous sentence can supply it.
+  const maxDistance = pronoun.word === 'they' ? 1 : MAX_ANTECEDENT_DISTANCE;
   const contexts = [
     sentence.tokens.slice(0, Math.max(0, pronounIndex)),
-    ...getPreceding(conversation, sentence, MAX_ANTECEDENT_DISTANCE).map(({ tokens }) => tokens),
+    ...getPreceding(conversation, sentence, maxDistance).map(({ tokens }) => tokens),
   ].filter(tokens =>
     findNounPhrases(tokens).some(({ head }) => !findSpeakerNamed(conversation, head))
   );
@@ -69,8 +81,8 @@ function findAntecedent(
     )
   );
   if (!best || best.score < MIN_SALIENCE) return null;
-  const rival = others.find(({ phrase }) => phrase.head.lemma !== best.phrase.head.lemma);
-  return rival && best.score - rival.score < MIN_SALIENCE_MARGIN ? null : best.phrase;
+  const secondBest = others.find(({ phrase }) => phrase.head.lemma !== best.phrase.head.lemma);
+  return secondBest && best.score - secondBest.score < MIN_SALIENCE_MARGIN ? null : best.phrase;
 }
 
 function canReferTo(conversation: Conversation, pronoun: Token, { head }: NounPhrase): boolean {

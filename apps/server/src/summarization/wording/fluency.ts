@@ -1,34 +1,60 @@
-import { DANGLING_WORDS, SUBORDINATORS } from '../cues/grammar-cues.js';
-import { splitClauses } from '../text/clauses.js';
-import type { Sentence } from '../text/conversation.js';
-import { isListed, startsWithPhrase } from '../text/phrases.js';
+import { describeGap } from '../models/discontinuity-features.js';
+import { predictProbability, type Weights } from '../models/linear-model.js';
+import type { Conversation, Sentence } from '../text/conversation.js';
+import { capitalizeText } from '../text/lexicon.js';
 import type { Token } from '../text/tokens.js';
+import { isTruncated } from './completeness.js';
 
-const DEFECT_FACTOR = 0.8;
-const LONG_NOTE_TOKEN_COUNTS = [24, 32];
+/** Returns a factor from 0 to 1 that falls as `tokens` become likelier to be garbled. */
+export type FluencyRater = (tokens: Token[]) => number;
 
-/** Tag pairs that are rare in a grammatical sentence and common where a speaker restarted. */
-const BROKEN_TAG_PAIRS = new Set([
-  'DET DET',
-  'DET PRON',
-  'DET ADP',
-  'DET AUX',
-  'CCONJ CCONJ',
-  'ADP AUX',
-  'PRON PRON',
-]);
+const MIN_STATEMENT_TOKEN_COUNT = 4;
+/** A clean transcript has a few apparent errors too, where a speaker trails off. */
+const TOLERATED_ERROR_COUNT = 1;
+const TOLERATED_ERROR_RATE = 0.02;
+/** The rate in recordings from a table microphone, where half of the words are misheard. */
+const NOISY_ERROR_RATE = 0.12;
+const CLEAN_EXPONENT = 0.2;
+const NOISY_PENALTY = 0.45;
+const ORDINARY_GAP_PROBABILITY = 0.9;
 
-/** Returns a factor from 0 to 1 that falls with each sign that `note` is broken off or rambling. */
-export function rateFluency(sentence: Sentence, note: Token[]): number {
-  return rateDefects([
-    isListed(sentence.tokens.at(-1), DANGLING_WORDS),
-    ['DET', 'SCONJ', 'PART'].includes(note.at(-1)?.tag ?? ''),
-    startsWithPhrase(note, SUBORDINATORS) && splitClauses(note).length === 1,
-    ...LONG_NOTE_TOKEN_COUNTS.map(tokenCount => note.length > tokenCount),
-    ...note.map(({ tag }, index) => BROKEN_TAG_PAIRS.has(`${tag} ${note[index + 1]?.tag ?? ''}`)),
-  ]);
+/**
+ * An unusual word sequence is probably intended in a clean transcript, and probably misheard in a
+ * noisy one. Misheard words can also be grammatical, so noise lowers every rating.
+ */
+export function createFluencyRater({ sentences }: Conversation, weights: Weights): FluencyRater {
+  const noiseLevel = measureNoiseLevel(sentences);
+  const confidence = 1 - NOISY_PENALTY * noiseLevel;
+  return tokens => confidence * rateContinuity(tokens, weights) ** (CLEAN_EXPONENT + noiseLevel);
 }
 
-export function rateDefects(defects: boolean[]): number {
-  return DEFECT_FACTOR ** defects.filter(Boolean).length;
+/** Returns a value from 0 (clean) to 1 (noisy), by the rate of visible recognition errors. */
+function measureNoiseLevel(sentences: Sentence[]): number {
+  const statements = sentences.filter(
+    ({ tokens, isQuestion }) => !isQuestion && tokens.length >= MIN_STATEMENT_TOKEN_COUNT
+  );
+  const errorCount = statements.filter(hasRecognitionError).length - TOLERATED_ERROR_COUNT;
+  const excessRate = errorCount / Math.max(1, statements.length) - TOLERATED_ERROR_RATE;
+  return Math.max(0, Math.min(1, excessRate / (NOISY_ERROR_RATE - TOLERATED_ERROR_RATE)));
+}
+
+/** The recognizer writes "the cost of the." or "we left And then" where it has lost words. */
+function hasRecognitionError({ tokens }: Sentence): boolean {
+  const hasMisplacedCapital = tokens
+    .slice(1)
+    .some(
+      token =>
+        token.isStopWord && token.word.length > 1 && token.text === capitalizeText(token.word)
+    );
+  return hasMisplacedCapital || (tokens.at(-1)?.punctuation === '.' && isTruncated(tokens));
+}
+
+/** Multiplies over the gaps of `tokens`. An ordinary gap counts as 1, so length has no cost. */
+function rateContinuity(tokens: Token[], weights: Weights): number {
+  let continuity = 1;
+  for (let index = 0; index <= tokens.length; index++) {
+    const probability = 1 - predictProbability(weights, describeGap(tokens, index));
+    continuity *= Math.min(1, probability / ORDINARY_GAP_PROBABILITY);
+  }
+  return continuity;
 }

@@ -4,7 +4,7 @@ import type { Conversation, Sentence } from '../text/conversation.js';
 import { conjugateThirdPerson } from '../text/lexicon.js';
 import { definePhrases, isListed, matchPhraseAt } from '../text/phrases.js';
 import { isPastParticiple } from '../text/spoken-forms.js';
-import { isVerb, type Token } from '../text/tokens.js';
+import { isAcronym, isVerb, type Token } from '../text/tokens.js';
 
 /** The pronouns of one party, and the name that replaces them (null when anonymous). */
 export interface Party {
@@ -48,7 +48,7 @@ export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
   let lastSubject: Party | null = null;
   for (const [index, token] of result.entries()) {
     const party = parties.find(({ pronouns }) => Object.values(pronouns).includes(token.word));
-    if (!party) continue;
+    if (!party || isAcronym(token)) continue;
     const previous = result[index - 1];
     const name = party === firstParty ? null : party.name;
     firstParty ??= party;
@@ -59,10 +59,7 @@ export function shiftPerspective(tokens: Token[], parties: Party[]): Token[] {
       token.text = name ? `${name}'s` : 'their';
     } else if (isSubject(result, index, party.pronouns)) {
       const isRepeated =
-        lastSubject === party &&
-        party !== SPEAKER_GROUP &&
-        (isListed(previous, COORDINATORS) ||
-          (previous?.punctuation === ',' && result[0]?.text === ''));
+        lastSubject === party && party !== SPEAKER_GROUP && isCoordinated(result, index);
       const pronoun = index === 0 && party !== SPEAKER_GROUP ? '' : 'they';
       rewriteSubject(result.slice(index), isRepeated ? '' : (name ?? pronoun));
       lastSubject = party;
@@ -83,6 +80,14 @@ export function getDialogueParties(
     { pronouns: FIRST_PERSON, name: getName(conversation, sentence.speaker) },
     { pronouns: SECOND_PERSON, name: getName(conversation, findAddressee(conversation, sentence)) },
   ];
+}
+
+/** True for the second "I" of "I joined and now I lead", which a note can omit. */
+function isCoordinated(tokens: Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  const followsOmittedSubject = previous?.punctuation === ',' && tokens[0]?.text === '';
+  const followsAdverb = previous?.tag === 'ADV' && isListed(tokens[index - 2], COORDINATORS);
+  return isListed(previous, COORDINATORS) || followsAdverb || followsOmittedSubject;
 }
 
 function isSubject(tokens: Token[], index: number, { subject, object }: Pronouns): boolean {
