@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ChipProps {
   label: string;
@@ -29,6 +30,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const lineCount = useIsTextLarge() ? 2 : 1;
   const isTonal = variant === 'tonal';
   const color = isTonal ? 'primary' : 'text';
   const pill = (
@@ -38,7 +40,7 @@ export function Chip({
         variant="detail"
         weight={isTonal ? 'semibold' : 'medium'}
         color={color}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         style={styles.label}
       >
         {label}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { COMPACT_FONT_SCALE_LIMIT, radii } from './tokens';
 
 const MAX_DISPLAYED_COUNT = 99;
+const MIN_WIDTH = 18;
 
 interface CountBadgeProps {
   count: number;
@@ -15,9 +16,10 @@ interface CountBadgeProps {
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
+  const minWidth = MIN_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
   if (count === 0) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <View style={[styles.badge, { minWidth }, style]}>
       <Text
         variant="caption"
         color="onPrimary"
@@ -35,7 +37,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     backgroundColor: colors.primary,
     borderRadius: radii.pill,
-    minWidth: 18,
     paddingHorizontal: 5,
     paddingVertical: 1,
   },

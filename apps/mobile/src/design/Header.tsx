@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { OfflineBadge, OfflineContext } from './OfflineBadge';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { createThemedStyles } from './theme';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from './tokens';
-
-const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
 
 interface TabHeaderProps {
   title: string;
@@ -21,15 +19,15 @@ interface TabHeaderProps {
 export function TabHeader({ title, actions, trailing }: TabHeaderProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <HeaderBar>
       <View style={[styles.main, styles.wrapping]}>
-        <Text role="heading" variant="screenTitle" {...singleLineProps} style={styles.titles}>
+        <Text role="heading" variant="screenTitle" numberOfLines={1} style={styles.titles}>
           {title}
         </Text>
         <OfflineBadge />
       </View>
       <HeaderEnd actions={actions} trailing={trailing} />
-    </View>
+    </HeaderBar>
   );
 }
 
@@ -56,7 +54,7 @@ export function StackHeader({
   const navigation = useNavigation();
   const isOffline = useContext(OfflineContext);
   return (
-    <View style={[styles.bar, styles.stackBar, hasDivider && styles.divider]}>
+    <HeaderBar style={[styles.stackBar, hasDivider && styles.divider]}>
       <IconButton
         icon={backIcon}
         iconSize={30}
@@ -67,7 +65,7 @@ export function StackHeader({
         {leading}
         <View style={styles.stackTitles}>
           {title !== undefined && (
-            <Text role="heading" variant="rowTitle" {...singleLineProps}>
+            <Text role="heading" variant="rowTitle" numberOfLines={1}>
               {title}
             </Text>
           )}
@@ -75,12 +73,7 @@ export function StackHeader({
           <View style={styles.subtitle}>
             <OfflineBadge />
             {subtitle !== undefined && !isOffline && (
-              <Text
-                variant="detail"
-                color="textSecondary"
-                {...singleLineProps}
-                style={styles.titles}
-              >
+              <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.titles}>
                 {subtitle}
               </Text>
             )}
@@ -88,6 +81,15 @@ export function StackHeader({
         </View>
       </View>
       <HeaderEnd actions={actions} trailing={trailing} />
+    </HeaderBar>
+  );
+}
+
+function HeaderBar({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, style]}>
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE_LIMIT}>{children}</MaxFontScaleContext>
     </View>
   );
 }
@@ -117,7 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   main: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap', paddingVertical: spacing.sm, rowGap: 0 },
   titles: { flexShrink: 1 },
-  stackTitles: { flex: 1 },
+  stackTitles: { flex: 1, paddingVertical: spacing.xs },
   subtitle: { flexDirection: 'row' },
   trailing: { marginLeft: spacing.sm, maxWidth: '55%' },
   actions: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginRight: -10 },

@@ -58,6 +58,8 @@ export function InvertedList<Item>({
 }: InvertedListProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const listHeight = useRef(0);
+  /** Known only after `scrollToNewestTop`. */
+  const newestItemHeight = useRef(0);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
@@ -79,6 +81,7 @@ export function InvertedList<Item>({
   }
 
   function scrollToNewestTop(itemHeight: number): void {
+    newestItemHeight.current = itemHeight;
     const offset = itemHeight + spacing.md - listHeight.current;
     if (offset > 0) listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }
@@ -87,8 +90,9 @@ export function InvertedList<Item>({
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (!isFocused) return;
-    setIsFarFromNewest(nativeEvent.contentOffset.y > listHeight.current);
-    const isAboveThreshold = nativeEvent.contentOffset.y > AT_NEWEST_MAX_OFFSET;
+    const offset = nativeEvent.contentOffset.y;
+    setIsFarFromNewest(offset > Math.max(listHeight.current, newestItemHeight.current));
+    const isAboveThreshold = offset > AT_NEWEST_MAX_OFFSET;
     if (isAboveThreshold === isScrolledUp) return;
     setIsScrolledUp(isAboveThreshold);
     if (!isAboveThreshold) flushItems();

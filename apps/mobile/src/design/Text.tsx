@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme';
 import { MAX_FONT_SCALE, type ColorName } from './tokens';
 import { fontFamilies, typography, type FontWeightName, type TextVariant } from './typography';
+
+/** The default `maxFontSizeMultiplier` of the text inside a provider. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,9 +25,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

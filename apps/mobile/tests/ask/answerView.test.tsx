@@ -33,6 +33,12 @@ it('opens the transcript at the quoted segment', async () => {
   });
 });
 
+it('truncates a long title in the attribution of a quote', async () => {
+  await renderTurn({ citations: [createCitation({ contextTitle: 'x'.repeat(120) })] });
+
+  expect(screen.getByText(`Dana · ${'x'.repeat(40)}… · 12:04`)).toBeOnTheScreen();
+});
+
 it('explains a source that the viewer cannot open', async () => {
   await renderTurn({ citations: [createCitation({ canOpen: false })] });
 
