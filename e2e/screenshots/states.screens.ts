@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-import { createSeededOwner, createUser, restartOffline, signIn, test } from '../support';
+import { createSeededOwner, createUser, openTab, restartOffline, signIn, test } from '../support';
 import { DATA_SCREENS, LIST_SCREENS, returnHome, type DataScreen } from '../support/screens';
 import { createLongContent } from './long-content';
 import { saveOverlay, saveScreen, saveVariants } from './screenshot';
@@ -27,6 +27,15 @@ test('long', async ({ page }) => {
   await saveEachScreen(page, DATA_SCREENS, 'long');
   await saveOverlay(page, 'long-workspaces', /switch workspace/);
   await saveScreen(page, 'long-settings', 'Settings');
+  await saveOverlay(page, 'long-share-topic', 'Topic shares', 'Share a topic');
+  await saveOverlay(page, 'long-stop-sharing', /^Enterprise/, 'Stop sharing');
+  await returnHome(page);
+  await saveScreen(page, 'long-ask-scope', /^Search or ask/, /^Look in/);
+  await saveScreen(page, 'long-ask-answer', /^Quarterly/, /\?$/);
+  await returnHome(page);
+  await openTab(page, 'Conversations');
+  await saveOverlay(page, 'long-chat-new', 'New chat');
+  await saveScreen(page, 'long-chat-details', /You: /, 'Chat details');
 });
 
 test('loading', async ({ page }) => {
