@@ -23,7 +23,7 @@ function buildSummary(input: SummaryInput, models: SummarizationModels): Summary
     ? { type: input.type, mayBePrivate: PRIVATE_TYPES.includes(input.type) }
     : classifyConversation(conversation, models.conversationType);
 
-  const { decisions, commitments } = extractOutcomes(analysis, models);
+  const { decisions, commitments } = extractOutcomes(analysis, type, models);
   const sections = SECTIONS_BY_TYPE[type];
   const points = selectPoints({ ...analysis, sections, decisions, commitments }, models.section);
 

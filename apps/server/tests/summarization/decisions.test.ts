@@ -92,6 +92,14 @@ describe('decisions', () => {
     expect(decisions).toEqual([]);
   });
 
+  it("omits a seller's terms that nobody has agreed to", async () => {
+    const script = ['Dana: What about delivery?', 'Ana: We deliver every Monday at a flat rate.'];
+
+    const { decisions } = await summarizeScript(script, { type: 'sales_call' });
+
+    expect(decisions).toEqual([]);
+  });
+
   it('omits remarks that steer the conversation', async () => {
     const decisions = await getDecisions([
       "Ana: Let's move on to the hiring budget.",

@@ -11,11 +11,8 @@ import { findPhrases, hasPhrase, startsWithPhrase } from '../text/phrases.js';
 import { removeOpeners } from '../wording/clean-speech.js';
 import { expressesAssent } from './decision-status.js';
 
-/**
- * How a sentence shows that it decides something: by its own words, by its context, or not at all.
- * A `report` tells of past or ongoing events, or answers a question.
- */
-export type DecisionEvidence = 'explicit' | 'implicit' | 'description' | 'report';
+/** Whether a sentence marks a decision by its own words, by its context, or not at all. */
+export type DecisionEvidence = 'explicit' | 'implicit' | 'none';
 
 const LEADS = [cues.PROPOSAL_LEADS, cues.DECISION_LEADS, cues.STATEMENT_LEADS];
 
@@ -26,8 +23,7 @@ export function findDecisionEvidence(
   const { tokens, speaker } = sentence;
   const statement = removeOpeners(tokens);
   if (hasLead(sentence) || expressesAssent(sentence)) return 'explicit';
-  const tense = getTense(tokens);
-  if (tense === 'past') return 'report';
+  if (getTense(tokens) === 'past') return 'none';
   // "Only" marks a choice as often as a plain fact: "only two people came".
   if (findPhrases(tokens, cues.CHOICES).some(({ start }) => tokens[start]?.word !== 'only')) {
     return 'explicit';
@@ -39,11 +35,7 @@ export function findDecisionEvidence(
       other.speaker === speaker &&
       (expressesAssent(other) || startsWithPhrase(other.tokens, cues.CONCLUSION_OPENERS))
   );
-  if (isAgreedTo || isDirective || isConclusion) return 'implicit';
-  const isAnswer = getPreceding(conversation, sentence, 2).some(
-    other => other.isQuestion && other.speaker !== speaker
-  );
-  return tense === 'progressive' || isAnswer ? 'report' : 'description';
+  return isAgreedTo || isDirective || isConclusion ? 'implicit' : 'none';
 }
 
 /** True when `sentence` proposes or announces an action: "we could", "let us". */

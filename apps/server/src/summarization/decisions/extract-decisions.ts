@@ -1,4 +1,5 @@
 import type { ConversationAnalysis } from '../analyze-conversation.js';
+import type { ConversationType } from '../conversation-types.js';
 import * as cues from '../cues/decision-cues.js';
 import { predictProbability, type Weights } from '../models/linear-model.js';
 import { getPreceding, type Conversation, type Sentence } from '../text/conversation.js';
@@ -22,7 +23,7 @@ interface ScoredDecision extends DecisionStatement {
   score: number;
 }
 
-const THRESHOLD_BY_EVIDENCE = { explicit: 0.25, implicit: 0.3, description: 0.47, report: 0.65 };
+const THRESHOLD_BY_EVIDENCE = { explicit: 0.25, implicit: 0.3, none: 0.47 };
 /** The words of a decision also raise the scores of the sentences around it. */
 const ADJACENT_DECISION_THRESHOLD = 0.7;
 const MAX_ADJACENT_DISTANCE = 1;
@@ -35,6 +36,7 @@ const MAX_OVERLAP = 0.7;
 /** Returns the decisions that still stand at the end of the conversation, in spoken order. */
 export function extractDecisions(
   analysis: ConversationAnalysis,
+  type: ConversationType,
   weights: Weights
 ): DecisionStatement[] {
   const { conversation, describedSentences } = analysis;
@@ -44,7 +46,8 @@ export function extractDecisions(
   }));
   const candidates = sortByScore(scored)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .flatMap(({ sentence, score }) => createCandidate(analysis, sentence, score));
+    .flatMap(({ sentence, score }) => createCandidate(analysis, sentence, score))
+    .filter(({ sentence }) => type !== 'sales_call' || !describesOffer(conversation, sentence));
   const finalDecisions = candidates.filter(
     decision => !isReversed(conversation, decision, candidates)
   );
@@ -69,6 +72,11 @@ function createCandidate(
   return score >= THRESHOLD_BY_EVIDENCE[findDecisionEvidence(conversation, sentence)]
     ? [{ ...statement, score }]
     : [];
+}
+
+/** A seller's terms resemble decisions, but are only an offer until somebody agrees. */
+function describesOffer(conversation: Conversation, sentence: Sentence): boolean {
+  return findDecisionEvidence(conversation, sentence) === 'none';
 }
 
 function isDeclaration({ tokens, isQuestion }: Sentence): boolean {
