@@ -26,7 +26,7 @@ interface ScoredDecision extends DecisionStatement {
 const THRESHOLD_BY_EVIDENCE = { explicit: 0.25, implicit: 0.3, none: 0.47 };
 /** The words of a decision also raise the scores of the sentences around it. */
 const ADJACENT_DECISION_THRESHOLD = 0.7;
-const MAX_ADJACENT_DISTANCE = 1;
+const MAX_ADJACENT_DISTANCE = 2;
 const DECLARATION_SCORE = 0.9;
 const MAX_DECISION_COUNT = 10;
 const MAX_CANDIDATE_COUNT = 30;
