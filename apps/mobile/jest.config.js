@@ -20,6 +20,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
   // The first render in a file loads React Native's modules, and transforms them on a cold cache.
   testTimeout: 60_000,
-  // Memory grows with each test file. The limit also makes Jest use a worker on two cores.
-  workerIdleMemoryLimit: '1GB',
+  // Memory grows with each test file, and a worker of 1 GB can exceed Jest's exit timeout of
+  // 500 ms. The limit also makes Jest use a worker on two cores.
+  workerIdleMemoryLimit: '350MB',
 };
