@@ -19,6 +19,7 @@ it.each([
   ['How long is the pilot?', 'Ten people, for two weeks.', 'two weeks'],
   ['What time is the demo?', 'On Friday at half past three.', 'at half past three'],
   ['When will it ship?', 'It failed last week, so in March.', 'March'],
+  ['Who owns the runbook?', "I'll publish the runbook.", "I'll"],
   ['Which vendor does Acme use?', 'On Monday, Dana said Acme uses Stripe.', 'Stripe'],
 ])('answers %j from %j with %j', (question, text, value) => {
   expect(listValues(question, text)).toEqual([value]);
@@ -29,6 +30,7 @@ it.each([
   ['How much is the rent?', 'We take the unit for three months.'],
   ['What does on-call pay?', "One week in six, and it's paid."],
   ['What time is the demo?', 'The demo is tomorrow.'],
+  ['Who is our lawyer?', "I'll ask the lawyer."],
   ['When is the audit?', "Today I'm preparing the audit."],
   ["What is the reseller's name?", 'Dana will introduce the reseller.'],
 ])('finds no value for %j in %j', (question, text) => {

@@ -20,7 +20,8 @@ beforeAll(async () => {
       'Priya: Where is the data hosted?',
       'Theo: In Frankfurt.',
       'Priya: I practise violin and piano every evening.',
-      'Theo: The landlord repainted the lobby.'
+      'Theo: The landlord repainted the lobby.',
+      'Priya: The first year comes to forty-eight thousand.'
     ),
   });
   contextId = context.id;
@@ -57,6 +58,12 @@ describe('a question about one context', () => {
     const turn = await askContext('Where is the data hosted?');
 
     expect(turn.answer).toMatch(/^Asked “Where is the data hosted\?”, Theo said/);
+  });
+
+  it('finds a price that is not called one', async () => {
+    const turn = await askContext("What's the price?");
+
+    expect(listQuotes(turn)[0]).toBe('The first year comes to forty-eight thousand.');
   });
 
   it.each([

@@ -63,6 +63,7 @@ it.each([
   ['What day rate did she ask for?', 'price'],
   ['How much are we charging Acme?', 'price'],
   ['How much did traffic grow?', 'quantity'],
+  ['Who is Ruben?', 'any'],
   ['What is wrong with the budget?', 'any'],
 ])('parses %j with the answer type %s', (question, answerType) => {
   expect(parseQuestion(question, THURSDAY)[0].answerType).toBe(answerType);

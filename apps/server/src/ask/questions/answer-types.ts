@@ -13,6 +13,8 @@ const HEAD_END = String.raw`(?=\W*$| (?:d(?:id|o|oes)|is|are|was|were|will|would
 const ANSWER_TYPE_CUES: [AnswerType, RegExp][] = [
   // The date of the conversation answers this, and every answer states that date.
   ['any', /^when did \w+ (?:last )?(?:talk|discuss|mention|decide|agree|speak|meet)\b/i],
+  // "Who is Ruben?" asks for a description, not for a name.
+  ['any', /^[Ww]ho(?:'s| is| was)(?: \p{Lu}\p{Ll}+)+\W*$/u],
   [
     'any',
     /^(?:summar|recap|describe)|^what (?:\S+ ){1,5}(?:say|said|think|discuss(?:ed)?|decided?) (?:about|of|on)\b/i,

@@ -6,7 +6,8 @@ import { GENERIC_STEMS } from './question-cues.js';
 
 const MAX_TERM_COUNT = 16;
 const TOPIC_OPENING = /\babout (?:the|our|my|their) $/i;
-const FOCUS_OPENING = /\b(?:which|what|how many|how much)(?: other)? $/i;
+const FOCUS_OPENING =
+  /\b(?:which|what|how many|how much)(?: other)? $|^who(?:'s| is| are| was) (?:the|our|my|their|his|her|\S+'s) $/i;
 const PLURAL_ENDING = /(?:s|people|staff|children)$/i;
 
 /** `topicText` is `question` with its cue words masked, so the two share offsets. */

@@ -45,7 +45,7 @@ export interface DateRange {
 
 export interface QueryTerm {
   stem: string;
-  /** `name` is a proper noun; `focus` is what "which" or "how many" asks for. */
+  /** `name` is a proper noun; `focus` is what "which", "how many" or "who is the" asks for. */
   role: 'name' | 'focus' | 'topic' | 'generic';
 }
 

@@ -1,7 +1,7 @@
 import { stemWord } from '../../retrieval/text/stems.js';
 import { parseWordList } from '../../retrieval/text/word-lists.js';
 import type { ConversationType } from '../../summarization/conversation-types.js';
-import type { AnswerType, Intent } from './query.types.js';
+import type { Intent } from './query.types.js';
 
 /** In each list of cues, the first match wins. */
 export const INTENT_CUES: [Intent, RegExp][] = [
@@ -38,7 +38,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
   ],
   [
     'summary',
-    /\b(?:summar\w+|recap|overview|sum (?:\w+ )?up|catch me up|tl;?dr|(?:key|main) (?:points|topics)|takeaways?|highlights|gist|what happened|what did i miss|how did (?=.{1,40}(?:call|meeting|interview|stand-?up|one-(?:to|on)-one)(?: with .{1,40})? go\b)|(?<=^what (?:was|is) .{1,60} )about(?=\W*$))/gi,
+    /\b(?:summar\w+|recap|overview|sum (?:\w+ )?up|catch me up|tl;?dr|(?:key|main) (?:points|topics)|takeaways?|highlights|gist|what happened|what did i miss|how did (?=\S+ go\W*$|.{1,40}(?:call|meeting|interview|stand-?up|one-(?:to|on)-one)(?: with .{1,40})? go\b)|(?<=^what (?:was|is) .{1,60} )about(?=\W*$))/gi,
   ],
 ];
 

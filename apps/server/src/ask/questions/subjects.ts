@@ -4,7 +4,7 @@ import { GENERIC_STEMS } from './question-cues.js';
 
 const SUBJECT_PATTERNS = [
   /\b(?:did|does|do|has|have|is|are|am|was|were|will) ((?:\S+ ){1,3}?)(?:say|said|tell|told|mention|think|feel|suggest|recommend|propose|promise|commit|agree|owe|need|want|ask|raise|object|worr|concerned|blocked|stuck|waiting|work(?:ing)? on|do\b|doing|finish|get done|have\b|give|supposed)/i,
-  /\b(my|your|their|his|her|(?:the )?\S+(?='s))(?:'s)? (?:\w+ )?(?:promises|commitments|action items|to-?dos|tasks|next steps|blockers?|concerns?|objections?|strengths|weaknesses|needs|opinions?|views?)\b/i,
+  /\b(my|your|their|his|her|(?:the )?\S+(?='s))(?:'s)? (?:\w+ )?(?:promises|commitments|action items|to-?dos|tasks|plate|next steps|blockers?|concerns?|objections?|strengths|weaknesses|needs|opinions?|views?)\b/i,
   /\b(?:did|does|has|can|could|will|would) (the (?:candidate|applicant|interviewee))\b(?!')/i,
   /\bblocking (\S+?)\W*$/i,
 ];

@@ -3,6 +3,7 @@ import { listStems } from '../../retrieval/text/stems.js';
 import { measureRelatedness } from '../../retrieval/text/word-relatedness.js';
 import { detectAnswerType } from '../questions/answer-types.js';
 import type { AnswerType, Query } from '../questions/query.types.js';
+import { listImpliedStems } from '../selection/segment-stems.js';
 import { measureCoverage } from '../selection/term-matching.js';
 import { asksForFact, findAnswerValues, requiresValue } from '../values/answer-values.js';
 import type { RankingFeatures } from './linear-models.js';
@@ -40,7 +41,10 @@ export function measureValueFeatures(candidate: Candidate, query: Query): ValueF
 function measureValueMatch({ match, terms, segment, question }: Candidate, query: Query): number {
   const coverages = splitSentences(segment.text)
     .filter(sentence => findAnswerValues(sentence, query, match.speakerStems).length > 0)
-    .map(sentence => listStems(`${question?.text ?? ''} ${sentence}`))
+    .map(sentence => [
+      ...listStems(`${question?.text ?? ''} ${sentence}`),
+      ...listImpliedStems(sentence, query),
+    ])
     .map(stems => measureCoverage(terms, term => measureRelatedness(term.stem, stems)));
   return Math.max(0, ...coverages);
 }

@@ -78,6 +78,9 @@ function getMinLogit(
   const hasParaphrase = candidates
     .slice(0, PARAPHRASE_CANDIDATE_COUNT)
     .some(candidate => measureTopicRelatedness(candidate) >= MIN_PARAPHRASE_RELATEDNESS);
+  const isOnTopic = query.isOpenEnded
+    ? support >= MIN_DEFINITE_SUPPORT
+    : support > 0 || hasParaphrase;
   // A question for a fact often names a topic that was discussed without that fact.
-  return (support > 0 || hasParaphrase) && !asksForFact(query) ? MIN_ON_TOPIC_LOGIT : MIN_LOGIT;
+  return isOnTopic && !asksForFact(query) ? MIN_ON_TOPIC_LOGIT : MIN_LOGIT;
 }

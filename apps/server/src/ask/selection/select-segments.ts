@@ -12,7 +12,7 @@ const MAX_SOURCE_COUNT = 6;
 const STATEMENT_SCORE_MARGIN = 1.5;
 const SUPPORTING_SCORE_MARGIN = 5;
 /** A segment of another context within this margin can be an equally valid answer. */
-const ALTERNATIVE_SCORE_MARGIN = 2.5;
+const ALTERNATIVE_SCORE_MARGIN = 3;
 const ALTERNATIVE_SUPPORT_RATIO = 0.9;
 const ALTERNATIVE_FEATURES = [
   'isBySubject',

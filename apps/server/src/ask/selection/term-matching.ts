@@ -4,6 +4,7 @@ import { listStems } from '../../retrieval/text/stems.js';
 import { listSynonyms } from '../../retrieval/text/synonyms.js';
 import { measureRarity } from '../../retrieval/text/word-vectors.js';
 import type { QueryTerm } from '../questions/query.types.js';
+import { collectStemsByIndex } from './segment-stems.js';
 import type { SelectionInput } from './selection.types.js';
 import {
   listNamedSpeakers,
@@ -94,7 +95,7 @@ function matchExcerpt(
   const { title, topicTags, spaceName, speakers } = excerpt;
   const titleStems = listStems([title, spaceName, ...topicTags].join(' '));
   const speakerStems = listSpeakerStems(excerpt);
-  const stemsByIndex = collectStemsByIndex(excerpt, speakerStems);
+  const stemsByIndex = collectStemsByIndex(excerpt, query);
   const terms = query.terms.map(({ stem, role }): MatchedTerm => {
     const isSpeakerName =
       speakerStems.includes(stem) && namesSpeaker({ stem, role }, query, excerpt);
@@ -121,22 +122,6 @@ function matchExcerpt(
 
 function isTopicTerm({ role, isLabel, isSpeakerName }: MatchedTerm): boolean {
   return role !== 'generic' && !isSpeakerName && !(role === 'name' && isLabel);
-}
-
-/** A point adds its words to its segment, except the names that replaced "I" and "you". */
-function collectStemsByIndex(
-  { segments, points }: Excerpt,
-  speakerStems: string[]
-): Map<number, Set<string>> {
-  return new Map(
-    segments.map(({ id, index, text }) => {
-      const pointTexts = points
-        .filter(point => point.sourceSegmentId === id)
-        .map(point => point.text);
-      const pointStems = pointTexts.flatMap(listStems).filter(stem => !speakerStems.includes(stem));
-      return [index, new Set([...listStems(text), ...pointStems])];
-    })
-  );
 }
 
 function findStrengths(stem: string, stemsByIndex: Map<number, Set<string>>): Map<number, number> {

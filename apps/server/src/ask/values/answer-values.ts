@@ -9,6 +9,7 @@ import {
   DATE_PATTERN,
   DURATION_PATTERN,
   REASON_PATTERN,
+  SELF_ASSIGNMENT_PATTERN,
 } from './value-patterns.js';
 
 const VALUE_TYPES: AnswerType[] = ['quantity', 'price', 'duration', 'date', 'time', 'name'];
@@ -61,7 +62,10 @@ function findTypedValues(text: string, query: Query, speakerStems: string[]): Te
     case 'reason':
       return findRanges(text, REASON_PATTERN);
     case 'person':
-      return findNames(text);
+      // "I'll" tells who does something, but not who "our lawyer" is.
+      return query.terms.some(term => term.role === 'focus')
+        ? findNames(text)
+        : [...findNames(text), ...findRanges(text, SELF_ASSIGNMENT_PATTERN)];
     case 'entity':
     case 'name':
       return findNames(text).filter(name => !speakerStems.includes(name.value));

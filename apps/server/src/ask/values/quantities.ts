@@ -25,6 +25,7 @@ const KIND_PATTERNS: [Quantity['kind'], RegExp][] = [
 ];
 const MAX_UNIT_LENGTH = 40;
 const UNIT_SEPARATOR = /^(?:-| (?:(?:more|other|of|of the|of our) )?)$/;
+const LARGE_NUMBER = /thousand|million|billion|\d,\d{3}/i;
 
 /** Returns the numbers in `text`, each with what it measures. */
 export function findQuantities(text: string): Quantity[] {
@@ -34,6 +35,14 @@ export function findQuantities(text: string): Quantity[] {
   return findRanges(text, NUMBER_PATTERN)
     .map(range => classifyNumber(text, range, typedRanges))
     .filter((quantity, index, quantities) => quantity.start >= (quantities[index - 1]?.end ?? 0));
+}
+
+/** True when `text` has a currency, or a large number without a unit. */
+export function hasMoneyAmount(text: string): boolean {
+  return findQuantities(text).some(
+    ({ kind, start, end }) =>
+      kind === 'money' || (kind === 'bare' && LARGE_NUMBER.test(text.slice(start, end)))
+  );
 }
 
 function classifyNumber(

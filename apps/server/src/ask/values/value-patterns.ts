@@ -32,6 +32,7 @@ export const RATIO_PATTERN = compilePattern(
 export const DURATION_PATTERN = compilePattern(`${DURATION}|daily|weekly|monthly|every \\w+`);
 export const DATE_PATTERN = compilePattern(DATE);
 export const CLOCK_TIME_PATTERN = compilePattern(CLOCK_TIME);
+export const SELF_ASSIGNMENT_PATTERN = compilePattern(String.raw`i(?:['’]ll| will|['’]m \w+ing)`);
 export const REASON_PATTERN = compilePattern(
   "because|since|due to|caused|reason|that's why|(?<=, )so|turn(?:s|ed) out"
 );
