@@ -1,6 +1,15 @@
 import { api } from '../../src/api/api.generated';
+import { selectSessionToken, signedIn } from '../../src/auth/authSlice';
 import { selectIsOffline } from '../../src/state/connectivitySlice';
-import { createDeferred, createErrorResponse, createFakes, startAppRuntime } from '../support';
+import { watchState } from '../../src/state/watchState';
+import {
+  createDeferred,
+  createErrorResponse,
+  createFakes,
+  currentUser,
+  SESSION_TOKEN,
+  startAppRuntime,
+} from '../support';
 
 const RECONNECT_INTERVAL_MS = 5000;
 
@@ -39,6 +48,28 @@ it('detects an expired session after the server ends the socket', async () => {
   await jest.advanceTimersByTimeAsync(RECONNECT_INTERVAL_MS);
 
   expect(store.getState().auth).toMatchObject({ session: null, hasExpired: true });
+});
+
+it('signs out once, and uses the new token, when a session expires during a restart', async () => {
+  const fakes = createFakes();
+  const { store } = await startAppRuntime(fakes);
+  fakes.server.setResponse('GET /me', ({ sessionToken }) =>
+    sessionToken === SESSION_TOKEN ? createErrorResponse(401, 'unauthorized') : currentUser
+  );
+  const sessionTokens: (string | null)[] = [];
+  watchState(store, selectSessionToken, sessionToken => sessionTokens.push(sessionToken));
+
+  fakes.socket.setReachable(false);
+  fakes.server.setReachable(false);
+  await jest.advanceTimersByTimeAsync(RECONNECT_INTERVAL_MS);
+  fakes.server.setReachable(true);
+  await jest.advanceTimersByTimeAsync(RECONNECT_INTERVAL_MS);
+  fakes.socket.setReachable(true);
+  store.dispatch(signedIn({ sessionToken: 'new-token', user: currentUser }));
+  await jest.advanceTimersByTimeAsync(2 * RECONNECT_INTERVAL_MS);
+
+  expect(sessionTokens).toEqual([null, 'new-token']);
+  expect(fakes.socket.handshakeTokens).toEqual([SESSION_TOKEN, 'new-token']);
 });
 
 it('replaces a socket that did not report the loss of its network', async () => {
