@@ -41,7 +41,6 @@ export function StatusRow({
   return (
     <ListRow
       title={title}
-      titleLineCount={1}
       aria-label={`${title}, ${statusText}`}
       leading={<IconTile icon="waveform" />}
       detail={
