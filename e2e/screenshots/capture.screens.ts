@@ -1,5 +1,18 @@
-import { createSeededOwner, createUser, openTab, pressButton, signIn, test } from '../support';
-import { startCapture, waitForElapsedSec, waitForWrittenSec } from '../support/capture';
+import {
+  createSeededOwner,
+  createUser,
+  openTab,
+  pressButton,
+  pressButtons,
+  signIn,
+  test,
+} from '../support';
+import {
+  setAudioSpeed,
+  startCapture,
+  waitForElapsedSec,
+  waitForWrittenSec,
+} from '../support/capture';
 import { saveOverlay, saveScreen, saveVariants } from './screenshot';
 
 const WAV_HEADER_BYTES = 44;
@@ -45,7 +58,7 @@ test('warnings', async ({ page }) => {
   await page.getByRole('alert').waitFor();
   await saveScreen(page, 'capture-no-sound');
 
-  await page.evaluate("localStorage.setItem('preview.audioSpeed', '0')");
+  await setAudioSpeed(page, 0);
   await page.getByText('Microphone interrupted').waitFor();
   await saveScreen(page, 'capture-interrupted');
   await saveScreen(page, 'capture-bar-interrupted', 'Minimize');
@@ -61,6 +74,39 @@ test('outcomes', async ({ page }) => {
   await page.reload();
   await page.getByRole('alertdialog').waitFor();
   await saveScreen(page, 'capture-recovered');
+});
+
+test('full storage', async ({ page }) => {
+  await signIn(page, await createUser());
+  await startCapture(page, 'code-word');
+  await waitForWrittenSec(page, 10);
+  await page.evaluate('FileSystemFileHandle.prototype.createWritable = undefined');
+  await page.getByRole('alertdialog').waitFor();
+  await saveScreen(page, 'capture-storage-full');
+});
+
+test('duration limit', async ({ page }) => {
+  await signIn(page, await createUser());
+  await page.route(CREATE_CONTEXT_PATTERN, () => undefined);
+  await startCapture(page, 'code-word', 100);
+  await page.getByRole('alert').getByText('Nearly 4 hours').waitFor({ timeout: 400_000 });
+  await setAudioSpeed(page, 1);
+  await saveScreen(page, 'capture-limit-near');
+
+  await setAudioSpeed(page, 100);
+  await page.getByRole('alertdialog').waitFor({ timeout: 60_000 });
+  await saveVariants(page, 'capture-limit-reached');
+});
+
+test('notifications denied', async ({ page }) => {
+  await signIn(page, await createUser());
+  await page.evaluate(
+    "void Object.defineProperty(Notification, 'permission', { value: 'denied' })"
+  );
+  await pressButtons(page, 'Settings', 'Capture shortcuts');
+  await page.getByRole('switch', { name: 'Start from a notification' }).click();
+  await page.getByText('Notifications are off').waitFor();
+  await saveScreen(page, 'capture-notifications-denied');
 });
 
 test('render failure', async ({ page }) => {

@@ -8,9 +8,13 @@ const BYTES_PER_SECOND = 32_000;
 
 export async function startCapture(page: Page, sampleName: string, audioSpeed = AUDIO_SPEED) {
   await page.getByRole('combobox', { name: 'Preview audio source' }).selectOption(sampleName);
-  await page.evaluate(`localStorage.setItem('preview.audioSpeed', '${audioSpeed}')`);
+  await setAudioSpeed(page, audioSpeed);
   await pressButton(page, 'Capture');
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+}
+
+export function setAudioSpeed(page: Page, audioSpeed: number) {
+  return page.evaluate(`localStorage.setItem('preview.audioSpeed', '${audioSpeed}')`);
 }
 
 export async function readElapsedSec(page: Page) {

@@ -54,7 +54,8 @@ export const browserAdapters: Omit<DeviceDependencies, 'identityProvider'> = {
   notifier: createBrowserNotifier(),
   permissions: {
     requestMicrophone: requestBrowserMicrophone,
-    requestNotifications: () => Promise.resolve('granted'),
+    requestNotifications: () =>
+      Promise.resolve(Notification.permission === 'denied' ? 'denied' : 'granted'),
     openSystemSettings: () => Promise.resolve(alert('On a phone, this opens the system settings.')),
   },
   recorder: createBrowserRecorder(),

@@ -55,6 +55,7 @@ async function openSample(url: string, onSamples: SampleListener): Promise<Close
   const file = await (await fetch(url)).arrayBuffer();
   const audio = await new OfflineAudioContext(1, 1, SAMPLE_RATE_HZ).decodeAudioData(file);
   const samples = audio.getChannelData(0);
+  const noiseFrame = new Float32Array(FRAME_SAMPLES).map(generateNoise);
   let sampleOffset = 0;
   let dueMs = 0;
   let lastTickMs = performance.now();
@@ -64,7 +65,7 @@ async function openSample(url: string, onSamples: SampleListener): Promise<Close
     dueMs += (nowMs - lastTickMs) * getSampleSpeed();
     lastTickMs = nowMs;
     for (; dueMs >= FRAME_MS; dueMs -= FRAME_MS, sampleOffset += FRAME_SAMPLES) {
-      const frame = new Float32Array(FRAME_SAMPLES).map(generateNoise);
+      const frame = noiseFrame.slice();
       frame.set(samples.subarray(sampleOffset, sampleOffset + FRAME_SAMPLES));
       onSamples(frame);
     }
@@ -77,7 +78,10 @@ function generateNoise(): number {
 }
 
 function encodePcm(samples: Float32Array): Uint8Array {
-  const pcm = Int16Array.from(samples, sample => Math.max(-1, Math.min(1, sample)) * 0x7fff);
+  const pcm = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    pcm[index] = Math.max(-1, Math.min(1, samples[index] ?? 0)) * 0x7fff;
+  }
   return new Uint8Array(pcm.buffer);
 }
 
