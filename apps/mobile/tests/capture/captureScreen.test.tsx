@@ -155,7 +155,7 @@ describe('recording', () => {
 
     await pressButton('Minimize');
     fireEvent.press(await screen.findByRole('tab', { name: 'To-dos' }));
-    store.dispatch(workspaceSelected(personalWorkspace.id));
+    act(() => void store.dispatch(workspaceSelected(personalWorkspace.id)));
     await pressButton('Recording. Back to Capture');
     await screen.findByText(`In ${teamWorkspace.name}`);
     await pressButton('Stop');
