@@ -4,6 +4,7 @@ import { describeError } from '../api/errorMessages';
 import { isConnectionError, isGoneError } from '../api/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { GoBackButton } from './GoBackButton';
 
 interface ErrorStateProps {
   error: unknown;
@@ -19,6 +20,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): Rea
         tone="muted"
         title="No longer available"
         message="It was removed, or it’s no longer shared with you."
+        action={<GoBackButton />}
       />
     );
   }

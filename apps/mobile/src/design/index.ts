@@ -25,6 +25,7 @@ export {
   getLocalDate,
 } from './formatting';
 export { FormSheet } from './FormSheet';
+export { GoBackButton } from './GoBackButton';
 export { HEADER_HEIGHT, StackHeader, TabHeader } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -7,6 +7,7 @@ import { useContextSections } from '../contexts/list/useContextSections';
 import {
   EmptyState,
   formatCount,
+  GoBackButton,
   IconButton,
   IconTile,
   QueryView,
@@ -41,6 +42,7 @@ export function SpaceScreen({ navigation, route }: RootScreenProps<'Space'>): Re
               tone="muted"
               title="This Space is gone"
               message="Your contexts from it are still on Home."
+              action={<GoBackButton />}
             />
           )}
         </QueryView>
