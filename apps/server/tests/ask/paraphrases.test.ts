@@ -60,6 +60,12 @@ describe('a question about one context', () => {
     expect(turn.answer).toMatch(/^Asked “Where is the data hosted\?”, Theo said/);
   });
 
+  it('is worded as an approximate match when it asks for a reason that was not given', async () => {
+    const turn = await askContext('Why is the printer jammed?');
+
+    expect(turn.answer).toMatch(/^This is the closest I found\./);
+  });
+
   it('finds a price that is not called one', async () => {
     const turn = await askContext("What's the price?");
 
@@ -74,5 +80,22 @@ describe('a question about one context', () => {
     const turn = await askContext(question);
 
     expect(turn.answerStatus).toBe('not_found');
+  });
+});
+
+describe('a question for a reason', () => {
+  it('states the quote that gives one, before a closer match that does not', async () => {
+    const asker = await createUser();
+    await createReadyContext({
+      owner: asker,
+      segments: parseSegments(
+        'Priya: Next on the list is the shipment delay.',
+        'Theo: The shipment sat in the port because the customs form was missing.'
+      ),
+    });
+
+    const turn = await askQuestion(asker, 'What caused the shipment delay?');
+
+    expect(turn.answer).toContain('because the customs form was missing');
   });
 });

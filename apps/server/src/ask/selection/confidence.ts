@@ -30,12 +30,14 @@ export function rateConfidence(
 ): Confidence {
   const { query } = input;
   const support = measureSupport(answer);
-  const isLiteralAnswer = support >= COMPLETE_SUPPORT && hasRequestedContent(answer, query);
-  if (isLiteralAnswer || isListRequest(answer.match, query)) {
+  if (isListRequest(answer.match, query)) {
     return 'definite';
   }
   const maxConfidence =
     support >= MIN_DEFINITE_SUPPORT && canStateAnswer(answer, query) ? 'definite' : 'approximate';
+  if (support >= COMPLETE_SUPPORT && hasRequestedContent(answer, query)) {
+    return maxConfidence;
+  }
   if (asksForDiscussion([answer.match], input)) {
     return candidates.some(candidate => measureSupport(candidate) > 0) ? maxConfidence : 'none';
   }

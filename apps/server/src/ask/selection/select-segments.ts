@@ -47,7 +47,10 @@ export function selectSegments(matches: MatchedExcerpt[], input: SelectionInput)
   const statesAllQuotes = isDiscussion && input.query.intent === 'summary';
   const supporting = candidates.filter(candidate => isSupporting(candidate, best));
   const maxPenalty = isDiscussion ? MAX_REDUNDANCY_PENALTY : 0;
-  return addQuotes(selected, supporting, maxPenalty).map(({ match, segment }, index) => ({
+  const quotes = addQuotes(selected, supporting, maxPenalty);
+  const orderedQuotes =
+    confidence === 'definite' ? quotes : moveStatementFirst(quotes, input.query);
+  return orderedQuotes.map(({ match, segment }, index) => ({
     excerpt: match.excerpt,
     segment,
     isSupporting: index >= statedCount && !statesAllQuotes,
@@ -62,6 +65,12 @@ function findBestAnswer(candidates: ScoredSegment[], query: Query): ScoredSegmen
     candidate => candidate.score >= minScore && canStateAnswer(candidate, query)
   );
   return statement ?? candidates[0];
+}
+
+/** An approximate answer states the first quote that has the requested value or reason, if any. */
+function moveStatementFirst(quotes: ScoredSegment[], query: Query): ScoredSegment[] {
+  const statement = quotes.find(quote => canStateAnswer(quote, query));
+  return statement ? [statement, ...quotes.filter(quote => quote !== statement)] : quotes;
 }
 
 /** Returns each other context's segment that is as valid as `best`. */
