@@ -1,7 +1,7 @@
 import type { Todo } from '../api/api.generated';
 import { formatDay, getDayOffset, type PanelSection } from '../design';
 
-const SECTION_TITLES = ['Overdue', 'This week', 'Later', 'No date', 'Done'] as const;
+const SECTION_TITLES = ['Overdue', 'Next 7 days', 'Later', 'No date', 'Done'] as const;
 
 /** Like `formatDay`, but "3 days ago" for a past weekday, which would read as the next one. */
 export function formatDueDate(dueDate: string, todayMs: number): string {
@@ -24,7 +24,6 @@ export function groupByDueDate(todos: readonly Todo[], todayMs: number): PanelSe
   })).filter(section => section.data.length > 0);
 }
 
-/** "This week" covers today and the next six days. */
 function getSectionTitle(
   { done, dueDate }: Todo,
   todayMs: number
@@ -33,5 +32,5 @@ function getSectionTitle(
   if (dueDate === null) return 'No date';
   const dayOffset = getDayOffset(dueDate, todayMs);
   if (dayOffset < 0) return 'Overdue';
-  return dayOffset < 7 ? 'This week' : 'Later';
+  return dayOffset < 7 ? 'Next 7 days' : 'Later';
 }

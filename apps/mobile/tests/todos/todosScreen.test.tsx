@@ -51,7 +51,7 @@ const findCheckbox = () => screen.findByRole('checkbox', { name: TODO_TEXT });
 describe('groupByDueDate', () => {
   it.each([
     ['Overdue', { dueDate: '2027-01-12' }],
-    ['This week', { dueDate: '2027-01-13' }],
+    ['Next 7 days', { dueDate: '2027-01-13' }],
     ['Later', { dueDate: '2027-01-20' }],
     ['No date', { dueDate: null }],
     ['Done', { dueDate: '2027-01-12', done: true }],
