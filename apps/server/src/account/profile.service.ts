@@ -1,14 +1,12 @@
-import pg from 'pg';
-import { QueryFailedError, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 
 import { Membership, User } from '../database/entities/index.js';
+import { hasSqlState } from '../database/sql-state.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ConflictError } from '../http/errors.js';
 import { announceWorkspaceChange, MEMBERSHIP_TAGS } from '../workspaces/workspace-events.js';
 import type { ProfileChanges } from './account.schemas.js';
-
-const UNIQUE_VIOLATION = '23505';
 
 export function updateProfile(
   dependencies: Dependencies,
@@ -35,8 +33,7 @@ async function changeHandle(manager: EntityManager, userId: string, handle: stri
   try {
     await manager.update(User, userId, { handle });
   } catch (error) {
-    const cause: unknown = error instanceof QueryFailedError && error.driverError;
-    if (cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION) {
+    if (hasSqlState(error, 'uniqueViolation')) {
       throw new ConflictError('handle_taken', `handle ${handle} belongs to another user`);
     }
     throw error;

@@ -18,7 +18,6 @@ import { ConflictError, NotFoundError } from '../http/errors.js';
 import type { Page } from '../http/pagination.js';
 import { lockMembership, lockWorkspaceAsMember } from '../workspaces/workspace-locks.js';
 import { lockRecipient } from './recipient-lock.js';
-import { syncShareRequests } from './share-request-sync.js';
 import type { ContextShare } from './sharing.schemas.js';
 
 const TRANSITIONS = {
@@ -91,17 +90,25 @@ export async function listContextShares(
 
 async function grantAccess(
   transaction: Transaction,
-  { id: contextId, workspaceId, ownerId, title }: Context,
+  { id: contextId, workspaceId, ownerId, title, spaceId, startedAt }: Context,
   recipientId: string,
   decidedAt: Date
 ): Promise<void> {
   const { manager } = transaction;
+  // A second update of the row would recheck its foreign keys, and lock its topic share out of order.
   await manager.upsert(
     ShareRequest,
-    { contextId, recipientId, state: 'approved', decidedAt, readAt: null },
+    {
+      contextId,
+      recipientId,
+      state: 'approved',
+      decidedAt,
+      readAt: null,
+      contextSpaceId: spaceId,
+      contextStartedAt: startedAt,
+    },
     ['contextId', 'recipientId']
   );
-  await syncShareRequests(manager, contextId);
   await announceContextChange(transaction, contextId);
   const owner = await manager.findOneByOrFail(User, { id: ownerId });
   transaction.emitEvent([recipientId], 'notification:new', {

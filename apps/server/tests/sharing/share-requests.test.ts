@@ -142,6 +142,17 @@ describe('POST /contexts/:id/shares', () => {
   });
 });
 
+it('approves a request while another transaction locks its topic share', async () => {
+  const { sendDecision } = await createPendingShare();
+
+  const response = await server.manager.transaction(async manager => {
+    await manager.query('SELECT FROM topic_shares FOR UPDATE');
+    return sendDecision('approve');
+  });
+
+  expect(response.status).toBe(204);
+});
+
 describe.each([
   { name: 'an approval', grantAccess: (share: PendingShare) => share.sendDecision('approve') },
   {

@@ -26,7 +26,7 @@ export class ShareRequest {
   @ForeignKey(() => Context, { onDelete: 'CASCADE' })
   contextId!: string;
 
-  /** A copy for counting a Space from an index. `syncShareRequests` writes it from approval on. */
+  /** A copy for counting a Space from an index. Set on approval, then by `syncShareRequests`. */
   @Column('uuid', { nullable: true })
   contextSpaceId!: string | null;
 
